@@ -1,0 +1,30 @@
+import coaching from "./coaching.json";
+import common from "./common.json";
+import health from "./health.json";
+import history from "./history.json";
+import home from "./home.json";
+import live from "./live.json";
+import monitor from "./monitor.json";
+import onboarding from "./onboarding.json";
+import recording from "./recording.json";
+import records from "./records.json";
+import settings from "./settings.json";
+import storage from "./storage.json";
+import summary from "./summary.json";
+
+/** One namespace per feature. */
+export const englishResources = {
+  coaching,
+  common,
+  health,
+  history,
+  home,
+  live,
+  monitor,
+  onboarding,
+  recording,
+  records,
+  settings,
+  storage,
+  summary,
+};

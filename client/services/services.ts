@@ -1,0 +1,18 @@
+import type { Clock } from "./clock/clock";
+import type { DevicePreferences } from "./device/devicePreferences";
+import type { Haptics } from "./haptics/haptics";
+import type { AppLifecycle } from "./lifecycle/appLifecycle";
+import type { SystemLinks } from "./links/systemLinks";
+import type { RandomSource } from "./random/randomSource";
+import type { KeyValueStorage } from "./storage/keyValueStorage";
+
+/** Everything outside the app. An entry point builds it once and passes it to `<App>`. */
+export interface Services {
+  clock: Clock;
+  device: DevicePreferences;
+  haptics: Haptics;
+  lifecycle: AppLifecycle;
+  links: SystemLinks;
+  random: RandomSource;
+  storage: KeyValueStorage;
+}
