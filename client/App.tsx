@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { Text } from "react-native";
+
+import type { Services } from "@/services/services";
+
+export function App({ services }: { services: Services }): ReactElement {
+  return <Text>{services.clock.getEpochMs()}</Text>;
+}

@@ -1,0 +1,70 @@
+import type { Services } from "@/services/services";
+
+import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
+import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
+import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
+import {
+  createFakeDevice,
+  createFakeHaptics,
+  createFakeLifecycle,
+  createFakeLinks,
+  createFakeRandomSource,
+  type FakeDevice,
+  type FakeHaptics,
+  type FakeLifecycle,
+  type FakeLinks,
+} from "./fakes/fakeSystem";
+
+/** A phone and the devices around it. They keep their state when the app restarts. */
+export interface FakePhone {
+  clock: FakeClock;
+  device: FakeDevice;
+  haptics: FakeHaptics;
+  lifecycle: FakeLifecycle;
+  links: FakeLinks;
+  storage: FakeStorage;
+  /** Terminates the running app, if any, and returns the services of a new process. */
+  startProcess(): Services;
+  /** Ends the app without warning, as a crash does. */
+  terminateProcess(): void;
+}
+
+export interface FakePhoneOptions {
+  epochMs?: number;
+  storage?: FakeStorage;
+}
+
+export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
+  const clock = createFakeClock(options.epochMs);
+  let currentProcess: FakeProcess | null = null;
+
+  const phone: FakePhone = {
+    clock,
+    device: createFakeDevice(),
+    haptics: createFakeHaptics(),
+    lifecycle: createFakeLifecycle(),
+    links: createFakeLinks(),
+    storage: options.storage ?? createFakeStorage(),
+    startProcess() {
+      phone.terminateProcess();
+      currentProcess = createFakeProcess(clock);
+      return createServices(phone, currentProcess);
+    },
+    terminateProcess() {
+      currentProcess?.terminate();
+    },
+  };
+  return phone;
+}
+
+function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): Services {
+  return {
+    clock,
+    device: phone.device,
+    haptics: bindService(phone.haptics),
+    lifecycle: bindService(phone.lifecycle),
+    links: bindService(phone.links),
+    random: createFakeRandomSource(),
+    storage: bindService(phone.storage),
+  };
+}
