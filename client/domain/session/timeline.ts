@@ -28,6 +28,8 @@ export interface Segment {
 export interface Pause {
   position: TimelinePoint;
   durationSeconds: number;
+  /** Distance that the flywheel added during the pause. The session resumes that much further. */
+  coastDistanceM: number;
 }
 
 /** A stretch without readings, whose distance is spread evenly. */
@@ -43,4 +45,6 @@ export interface Timeline {
   segments: Segment[];
   pauses: Pause[];
   gaps: Gap[];
+  /** The exact points at which the distance began or ceased to rise, which fall between samples. */
+  motionEdges: TimelinePoint[];
 }
