@@ -1,0 +1,14 @@
+import type { Session } from "../session/session";
+
+import { memoizeBySessions } from "./memoizeBySessions";
+
+/** Linear for input that is already ordered either way, as the history store's is. */
+export const sortOldestFirst = memoizeBySessions((sessions): readonly Session[] =>
+  [...sessions].sort(compareStartTimes),
+);
+
+// ISO 8601 timestamps in UTC sort as text.
+function compareStartTimes(first: Session, second: Session): number {
+  if (first.startedAt === second.startedAt) return 0;
+  return first.startedAt < second.startedAt ? -1 : 1;
+}
