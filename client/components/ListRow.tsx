@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type PressableProps } from "react-native";
+
+import { sizes, spacing } from "@/theme/metrics";
+import type { ColorToken } from "@/theme/palettes";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { PressableOpacity } from "./PressableOpacity";
+
+export interface ListRowProps extends Omit<PressableProps, "style" | "children"> {
+  title: string;
+  /** Also colours the icon. */
+  titleColor?: ColorToken;
+  titleBadge?: ReactNode;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Set in the number font. */
+  value?: string;
+  valueCaption?: string;
+  trailing?: ReactNode;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+}
+
+/** A row of a `RowGroup`. With `onPress` the whole row is one button. */
+export function ListRow({
+  title,
+  titleColor,
+  titleBadge,
+  subtitle,
+  icon,
+  leading,
+  value,
+  valueCaption,
+  trailing,
+  hasChevron,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const isPressable = Boolean(pressableProps.onPress);
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} color={titleColor} />}
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {titleBadge}
+        </View>
+        {subtitle !== undefined && (
+          <AppText variant="small" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <View style={styles.value}>
+          <AppText variant="numberSmall">{value}</AppText>
+          {valueCaption !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {valueCaption}
+            </AppText>
+          )}
+        </View>
+      )}
+      {trailing}
+      {(hasChevron ?? isPressable) && <Icon name="chevron-right" color="textSubtle" />}
+    </>
+  );
+
+  return isPressable ? (
+    <PressableOpacity style={styles.row} {...pressableProps}>
+      {content}
+    </PressableOpacity>
+  ) : (
+    <View style={styles.row} testID={pressableProps.testID}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - spacing.xxs,
+  },
+  text: { flex: 1 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  title: { flexShrink: 1 },
+  value: { alignItems: "flex-end", gap: spacing.xxs },
+});

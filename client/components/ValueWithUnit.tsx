@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { Text, type StyleProp, type TextStyle } from "react-native";
+
+import { useFontScale } from "@/hooks/useFontScale";
+import type { ColorToken } from "@/theme/palettes";
+import { getTypeStyle, type NumberVariant, type TextVariant } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
+
+import { AppText } from "./AppText";
+
+export interface ValueWithUnitProps {
+  value: string;
+  unit?: string;
+  variant?: NumberVariant;
+  color?: ColorToken;
+  align?: "left" | "center" | "right";
+  style?: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+export function getUnitVariant(variant: NumberVariant): TextVariant {
+  return variant === "numberXLarge" || variant === "numberHero" ? "body" : "small";
+}
+
+/** One line of text: a monospaced number, then a small unit on the same baseline. */
+export function ValueWithUnit({
+  value,
+  unit,
+  variant = "numberSmall",
+  style,
+  ...textProps
+}: ValueWithUnitProps): ReactElement {
+  const { colors } = useTheme();
+  const fontScale = useFontScale();
+  const { lineHeight } = getTypeStyle(variant, fontScale);
+  const { fontFamily, fontSize } = getTypeStyle(getUnitVariant(variant), fontScale);
+  const unitStyle = { fontFamily, fontSize, letterSpacing: 0, color: colors.textMuted };
+
+  return (
+    <AppText
+      variant={variant}
+      numberOfLines={1}
+      style={[{ height: lineHeight }, style]}
+      {...textProps}
+    >
+      {value}
+      {unit !== undefined && <Text style={unitStyle}> {unit}</Text>}
+    </AppText>
+  );
+}

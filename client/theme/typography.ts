@@ -1,0 +1,68 @@
+export const fontFamilies = {
+  display: "Oswald-SemiBold",
+  regular: "Archivo-Regular",
+  strong: "Archivo-SemiBold",
+  number: "IBMPlexMono-Medium",
+} as const;
+
+/** The width of each IBM Plex Mono glyph, as a fraction of the font size. */
+export const NUMBER_GLYPH_WIDTH_EM = 0.6;
+
+export interface TypeStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+  letterSpacing?: number;
+  textTransform?: "uppercase";
+}
+
+interface TypeVariant extends TypeStyle {
+  /** The largest system text size that the variant follows. */
+  maxScale: number;
+}
+
+const display = { fontFamily: fontFamilies.display, textTransform: "uppercase" } as const;
+const regular = { fontFamily: fontFamilies.regular };
+const strong = { fontFamily: fontFamilies.strong };
+const number = { fontFamily: fontFamilies.number };
+
+const TEXT_VARIANTS = {
+  title: { ...display, fontSize: 30, lineHeight: 39, maxScale: 1.3 },
+  heading: { ...display, fontSize: 19, lineHeight: 26, maxScale: 1.4 },
+  body: { ...regular, fontSize: 15, lineHeight: 22, maxScale: 2 },
+  bodyStrong: { ...strong, fontSize: 15, lineHeight: 22, maxScale: 2 },
+  small: { ...regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
+  smallStrong: { ...strong, fontSize: 13, lineHeight: 18, maxScale: 1.5 },
+  caption: { ...regular, fontSize: 12, lineHeight: 16, maxScale: 1.2 },
+  captionStrong: { ...strong, fontSize: 12, lineHeight: 16, maxScale: 1.2 },
+  button: { ...strong, fontSize: 16, lineHeight: 22, maxScale: 1.5 },
+  buttonSmall: { ...strong, fontSize: 14, lineHeight: 18, maxScale: 1.3 },
+  label: {
+    ...strong,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.9,
+    textTransform: "uppercase",
+    maxScale: 1.4,
+  },
+  numberTiny: { ...number, fontSize: 15, lineHeight: 20, maxScale: 1.15 },
+  numberSmall: { ...number, fontSize: 17, lineHeight: 22, maxScale: 1.3 },
+  numberMedium: { ...number, fontSize: 22, lineHeight: 28, maxScale: 1.3 },
+  numberLarge: { ...number, fontSize: 40, lineHeight: 48, letterSpacing: -1, maxScale: 1.1 },
+  numberXLarge: { ...number, fontSize: 52, lineHeight: 62, letterSpacing: -1.5, maxScale: 1.1 },
+  numberHero: { ...number, fontSize: 96, lineHeight: 100, letterSpacing: -4, maxScale: 1 },
+} satisfies Record<string, TypeVariant>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+export type NumberVariant = Extract<TextVariant, `number${string}`>;
+
+/** Returns the style of `variant` at the system text size `fontScale`, up to its `maxScale`. */
+export function getTypeStyle(variant: TextVariant, fontScale: number): TypeStyle {
+  const { maxScale, ...style }: TypeVariant = TEXT_VARIANTS[variant];
+  const scale = Math.min(fontScale, maxScale);
+  return {
+    ...style,
+    fontSize: style.fontSize * scale,
+    lineHeight: Math.round(style.lineHeight * scale),
+  };
+}
