@@ -1,7 +1,13 @@
 import type { Services } from "@/services/services";
+import { createVoice } from "@/services/voice/voice";
 
+import {
+  createFakeBackgroundService,
+  type FakeBackgroundService,
+} from "./fakes/fakeBackgroundService";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
+import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
 import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
 import {
   createFakeDevice,
@@ -17,11 +23,13 @@ import {
 
 /** A phone and the devices around it. They keep their state when the app restarts. */
 export interface FakePhone {
+  background: FakeBackgroundService;
   clock: FakeClock;
   device: FakeDevice;
   haptics: FakeHaptics;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
+  speech: FakeSpeechEngine;
   storage: FakeStorage;
   /** Terminates the running app, if any, and returns the services of a new process. */
   startProcess(): Services;
@@ -36,14 +44,17 @@ export interface FakePhoneOptions {
 
 export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
   const clock = createFakeClock(options.epochMs);
+  const lifecycle = createFakeLifecycle();
   let currentProcess: FakeProcess | null = null;
 
   const phone: FakePhone = {
+    background: createFakeBackgroundService(lifecycle),
     clock,
     device: createFakeDevice(),
     haptics: createFakeHaptics(),
-    lifecycle: createFakeLifecycle(),
+    lifecycle,
     links: createFakeLinks(),
+    speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
     startProcess() {
       phone.terminateProcess();
@@ -59,6 +70,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
 
 function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): Services {
   return {
+    background: bindService(phone.background),
     clock,
     device: phone.device,
     haptics: bindService(phone.haptics),
@@ -66,5 +78,6 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     links: bindService(phone.links),
     random: createFakeRandomSource(),
     storage: bindService(phone.storage),
+    voice: createVoice(bindService(phone.speech), clock),
   };
 }

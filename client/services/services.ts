@@ -1,3 +1,4 @@
+import type { BackgroundService } from "./background/backgroundService";
 import type { Clock } from "./clock/clock";
 import type { DevicePreferences } from "./device/devicePreferences";
 import type { Haptics } from "./haptics/haptics";
@@ -5,9 +6,11 @@ import type { AppLifecycle } from "./lifecycle/appLifecycle";
 import type { SystemLinks } from "./links/systemLinks";
 import type { RandomSource } from "./random/randomSource";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
+import type { Voice } from "./voice/voice";
 
 /** Everything outside the app. An entry point builds it once and passes it to `<App>`. */
 export interface Services {
+  background: BackgroundService;
   clock: Clock;
   device: DevicePreferences;
   haptics: Haptics;
@@ -15,4 +18,5 @@ export interface Services {
   links: SystemLinks;
   random: RandomSource;
   storage: KeyValueStorage;
+  voice: Voice;
 }

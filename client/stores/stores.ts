@@ -1,15 +1,31 @@
 import type { Services } from "@/services/services";
+import { createAppStorage } from "@/services/storage/appStorage";
 
+import { createHistoryStore, type HistoryStore } from "./historyStore";
+import { createSettingsStore, type SettingsStore } from "./settingsStore";
+import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
 import { createToastStore, type ToastStore } from "./toastStore";
 
 export interface Stores {
+  history: HistoryStore;
+  settings: SettingsStore;
+  storageProblem: StorageProblemStore;
   toast: ToastStore;
 }
 
 export function createStores(services: Services): Stores {
+  const { clock, random } = services;
+  const storage = createAppStorage(services);
+
   const toast = createToastStore();
-  return { toast };
+  const storageProblem = createStorageProblemStore({ storage });
+  const settings = createSettingsStore({ storage, toast });
+  const history = createHistoryStore({ storage, clock, random, toast });
+
+  return { history, settings, storageProblem, toast };
 }
 
-/** Reads the stored state that the first screen needs. */
-export async function loadStores(stores: Stores): Promise<void> {}
+/** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
+export async function loadStores(stores: Stores): Promise<void> {
+  await Promise.all([stores.settings.getState().load(), stores.history.getState().load()]);
+}

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { RaceDistanceM } from "@/domain/session/session";
+
+export type TabParamList = {
+  Home: undefined;
+  History: undefined;
+  Records: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PairMonitor: undefined;
+  LiveSession: undefined;
+  Summary: undefined;
+  SessionDetail: { sessionId: string };
+  RaceSetup: { distanceM?: RaceDistanceM } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+// Types `useNavigation()` without a type argument.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,31 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import { createNativeBackgroundService } from "@/services/background/nativeBackgroundService";
+import { systemClock } from "@/services/clock/systemClock";
+import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
+import { nativeHaptics } from "@/services/haptics/nativeHaptics";
+import { nativeAppLifecycle } from "@/services/lifecycle/nativeAppLifecycle";
+import { nativeSystemLinks } from "@/services/links/nativeSystemLinks";
+import { nativeRandomSource } from "@/services/random/nativeRandomSource";
+import type { Services } from "@/services/services";
+import { nativeSpeechEngine } from "@/services/voice/nativeSpeechEngine";
+import { createVoice } from "@/services/voice/voice";
+
+const services: Services = {
+  background: createNativeBackgroundService(),
+  clock: systemClock,
+  device: nativeDevicePreferences,
+  haptics: nativeHaptics,
+  lifecycle: nativeAppLifecycle,
+  links: nativeSystemLinks,
+  random: nativeRandomSource,
+  storage: AsyncStorage,
+  voice: createVoice(nativeSpeechEngine, systemClock),
+};
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));
