@@ -21,13 +21,15 @@ export function Logo({ size = "medium" }: { size?: keyof typeof LOGO_SIZES }): R
   return (
     <View style={styles.logo}>
       <Svg width={markSize} height={markSize} viewBox={LOGO_GEOMETRY.viewBox}>
-        <Path
-          d={LOGO_GEOMETRY.path}
-          stroke={colors.accent}
-          strokeWidth={LOGO_GEOMETRY.strokeWidth}
-          strokeLinecap="round"
-          fill="none"
-        />
+        {LOGO_GEOMETRY.strokes.map(({ path, width }) => (
+          <Path
+            key={path}
+            d={path}
+            stroke={colors.accent}
+            strokeWidth={width}
+            strokeLinecap="round"
+          />
+        ))}
       </Svg>
       <AppText role="heading" variant={textVariant} style={styles.wordmark}>
         {t("appName")}

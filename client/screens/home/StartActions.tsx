@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { useAppStore } from "@/hooks/useAppStore";
+import { spacing } from "@/theme/metrics";
+
+import type { InputSource } from "./useInputSource";
+
+interface StartActionsProps {
+  source: InputSource;
+  isRecording: boolean;
+}
+
+export function StartActions({ source, isRecording }: StartActionsProps): ReactElement {
+  const { t } = useTranslation("home");
+  const navigation = useNavigation();
+  const start = useAppStore("recording", (state) => state.start);
+  const isConnecting = useAppStore("recording", (state) => state.isConnecting);
+  const hasSource = source.kind !== null;
+
+  async function startSession(): Promise<void> {
+    if (source.kind === null) return;
+    if (await start({ source: source.kind })) navigation.navigate("LiveSession");
+  }
+
+  return (
+    <View style={styles.actions}>
+      {isRecording ? (
+        <Button
+          label={t("backToSession")}
+          icon="activity"
+          onPress={() => navigation.navigate("LiveSession")}
+        />
+      ) : (
+        <Button
+          label={t(isConnecting ? "connecting" : "start")}
+          variant="accent"
+          icon="play"
+          disabled={!hasSource}
+          loading={isConnecting}
+          onPress={() => void startSession()}
+        />
+      )}
+      <AppText variant="small" color="textMuted" align="center" aria-live="polite">
+        {source.description}
+      </AppText>
+      {!isRecording && (
+        <View style={styles.secondaryActions}>
+          <Button
+            label={t("arcadeRace")}
+            variant="outline"
+            size="small"
+            icon="flag"
+            disabled={!hasSource}
+            style={styles.secondaryAction}
+            onPress={() => navigation.navigate("RaceSetup")}
+          />
+          <Button
+            label={t("pairMonitor")}
+            variant={hasSource ? "outline" : "primary"}
+            size="small"
+            icon="bluetooth"
+            style={styles.secondaryAction}
+            onPress={() => navigation.navigate("PairMonitor")}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  // With large text the buttons wrap onto a line each.
+  secondaryActions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  secondaryAction: { flexGrow: 1 },
+});
