@@ -5,15 +5,19 @@ import { createElement } from "react";
 
 import { App } from "@/App";
 import { createNativeBackgroundService } from "@/services/background/nativeBackgroundService";
+import { createNativeBluetoothTransport } from "@/services/bluetooth/nativeBluetoothTransport";
 import { systemClock } from "@/services/clock/systemClock";
 import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
 import { nativeHaptics } from "@/services/haptics/nativeHaptics";
 import { nativeAppLifecycle } from "@/services/lifecycle/nativeAppLifecycle";
 import { nativeSystemLinks } from "@/services/links/nativeSystemLinks";
+import { createMonitorService } from "@/services/monitor/monitorService";
 import { nativeRandomSource } from "@/services/random/nativeRandomSource";
 import type { Services } from "@/services/services";
 import { nativeSpeechEngine } from "@/services/voice/nativeSpeechEngine";
 import { createVoice } from "@/services/voice/voice";
+
+const bluetoothTransport = createNativeBluetoothTransport();
 
 const services: Services = {
   background: createNativeBackgroundService(),
@@ -22,6 +26,7 @@ const services: Services = {
   haptics: nativeHaptics,
   lifecycle: nativeAppLifecycle,
   links: nativeSystemLinks,
+  monitor: createMonitorService({ transport: bluetoothTransport, clock: systemClock }),
   random: nativeRandomSource,
   storage: AsyncStorage,
   voice: createVoice(nativeSpeechEngine, systemClock),

@@ -1,3 +1,4 @@
+import { createMonitorService } from "@/services/monitor/monitorService";
 import type { Services } from "@/services/services";
 import { createVoice } from "@/services/voice/voice";
 
@@ -5,6 +6,7 @@ import {
   createFakeBackgroundService,
   type FakeBackgroundService,
 } from "./fakes/fakeBackgroundService";
+import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
 import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
@@ -20,15 +22,21 @@ import {
   type FakeLifecycle,
   type FakeLinks,
 } from "./fakes/fakeSystem";
+import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
+import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";
 
 /** A phone and the devices around it. They keep their state when the app restarts. */
 export interface FakePhone {
+  athlete: SimulatedAthlete;
   background: FakeBackgroundService;
+  bluetooth: FakeBluetooth;
   clock: FakeClock;
   device: FakeDevice;
   haptics: FakeHaptics;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
+  monitor: SimulatedMonitor;
+  distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
   /** Terminates the running app, if any, and returns the services of a new process. */
@@ -45,10 +53,15 @@ export interface FakePhoneOptions {
 export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
   const clock = createFakeClock(options.epochMs);
   const lifecycle = createFakeLifecycle();
+  const bluetooth = createFakeBluetooth(clock);
+  const athlete = createSimulatedAthlete(clock);
   let currentProcess: FakeProcess | null = null;
 
   const phone: FakePhone = {
+    ...createSimulatedMonitors({ clock, bluetooth, athlete }),
+    athlete,
     background: createFakeBackgroundService(lifecycle),
+    bluetooth,
     clock,
     device: createFakeDevice(),
     haptics: createFakeHaptics(),
@@ -63,6 +76,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     },
     terminateProcess() {
       currentProcess?.terminate();
+      bluetooth.releaseConnections();
     },
   };
   return phone;
@@ -76,6 +90,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     haptics: bindService(phone.haptics),
     lifecycle: bindService(phone.lifecycle),
     links: bindService(phone.links),
+    monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random: createFakeRandomSource(),
     storage: bindService(phone.storage),
     voice: createVoice(bindService(phone.speech), clock),

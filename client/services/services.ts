@@ -4,6 +4,7 @@ import type { DevicePreferences } from "./device/devicePreferences";
 import type { Haptics } from "./haptics/haptics";
 import type { AppLifecycle } from "./lifecycle/appLifecycle";
 import type { SystemLinks } from "./links/systemLinks";
+import type { MonitorService } from "./monitor/monitorService";
 import type { RandomSource } from "./random/randomSource";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 import type { Voice } from "./voice/voice";
@@ -16,6 +17,7 @@ export interface Services {
   haptics: Haptics;
   lifecycle: AppLifecycle;
   links: SystemLinks;
+  monitor: MonitorService;
   random: RandomSource;
   storage: KeyValueStorage;
   voice: Voice;

@@ -1,6 +1,9 @@
 import { useEffect, useReducer, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { AthleteControls } from "./AthleteControls";
+import { MonitorControls } from "./MonitorControls";
+import { StorageControls } from "./StorageControls";
 import type { Simulation } from "../simulationStore";
 import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
@@ -8,6 +11,7 @@ import { ScenarioControls } from "./ScenarioControls";
 const REFRESH_INTERVAL_MS = 250;
 
 export function ControlPanel({ simulation }: { simulation: Simulation }): ReactElement {
+  const { phone } = simulation;
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
     const timer = setInterval(forceRender, REFRESH_INTERVAL_MS);
@@ -16,7 +20,10 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
 
   return (
     <ScrollView contentContainerStyle={styles.sections}>
+      <AthleteControls phone={phone} />
       <PhoneControls simulation={simulation} />
+      <MonitorControls phone={phone} />
+      <StorageControls phone={phone} />
       <ScenarioControls simulation={simulation} />
     </ScrollView>
   );

@@ -1,9 +1,11 @@
 import type { FakePhone } from "@test/fakePhone";
 
+import { monitorScenarios } from "./monitor";
 import type { ScenarioMap } from "./scenario";
 
 export const SCENARIOS: ScenarioMap = {
   empty: { description: "No sessions and no source", setUpPhone() {} },
+  ...monitorScenarios,
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
