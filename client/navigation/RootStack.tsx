@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
+
 import type { RootStackParamList } from "./routes";
 import { Tabs } from "./Tabs";
 
