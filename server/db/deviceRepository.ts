@@ -1,0 +1,35 @@
+import { eq } from "drizzle-orm";
+
+import { lockDevice, refreshBestScores } from "./bestScores";
+import { runTransaction, type Database } from "./connection";
+import type { DeviceRepository } from "./repository";
+import { devices, scores } from "./schema";
+
+export function createDeviceRepository(database: Database): DeviceRepository {
+  return {
+    async findNickname(deviceId) {
+      const [device] = await database.select().from(devices).where(eq(devices.id, deviceId));
+      return device?.nickname ?? null;
+    },
+
+    async insertDevice(id, nickname) {
+      await database.insert(devices).values({ id, nickname }).onConflictDoNothing();
+    },
+
+    async upsertDevice(id, nickname) {
+      await database
+        .insert(devices)
+        .values({ id, nickname })
+        .onConflictDoUpdate({ target: devices.id, set: { nickname } });
+    },
+
+    deleteDevice: (deviceId) =>
+      runTransaction(database, async (transaction) => {
+        if (!(await lockDevice(transaction, deviceId))) return;
+        // The cascade alone would leave the device's entries counted in `rank_buckets`.
+        await transaction.delete(scores).where(eq(scores.deviceId, deviceId));
+        await refreshBestScores(transaction, deviceId);
+        await transaction.delete(devices).where(eq(devices.id, deviceId));
+      }),
+  };
+}
