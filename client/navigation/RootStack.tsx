@@ -12,7 +12,9 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}></Stack.Group>
+      <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
+        <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
