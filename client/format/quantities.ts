@@ -20,7 +20,7 @@ export function joinQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }
 
-function markEstimate(value: string, isEstimated: boolean): string {
+export function markEstimate(value: string, isEstimated: boolean): string {
   return isEstimated ? `≈${value}` : value;
 }
 

@@ -22,7 +22,7 @@ const LINK_TONES = {
 } satisfies Record<string, StatusTone>;
 
 export function useInputSource(): InputSource {
-  const { t } = useTranslation(["home", "common"]);
+  const { t } = useTranslation(["home", "common", "monitor"]);
   const monitorName = useAppStore("monitor", (state) => state.pairedMonitor?.name);
   const linkStatus = useAppStore("monitor", (state) => state.linkStatus);
 
@@ -33,6 +33,6 @@ export function useInputSource(): InputSource {
     kind: "monitor",
     label: t("common:sources.monitor"),
     tone: LINK_TONES[linkStatus],
-    description: joinDetails(monitorName, t(`source.link.${linkStatus}`)),
+    description: joinDetails(monitorName, t(`monitor:linkStatus.${linkStatus}`)),
   };
 }
