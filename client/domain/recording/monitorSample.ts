@@ -2,7 +2,8 @@
  * The phase of the workout that the monitor itself runs. `waiting` is before the first stroke,
  * when the counters can still hold the previous workout.
  */
-export type WorkoutPhase = "waiting" | "work" | "rest" | "ended";
+export const WORKOUT_PHASES = ["waiting", "work", "rest", "ended"] as const;
+export type WorkoutPhase = (typeof WORKOUT_PHASES)[number];
 
 /** The monitor's own totals for a completed interval or split. */
 export interface SplitTotal {

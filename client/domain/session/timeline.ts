@@ -32,6 +32,9 @@ export interface Pause {
   coastDistanceM: number;
 }
 
+/** Readings up to this far apart count as continuous. */
+export const MAXIMUM_BRIDGED_GAP_SECONDS = 5;
+
 /** A stretch without readings, whose distance is spread evenly. */
 export interface Gap {
   start: TimelinePoint;

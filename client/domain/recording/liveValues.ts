@@ -1,0 +1,101 @@
+import { clamp, roundTo } from "@/domain/session/arithmetic";
+import { getPaceSeconds } from "@/domain/session/pace";
+import type { PlannedSegment, SegmentKind } from "@/domain/session/plannedSegment";
+import type { SessionState } from "@/domain/session/sessionState";
+
+import { getHeartRate } from "./heartRate";
+import { getKcal } from "./measuredEnergy";
+import type { Recording } from "./recording";
+import { getSegmentAmount, getSegmentLength, getWorkTotal } from "./segments";
+import {
+  type CurrentValues,
+  getCurrentValues,
+  hasRecentStroke,
+  NO_CURRENT_VALUES,
+} from "./strokeValues";
+
+export interface LiveSegment {
+  kind: SegmentKind;
+  /** From 1. A rest has the number of the work before it. */
+  intervalNumber: number;
+  planIndex: number | null;
+  plan: PlannedSegment | null;
+  seconds: number;
+  distanceM: number;
+  /** In the unit of the plan's goal. */
+  remaining: number | null;
+  /** From 0 to 1. */
+  progress: number | null;
+}
+
+export interface LiveValues extends CurrentValues {
+  state: SessionState;
+  pauseReason: Recording["pauseReason"];
+  isAwaitingFirstStroke: boolean;
+  isLinkLost: boolean;
+  /** Not rounded to whole seconds. */
+  movingSeconds: number;
+  /** The duration of the current pause. */
+  pausedSeconds: number;
+  distanceM: number;
+  strokes: number;
+  /** Strokes since the last pause or stroke timeout. */
+  consecutiveStrokes: number;
+  /** Above 0 when the athlete skis in a pause that only Resume ends. */
+  strokesWhilePaused: number;
+  paceSeconds: number | null;
+  /** Of the work segments. */
+  avgPaceSeconds: number | null;
+  /** Whether the source has measured power in this session. */
+  hasPower: boolean;
+  hr: number | null;
+  kcal: number;
+  dragFactor: number | null;
+  segment: LiveSegment;
+  /** The latest completed work segment. */
+  lastInterval: Recording["lastInterval"];
+}
+
+function getLiveSegment(recording: Recording): LiveSegment {
+  const { kind, intervalNumber, planIndex, plan } = recording.segment;
+  const progress =
+    plan && clamp(getSegmentAmount(recording, plan.goal.unit) / plan.goal.amount, 0, 1);
+  return {
+    ...getSegmentLength(recording),
+    kind,
+    intervalNumber,
+    planIndex,
+    plan,
+    remaining: plan && roundTo(plan.goal.amount * (1 - (progress ?? 0)), 3),
+    progress,
+  };
+}
+
+export function getLiveValues(recording: Recording): LiveValues {
+  const { state, position, openPause, strokeValues, nowMs } = recording;
+  const isSkiing =
+    state === "running" && !recording.isLinkLost && hasRecentStroke(strokeValues, nowMs);
+  const current = isSkiing ? getCurrentValues(strokeValues, nowMs) : NO_CURRENT_VALUES;
+  const work = getWorkTotal(recording);
+  return {
+    ...current,
+    state,
+    pauseReason: recording.pauseReason,
+    isAwaitingFirstStroke: recording.isAwaitingFirstStroke,
+    isLinkLost: recording.isLinkLost,
+    movingSeconds: roundTo(position.seconds, 3),
+    pausedSeconds: openPause && state !== "running" ? (nowMs - openPause.startedAtMs) / 1000 : 0,
+    distanceM: roundTo(position.distanceM, 3),
+    strokes: recording.strokes,
+    consecutiveStrokes: isSkiing ? strokeValues.consecutiveStrokes : 0,
+    strokesWhilePaused: state === "paused" ? (openPause?.strokes ?? 0) : 0,
+    paceSeconds: getPaceSeconds(1, current.speedMps ?? 0),
+    avgPaceSeconds: getPaceSeconds(work.seconds, work.distanceM),
+    hasPower: strokeValues.hasPower,
+    hr: getHeartRate(recording.heartRates, nowMs),
+    kcal: getKcal(recording),
+    dragFactor: strokeValues.dragFactor,
+    segment: getLiveSegment(recording),
+    lastInterval: recording.lastInterval,
+  };
+}

@@ -1,0 +1,58 @@
+import { createDistanceCounter } from "./distanceCounter";
+import { addHeartRate } from "./heartRate";
+import { applyDistanceReading } from "./monitorDistance";
+import { applyMonitorTotal } from "./monitorIntervals";
+import type { MonitorSample } from "./monitorSample";
+import { noteActivity } from "./pauses";
+import type { Recording } from "./recording";
+import { hasStrokeCount, readStrokes } from "./strokeCounter";
+import { mergeStrokeValues, noteStrokes } from "./strokeValues";
+
+/** Whether `sample` shows skiing on a monitor that sends no stroke count. */
+function showsUncountedStroke(recording: Recording, sample: MonitorSample): boolean {
+  const { strokeCounter, distanceCounter, strokeValues } = recording;
+  if (hasStrokeCount(strokeCounter) || !distanceCounter?.isRising) return false;
+  if (strokeCounter.isDriving === null) return distanceCounter.readAtMs === recording.nowMs;
+  // Status packets can miss a short drive, but a PM5 changes its speed only at a stroke.
+  const { speedMps } = strokeValues;
+  return speedMps !== null && (sample.speedMps ?? speedMps) !== speedMps;
+}
+
+function applyStrokesWhilePaused(recording: Recording, newStrokes: number): Recording {
+  const { openPause, pauseReason } = recording;
+  // A jump in the count belongs to the gap that an involuntary pause credits.
+  const gapStrokes = pauseReason === "manual" ? 0 : Math.max(0, newStrokes - 1);
+  return {
+    ...recording,
+    strokes: recording.strokes + gapStrokes,
+    openPause: openPause && { ...openPause, strokes: openPause.strokes + newStrokes - gapStrokes },
+  };
+}
+
+function applyStrokes(recording: Recording, sample: MonitorSample): Recording {
+  const { counter, newStrokes } = readStrokes(recording.strokeCounter, sample, recording.nowMs);
+  const read =
+    counter === recording.strokeCounter ? recording : { ...recording, strokeCounter: counter };
+  if (newStrokes === 0 && !showsUncountedStroke(read, sample)) return read;
+  if (read.state === "paused") return applyStrokesWhilePaused(read, Math.max(1, newStrokes));
+
+  const counted = {
+    ...read,
+    strokes: read.strokes + newStrokes,
+    strokeValues: noteStrokes(read.strokeValues, newStrokes, read.nowMs),
+  };
+  // The packet of a piece's last stroke can arrive after the piece has ended.
+  return read.distanceCounter?.phase === "ended" ? counted : noteActivity(counted);
+}
+
+export function applyMonitorSample(recording: Recording, sample: MonitorSample): Recording {
+  const { nowMs } = recording;
+  const heartRates = addHeartRate(recording.heartRates, "monitor", sample.hr ?? 0, nowMs);
+  let next = heartRates === recording.heartRates ? recording : { ...recording, heartRates };
+  if (sample.distanceM !== undefined) {
+    next = applyDistanceReading(next, createDistanceCounter(sample, sample.distanceM, nowMs));
+  }
+  if (next.state === "finished") return next;
+  next = applyStrokes(applyMonitorTotal(next, sample), sample);
+  return { ...next, strokeValues: mergeStrokeValues(next.strokeValues, sample) };
+}

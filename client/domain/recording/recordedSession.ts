@@ -1,0 +1,82 @@
+import { getMean, roundTo } from "@/domain/session/arithmetic";
+import { findFastestWindows } from "@/domain/session/fastestWindow";
+import { getStrokeRate } from "@/domain/session/pace";
+import type { RecordedSession } from "@/domain/session/recordedSession";
+import type { Session } from "@/domain/session/session";
+import type { Timeline } from "@/domain/session/timeline";
+import { getLength, getWorkSegments, sliceColumn } from "@/domain/session/timelineLookup";
+
+import { getKcal } from "./measuredEnergy";
+import type { Recording } from "./recording";
+import { mergeChunks } from "./recordingChunk";
+
+type WorkSummary = Pick<
+  Session,
+  "workSeconds" | "workDistanceM" | "intervalCount" | "avgSpm" | "avgPowerW" | "avgHr"
+>;
+
+function buildTimeline(recording: Recording): Timeline {
+  const { segmentStarts, ...entries } = mergeChunks([...recording.chunks, recording.openChunk]);
+  const starts = [...segmentStarts, recording.segment];
+  const segments = starts.map(({ kind, start, plan, strokesBefore }, index) => {
+    const next = starts[index + 1];
+    const strokes = (next?.strokesBefore ?? recording.strokes) - strokesBefore;
+    return { kind, start, end: next?.start ?? recording.position, strokes, plan };
+  });
+  return { ...entries, segments };
+}
+
+function summarizeWork(timeline: Timeline): WorkSummary {
+  const segments = getWorkSegments(timeline);
+  const lengths = segments.map(getLength);
+  const seconds = lengths.reduce((sum, length) => sum + length.seconds, 0);
+  const distanceM = lengths.reduce((sum, length) => sum + length.distanceM, 0);
+  const strokes = segments.reduce((sum, segment) => sum + segment.strokes, 0);
+  const getWorkMean = (column: (number | null)[], decimalCount: number): number | null => {
+    const mean = getMean(
+      segments.flatMap(({ start, end }) => sliceColumn(column, start.seconds, end.seconds)),
+    );
+    return mean === null ? null : roundTo(mean, decimalCount);
+  };
+  return {
+    workSeconds: roundTo(seconds, 3),
+    workDistanceM: roundTo(distanceM, 3),
+    intervalCount: Math.max(1, lengths.filter((length) => length.distanceM > 0).length),
+    avgSpm: roundTo(getStrokeRate(seconds, strokes), 1),
+    avgPowerW: getWorkMean(timeline.samples.powerW, 1),
+    avgHr: getWorkMean(timeline.samples.hr, 0),
+  };
+}
+
+/** The session as recorded so far. It takes linear time, so live screens use `getLiveValues`. */
+export function buildRecordedSession(recording: Recording): RecordedSession {
+  const { options, position } = recording;
+  const timeline = buildTimeline(recording);
+  const maxHr = timeline.samples.hr.reduce((maximum: number, hr) => Math.max(maximum, hr ?? 0), 0);
+  const durationMs = Math.max(recording.nowMs, position.seconds * 1000);
+  const session: Session = {
+    id: options.id,
+    startedAt: new Date(options.startedAtMs).toISOString(),
+    endedAt: new Date(options.startedAtMs + durationMs).toISOString(),
+    utcOffsetMinutes: options.utcOffsetMinutes,
+    source: options.source,
+    mode: options.arcadeTarget === null ? "free" : "arcade",
+    arcadeTarget: options.arcadeTarget,
+    ghost: options.ghost,
+    state: recording.state,
+    movingSeconds: Math.floor(roundTo(position.seconds, 3)),
+    distanceM: roundTo(position.distanceM, 3),
+    strokes: recording.strokes,
+    ...summarizeWork(timeline),
+    kcal: roundTo(getKcal(recording), 1),
+    maxHr: maxHr > 0 ? maxHr : null,
+    dragFactor: recording.strokeValues.dragFactor,
+    fastestWindows: findFastestWindows(timeline),
+    title: options.title,
+    note: "",
+    healthWorkoutId: null,
+    distanceEstimated: options.source === "watch",
+    logbookId: null,
+  };
+  return { session, timeline };
+}

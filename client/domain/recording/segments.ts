@@ -1,0 +1,61 @@
+import type { SegmentGoal, SegmentKind } from "@/domain/session/plannedSegment";
+import type { TimelinePoint } from "@/domain/session/timeline";
+import { getLength } from "@/domain/session/timelineLookup";
+
+import { appendEntry, type Recording } from "./recording";
+
+export function addPoints(first: TimelinePoint, second: TimelinePoint): TimelinePoint {
+  return { seconds: first.seconds + second.seconds, distanceM: first.distanceM + second.distanceM };
+}
+
+export function getSegmentLength({ segment, position }: Recording): TimelinePoint {
+  return getLength({ start: segment.start, end: position });
+}
+
+/** How much of `unit` the open segment has covered. */
+export function getSegmentAmount(recording: Recording, unit: SegmentGoal["unit"]): number {
+  if (unit === "kcal") return recording.estimatedKcal - recording.segment.kcalBefore;
+  const { seconds, distanceM } = getSegmentLength(recording);
+  return unit === "meters" ? distanceM : seconds;
+}
+
+/** The total of all work so far, the open segment included. */
+export function getWorkTotal(recording: Recording): TimelinePoint {
+  const { completedWork, segment } = recording;
+  if (segment.kind === "rest") return completedWork;
+  return addPoints(completedWork, getSegmentLength(recording));
+}
+
+/** Ends the open segment at the current position. `planIndex` is null outside a plan. */
+export function startSegment(
+  recording: Recording,
+  kind: SegmentKind,
+  planIndex: number | null,
+): Recording {
+  const { segment, strokes } = recording;
+  const result = {
+    ...getSegmentLength(recording),
+    number: segment.intervalNumber,
+    strokes: strokes - segment.strokesBefore,
+  };
+  return {
+    ...appendEntry(recording, "segmentStarts", {
+      kind: segment.kind,
+      start: segment.start,
+      plan: segment.plan,
+      strokesBefore: segment.strokesBefore,
+    }),
+    completedWork: getWorkTotal(recording),
+    lastInterval: segment.kind === "work" ? result : recording.lastInterval,
+    segment: {
+      kind,
+      start: recording.position,
+      plan: planIndex === null ? null : (recording.options.plan[planIndex] ?? null),
+      strokesBefore: strokes,
+      kcalBefore: recording.estimatedKcal,
+      intervalNumber: segment.intervalNumber + (kind === "work" ? 1 : 0),
+      planIndex,
+      isMonitorInterval: false,
+    },
+  };
+}

@@ -1,0 +1,30 @@
+/** The tolerance for comparing sums of distances or times, which carry floating-point error. */
+export const EPSILON = 1e-6;
+
+export function roundTo(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  return Math.round(value * scale) / scale;
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** The mean of the values that are not null, or null when there is none. */
+export function getMean(values: readonly (number | null)[]): number | null {
+  const numbers = values.filter((value) => value !== null);
+  if (numbers.length === 0) return null;
+  return numbers.reduce((sum, value) => sum + value, 0) / numbers.length;
+}
+
+/** The first index in `0..length` at which the monotonic `predicate` holds, by binary search. */
+export function findFirstIndex(length: number, predicate: (index: number) => boolean): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (predicate(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

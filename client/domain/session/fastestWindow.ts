@@ -1,0 +1,111 @@
+import { isPlausibleScore } from "@shared/plausibility";
+
+import { EPSILON, findFirstIndex, roundTo } from "./arithmetic";
+import { buildDistanceCurve, type DistanceCurve, interpolateSeconds } from "./distanceCurve";
+import { type FastestWindow, RACE_DISTANCES_M, type Session } from "./session";
+import { type Gap, MAXIMUM_BRIDGED_GAP_SECONDS, type Timeline } from "./timeline";
+import { getLength, getWorkSegments } from "./timelineLookup";
+
+/** The pauses and long gaps that no window may include, in order. */
+function getInterruptions({ pauses, gaps }: Timeline): Gap[] {
+  const pauseSpans = pauses.map(({ position, coastDistanceM }) => ({
+    start: position,
+    end: { ...position, distanceM: position.distanceM + coastDistanceM },
+  }));
+  const longGaps = gaps.filter((gap) => getLength(gap).seconds > MAXIMUM_BRIDGED_GAP_SECONDS);
+  return [...pauseSpans, ...longGaps].sort((a, b) => a.start.seconds - b.start.seconds);
+}
+
+/** One curve for each uninterrupted part of a work segment. */
+function buildContinuousCurves(timeline: Timeline): DistanceCurve[] {
+  const interruptions = getInterruptions(timeline);
+  const curves: DistanceCurve[] = [];
+  let firstIndex = 0;
+  for (const segment of getWorkSegments(timeline)) {
+    while ((interruptions[firstIndex]?.end.seconds ?? Infinity) < segment.start.seconds) {
+      firstIndex++;
+    }
+    const endIndex = findFirstIndex(
+      interruptions.length,
+      (index) => (interruptions[index]?.start.seconds ?? 0) > segment.end.seconds,
+    );
+    const segmentEnd = { start: segment.end, end: segment.end };
+    let { start } = segment;
+    for (const interruption of [...interruptions.slice(firstIndex, endIndex), segmentEnd]) {
+      if (interruption.start.seconds > start.seconds) {
+        curves.push(buildDistanceCurve(timeline, start, interruption.start));
+      }
+      start = {
+        seconds: Math.max(start.seconds, interruption.end.seconds),
+        distanceM: Math.max(start.distanceM, interruption.end.distanceM),
+      };
+    }
+  }
+  return curves;
+}
+
+/**
+ * A window's duration is piecewise linear in its start, so the fastest one starts or ends on a
+ * point of the curve. Each of the two cases takes one pass with two indexes.
+ */
+function searchCurve(curve: DistanceCurve, lengthM: number): FastestWindow {
+  const { seconds, distanceM } = curve;
+  const pointCount = distanceM.length;
+  let bestStart = 0;
+  let bestDuration = Infinity;
+
+  for (let startIndex = 0, endIndex = 1; startIndex < pointCount; startIndex++) {
+    const endM = (distanceM[startIndex] ?? 0) + lengthM;
+    while (endIndex < pointCount && (distanceM[endIndex] ?? 0) < endM - EPSILON) endIndex++;
+    if (endIndex === pointCount) break;
+    const start = seconds[startIndex] ?? 0;
+    const duration = interpolateSeconds(curve, endIndex, endM) - start;
+    if (duration < bestDuration) {
+      bestStart = start;
+      bestDuration = duration;
+    }
+  }
+
+  for (let endIndex = pointCount - 1, startIndex = endIndex; endIndex >= 0; endIndex--) {
+    const startM = (distanceM[endIndex] ?? 0) - lengthM;
+    while (startIndex >= 0 && (distanceM[startIndex] ?? 0) > startM + EPSILON) startIndex--;
+    if (startIndex < 0) break;
+    const start = interpolateSeconds(curve, startIndex + 1, startM);
+    const duration = (seconds[endIndex] ?? 0) - start;
+    if (duration < bestDuration) {
+      bestStart = start;
+      bestDuration = duration;
+    }
+  }
+  return { startSeconds: bestStart, seconds: bestDuration };
+}
+
+function searchCurves(curves: DistanceCurve[], lengthM: number): FastestWindow | null {
+  let fastest: FastestWindow | null = null;
+  for (const curve of curves) {
+    const candidate = searchCurve(curve, lengthM);
+    if (candidate.seconds < (fastest?.seconds ?? Infinity)) fastest = candidate;
+  }
+  return fastest;
+}
+
+/** The fastest continuous `distanceM` of work, or null when the session has none that long. */
+export function findFastestWindow(timeline: Timeline, distanceM: number): FastestWindow | null {
+  return searchCurves(buildContinuousCurves(timeline), distanceM);
+}
+
+/** The fastest window of each race distance, to 0.01 s. An implausible time is left out. */
+export function findFastestWindows(timeline: Timeline): Session["fastestWindows"] {
+  const curves = buildContinuousCurves(timeline);
+  const windows: Session["fastestWindows"] = {};
+  for (const distanceM of RACE_DISTANCES_M) {
+    const fastest = searchCurves(curves, distanceM);
+    if (fastest && isPlausibleScore(`t${distanceM}`, fastest.seconds)) {
+      windows[distanceM] = {
+        startSeconds: roundTo(fastest.startSeconds, 2),
+        seconds: roundTo(fastest.seconds, 2),
+      };
+    }
+  }
+  return windows;
+}

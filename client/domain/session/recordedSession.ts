@@ -1,0 +1,7 @@
+import type { Session } from "./session";
+import type { Timeline } from "./timeline";
+
+export interface RecordedSession {
+  session: Session;
+  timeline: Timeline;
+}

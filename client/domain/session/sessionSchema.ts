@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { RACE_DISTANCES_M, SESSION_SOURCES, type Session } from "./session";
+import { SESSION_STATES } from "./sessionState";
+
+const amountSchema = z.number().nonnegative();
+
+const fastestWindowSchema = z.object({ startSeconds: amountSchema, seconds: amountSchema });
+
+export const sessionSchema = z.object({
+  id: z.string().min(1),
+  startedAt: z.iso.datetime(),
+  endedAt: z.iso.datetime(),
+  utcOffsetMinutes: z.number(),
+  source: z.enum(SESSION_SOURCES),
+  mode: z.enum(["free", "arcade"]),
+  arcadeTarget: z.literal(RACE_DISTANCES_M).nullable(),
+  ghost: z
+    .object({
+      kind: z.enum(["personalBest", "defaultPace", "friend"]),
+      nickname: z.string().nullable(),
+      seconds: amountSchema,
+    })
+    .nullable(),
+  state: z.enum(SESSION_STATES),
+  movingSeconds: amountSchema,
+  distanceM: amountSchema,
+  workSeconds: amountSchema,
+  workDistanceM: amountSchema,
+  intervalCount: amountSchema,
+  strokes: amountSchema,
+  avgSpm: amountSchema,
+  avgPowerW: amountSchema.nullable(),
+  kcal: amountSchema,
+  avgHr: amountSchema.nullable(),
+  maxHr: amountSchema.nullable(),
+  dragFactor: amountSchema.nullable(),
+  fastestWindows: z.object({
+    500: fastestWindowSchema.optional(),
+    1000: fastestWindowSchema.optional(),
+    2000: fastestWindowSchema.optional(),
+  }),
+  title: z.string(),
+  note: z.string(),
+  healthWorkoutId: z.string().nullable(),
+  distanceEstimated: z.boolean(),
+  logbookId: z.string().nullable(),
+}) satisfies z.ZodType<Session>;
