@@ -4,6 +4,7 @@ import type { PlannedSegment, SegmentKind } from "@/domain/session/plannedSegmen
 import type { SessionState } from "@/domain/session/sessionState";
 
 import { getHeartRate } from "./heartRate";
+import { getSplitProgress } from "./liveSplit";
 import { getKcal } from "./measuredEnergy";
 import type { Recording } from "./recording";
 import { getSegmentAmount, getSegmentLength, getWorkTotal } from "./segments";
@@ -51,6 +52,11 @@ export interface LiveValues extends CurrentValues {
   hr: number | null;
   kcal: number;
   dragFactor: number | null;
+  completedSplitCount: number;
+  /** The time of the latest complete 500 m. */
+  lastSplitSeconds: number | null;
+  /** From 0 to 1 within the current 500 m. */
+  splitProgress: number;
   segment: LiveSegment;
   /** The latest completed work segment. */
   lastInterval: Recording["lastInterval"];
@@ -95,6 +101,9 @@ export function getLiveValues(recording: Recording): LiveValues {
     hr: getHeartRate(recording.heartRates, nowMs),
     kcal: getKcal(recording),
     dragFactor: strokeValues.dragFactor,
+    completedSplitCount: recording.split.completedCount,
+    lastSplitSeconds: recording.split.lastSeconds,
+    splitProgress: getSplitProgress(recording.split, work.distanceM),
     segment: getLiveSegment(recording),
     lastInterval: recording.lastInterval,
   };

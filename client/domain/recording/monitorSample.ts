@@ -47,4 +47,5 @@ export interface MonitorSample {
   splitTotal?: SplitTotal;
   workoutTotal?: WorkoutTotal;
   driveLengthM?: number;
+  strokeDistanceM?: number;
 }

@@ -7,9 +7,10 @@ import { getLength } from "@/domain/session/timelineLookup";
 
 import { MAXIMUM_SPEED_MPS } from "./distanceCounter";
 import { getHeartRate } from "./heartRate";
+import { advanceSplit } from "./liveSplit";
 import type { Recording } from "./recording";
 import { appendSample, CHUNK_SAMPLE_COUNT, createEmptyChunk, type Sample } from "./recordingChunk";
-import { addPoints, getSegmentAmount, startSegment } from "./segments";
+import { addPoints, getSegmentAmount, getWorkTotal, startSegment } from "./segments";
 import { getCurrentValues } from "./strokeValues";
 
 const MAXIMUM_SESSION_SECONDS = 24 * 60 * 60;
@@ -56,7 +57,11 @@ function applyStep(recording: Recording, step: Step): Recording {
     }
   }
   const estimatedKcal = recording.estimatedKcal + getStepKcal(recording, step);
-  return { ...recording, position, estimatedKcal, openChunk, chunks };
+  const split =
+    recording.segment.kind === "work"
+      ? advanceSplit(recording.split, getWorkTotal(recording), step)
+      : recording.split;
+  return { ...recording, position, estimatedKcal, split, openChunk, chunks };
 }
 
 /** The fraction of a step of `stepAmount` that covers `remaining`, or Infinity if it falls short. */

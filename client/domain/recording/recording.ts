@@ -6,6 +6,7 @@ import { plannedSegmentSchema, timelinePointSchema } from "@/domain/session/time
 
 import { distanceCounterSchema } from "./distanceCounter";
 import { heartRatesSchema } from "./heartRate";
+import { liveSplitSchema } from "./liveSplit";
 import {
   appendSample,
   createEmptyChunk,
@@ -79,6 +80,7 @@ export const recordingStateSchema = z.object({
   segment: openSegmentSchema,
   /** The total of the work segments before `segment`. */
   completedWork: timelinePointSchema,
+  split: liveSplitSchema,
   lastInterval: timelinePointSchema.extend({ number: z.number(), strokes: z.number() }).nullable(),
   /** Present whenever moving time stands still, which includes the wait for the first stroke. */
   openPause: openPauseSchema.nullable(),
@@ -130,6 +132,7 @@ export function startRecording(options: RecordingOptions): Recording {
       isMonitorInterval: false,
     },
     completedWork: origin,
+    split: { completedCount: 0, startSeconds: 0, lastSeconds: null },
     lastInterval: null,
     openPause: isAwaitingFirstStroke
       ? { position: origin, startedAtMs: 0, pendingStep: null, strokes: 0 }

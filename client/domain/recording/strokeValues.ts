@@ -24,18 +24,23 @@ export const strokeValuesSchema = z.object({
   hasPower: z.boolean(),
   dragFactor: z.number().nullable(),
   driveLengthM: z.number().nullable(),
+  strokeDistanceM: z.number().nullable(),
 });
 
 /** The latest values that describe a stroke. A monitor repeats them after the athlete stops. */
 export type StrokeValues = z.infer<typeof strokeValuesSchema>;
 
-export type CurrentValues = Pick<StrokeValues, "spm" | "speedMps" | "powerW" | "driveLengthM">;
+export type CurrentValues = Pick<
+  StrokeValues,
+  "spm" | "speedMps" | "powerW" | "driveLengthM" | "strokeDistanceM"
+>;
 
 export const NO_CURRENT_VALUES: CurrentValues = {
   spm: null,
   speedMps: null,
   powerW: null,
   driveLengthM: null,
+  strokeDistanceM: null,
 };
 
 export function createStrokeValues(): StrokeValues {
@@ -93,6 +98,7 @@ export function mergeStrokeValues(values: StrokeValues, sample: MonitorSample): 
     // The drag factor is 0 until the monitor has measured it.
     dragFactor: sample.dragFactor || values.dragFactor,
     driveLengthM: sample.driveLengthM || values.driveLengthM,
+    strokeDistanceM: sample.strokeDistanceM || values.strokeDistanceM,
   };
 }
 
@@ -104,5 +110,6 @@ export function getCurrentValues(values: StrokeValues, nowMs: number): CurrentVa
     speedMps: values.speedMps || values.derivedSpeedMps,
     powerW: values.hasPower ? values.powerW : null,
     driveLengthM: values.driveLengthM,
+    strokeDistanceM: values.strokeDistanceM,
   };
 }
