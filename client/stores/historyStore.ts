@@ -14,6 +14,7 @@ import {
   type SessionKey,
   type SessionRecord,
 } from "@/services/storage/sessions/sessionRepository";
+import { didResolve } from "@/utils/didResolve";
 
 import { createFollowUpDispatcher, type FollowUpListener } from "./historyFollowUps";
 import type { ToastStore } from "./toastStore";
@@ -107,16 +108,11 @@ export function createHistoryStore(dependencies: {
       change: Promise<unknown>,
       failureKey: "sessionNotSaved" | "changeNotSaved" | "sessionNotDeleted",
     ): Promise<boolean> {
-      try {
-        await change;
-        return true;
-      } catch {
-        toast.getState().showToast("error", i18n.t(`storage:${failureKey}`));
-        return false;
-      } finally {
-        set({ sessions: repository.getSessions() });
-        dispatcher.dispatchFollowUps();
-      }
+      const isStored = await didResolve(change);
+      if (!isStored) toast.getState().showToast("error", i18n.t(`storage:${failureKey}`));
+      set({ sessions: repository.getSessions() });
+      dispatcher.dispatchFollowUps();
+      return isStored;
     }
 
     return {

@@ -1,9 +1,10 @@
 import { millisecondsInWeek } from "date-fns/constants";
 import { z } from "zod";
 
+import { sessionSchema } from "@/domain/session/sessionSchema";
+
 import type { AppStorage } from "../appStorage";
 import { createStoredValue } from "../storedValue";
-import { sessionSchema } from "./sessionSchema";
 
 const PAGE_KEY_PREFIX = "history:page:";
 

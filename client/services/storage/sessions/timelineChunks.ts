@@ -1,8 +1,12 @@
 import type { Timeline } from "@/domain/session/timeline";
 
 import type { AppStorage } from "../appStorage";
-import { decodeTimeline, encodeTimeline } from "./timelineEncoding";
-import { encodedTimelineSchema, type EncodedTimeline } from "./timelineSchema";
+import {
+  decodeTimeline,
+  encodedTimelineSchema,
+  encodeTimeline,
+  type EncodedTimeline,
+} from "./timelineEncoding";
 
 export const TIMELINE_KEY_PREFIX = "history:timeline:";
 

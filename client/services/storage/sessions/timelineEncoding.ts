@@ -1,6 +1,26 @@
-import type { Timeline } from "@/domain/session/timeline";
+import { z } from "zod";
 
-import type { EncodedTimeline } from "./timelineSchema";
+import type { Timeline } from "@/domain/session/timeline";
+import { timelineSchema } from "@/domain/session/timelineSchema";
+
+/** A timeline, or one chunk of it, with the samples as integer columns. */
+export const encodedTimelineSchema = timelineSchema
+  .omit({ samples: true })
+  .extend({
+    /** The increase since the previous sample. */
+    distanceDeltaCm: z.array(z.int()),
+    spmTenths: z.array(z.int().nonnegative()),
+    speedCmps: z.array(z.int().nonnegative()),
+    powerW: z.array(z.int().nonnegative().nullable()),
+    hr: z.array(z.int().nonnegative().nullable()),
+  })
+  .refine(
+    ({ distanceDeltaCm, spmTenths, speedCmps, powerW, hr }) =>
+      [spmTenths, speedCmps, powerW, hr].every(({ length }) => length === distanceDeltaCm.length),
+    "Sample columns differ in length",
+  );
+
+export type EncodedTimeline = z.infer<typeof encodedTimelineSchema>;
 
 const CM_PER_M = 100;
 const TENTHS_PER_UNIT = 10;

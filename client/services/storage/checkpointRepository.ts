@@ -1,0 +1,75 @@
+import {
+  checkpointSchema,
+  getCheckpoint,
+  recordingChunkSchema,
+  recoverRecording,
+} from "@/domain/recording/checkpoint";
+import type { Recording } from "@/domain/recording/recording";
+import { createSerialExecutor } from "@/utils/serialExecutor";
+
+import type { AppStorage } from "./appStorage";
+
+/** Stores the one recording that is not yet saved. Calls run in order, and reject on failure. */
+export interface CheckpointRepository {
+  readRecording(atMs: number): Promise<Recording | null>;
+  /** Writes the checkpoint and the chunks sealed since the last call, so its cost is bounded. */
+  writeRecording(recording: Recording): Promise<void>;
+  removeRecording(sessionId: string): Promise<void>;
+}
+
+const CHECKPOINT_KEY = "recording:checkpoint";
+const CHECKPOINT_FORMAT = { version: 1, schema: checkpointSchema };
+const CHUNK_FORMAT = { version: 1, schema: recordingChunkSchema };
+
+function getChunkKey(sessionId: string, chunkIndex: number): string {
+  return `recording:chunk:${sessionId}:${chunkIndex}`;
+}
+
+function getChunkKeys(sessionId: string, chunkCount: number): string[] {
+  return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(sessionId, chunkIndex));
+}
+
+export function createCheckpointRepository(storage: AppStorage): CheckpointRepository {
+  const runSerially = createSerialExecutor();
+  let storedChunkCount = 0;
+
+  async function readRecording(atMs: number): Promise<Recording | null> {
+    const checkpoint = await storage.readValue(CHECKPOINT_KEY, CHECKPOINT_FORMAT);
+    if (!checkpoint) return null;
+    const keys = getChunkKeys(checkpoint.options.id, checkpoint.chunkCount);
+    const chunks = await Promise.all(keys.map((key) => storage.readValue(key, CHUNK_FORMAT)));
+    if (!chunks.every((chunk) => chunk !== null)) {
+      await Promise.all([...keys, CHECKPOINT_KEY].map(storage.quarantineKey));
+      return null;
+    }
+    storedChunkCount = chunks.length;
+    return recoverRecording(checkpoint, chunks, atMs);
+  }
+
+  async function writeRecording(recording: Recording): Promise<void> {
+    const { options, chunks } = recording;
+    // Two writes, because one `multiSet` is not atomic on iOS.
+    await storage.writeValues(
+      chunks
+        .slice(storedChunkCount)
+        .map((chunk, offset) => [getChunkKey(options.id, storedChunkCount + offset), chunk]),
+      CHUNK_FORMAT,
+    );
+    storedChunkCount = chunks.length;
+    await storage.writeValues([[CHECKPOINT_KEY, getCheckpoint(recording)]], CHECKPOINT_FORMAT);
+  }
+
+  async function removeRecording(sessionId: string): Promise<void> {
+    const chunkKeys = getChunkKeys(sessionId, storedChunkCount);
+    storedChunkCount = 0;
+    await storage.removeKeys([CHECKPOINT_KEY]);
+    // Chunks that stay behind only take up space.
+    await storage.removeKeys(chunkKeys).catch(() => undefined);
+  }
+
+  return {
+    readRecording: (atMs) => runSerially(() => readRecording(atMs)),
+    writeRecording: (recording) => runSerially(() => writeRecording(recording)),
+    removeRecording: (sessionId) => runSerially(() => removeRecording(sessionId)),
+  };
+}

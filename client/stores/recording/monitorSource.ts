@@ -1,0 +1,40 @@
+import { i18n } from "@/locales/i18n";
+import type { MonitorService } from "@/services/monitor/monitorService";
+
+import type { MonitorStore } from "../monitorStore";
+import type { RecordingSource } from "./recordingSource";
+
+export function createMonitorSource(dependencies: {
+  monitorService: MonitorService;
+  monitor: MonitorStore;
+}): RecordingSource {
+  const { monitorService, monitor } = dependencies;
+
+  return {
+    async connect() {
+      const failure = await monitor.getState().connectMonitor();
+      return failure && i18n.t(`monitor:failure.${failure}`);
+    },
+    attach(_options, dispatch) {
+      let lastDeviceId = monitorService.getLink().deviceId;
+      const subscriptions = [
+        monitorService.onSample((sample) => dispatch({ type: "monitorSample", sample })),
+        monitorService.onLinkChange(({ status, deviceId }) => {
+          if (status === "reconnecting") dispatch({ type: "linkLost" });
+          if (status === "disconnected") dispatch({ type: "linkTimeout" });
+          if (status === "connected") {
+            if (lastDeviceId && deviceId !== lastDeviceId) dispatch({ type: "monitorChanged" });
+            lastDeviceId = deviceId;
+          }
+        }),
+      ];
+      monitor.getState().setSessionActive(true);
+      return {
+        detach() {
+          subscriptions.forEach((unsubscribe) => unsubscribe());
+          monitor.getState().setSessionActive(false);
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,178 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { getLiveValues } from "@/domain/recording/liveValues";
+import { buildRecordedSession } from "@/domain/recording/recordedSession";
+import { startRecording, type Recording } from "@/domain/recording/recording";
+import { canSaveSession } from "@/domain/session/minimumLength";
+import type { SessionSource } from "@/domain/session/session";
+import { i18n } from "@/locales/i18n";
+import type { Clock } from "@/services/clock/clock";
+import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
+import type { RandomSource } from "@/services/random/randomSource";
+import type { AppStorage } from "@/services/storage/appStorage";
+import { createCheckpointRepository } from "@/services/storage/checkpointRepository";
+import { didResolve } from "@/utils/didResolve";
+
+import type { HistoryStore } from "./historyStore";
+import { buildRecordingOptions, DEFAULT_SOURCE } from "./recording/recordingOptions";
+import { startRecordingRunner, type RecordingRunner } from "./recording/recordingRunner";
+import type { RecordingSource } from "./recording/recordingSource";
+import type { RecordingState, StartOptions } from "./recording/recordingState";
+import type { SettingsStore } from "./settingsStore";
+import type { ToastStore } from "./toastStore";
+
+export type RecordingStore = StoreApi<RecordingState>;
+
+const IDLE_STATE = {
+  sessionState: "idle",
+  options: null,
+  live: null,
+  finished: null,
+  hasCheckpointFailed: false,
+} satisfies Partial<RecordingState>;
+
+export function createRecordingStore(dependencies: {
+  storage: AppStorage;
+  clock: Clock;
+  random: RandomSource;
+  lifecycle: AppLifecycle;
+  toast: ToastStore;
+  settings: SettingsStore;
+  history: HistoryStore;
+  sources: Partial<Record<SessionSource, RecordingSource>>;
+}): RecordingStore {
+  const { storage, clock, random, lifecycle, toast, settings, history, sources } = dependencies;
+  const checkpoints = createCheckpointRepository(storage);
+  let runner: RecordingRunner | null = null;
+  let healthWeightKg: number | null = null;
+  // Until the stored checkpoint has been read, a new session would overwrite it.
+  let isCheckpointLoaded = false;
+
+  const store = createStore<RecordingState>(() => ({
+    ...IDLE_STATE,
+    isConnecting: false,
+    isClosing: false,
+    load: loadCheckpoint,
+    start: (options = {}) => runExclusively("isConnecting", () => startSession(options)),
+    pause: () => runner?.runCommand("pause"),
+    resume: () => runExclusively("isConnecting", resumeSession),
+    stop: () => runner?.runCommand("stop"),
+    save: () => runExclusively("isClosing", saveSession),
+    discard: () => runExclusively("isClosing", discardSession),
+    reportHeartRate: (source, bpm) => runner?.dispatch({ type: "heartRate", source, bpm }),
+    reportActiveEnergy: (kcal) => runner?.dispatch({ type: "activeEnergy", kcal }),
+    reportHealthWeight(weightKg) {
+      healthWeightKg = weightKg;
+    },
+  }));
+
+  /** Runs `action` with `flag` set, unless it is already set. */
+  async function runExclusively(
+    flag: "isConnecting" | "isClosing",
+    action: () => Promise<boolean>,
+  ): Promise<boolean> {
+    if (store.getState()[flag]) return false;
+    store.setState({ [flag]: true });
+    return action().finally(() => store.setState({ [flag]: false }));
+  }
+
+  function reportFailure(message: string): false {
+    toast.getState().showToast("error", message);
+    return false;
+  }
+
+  function getSource(name: SessionSource): RecordingSource {
+    const source = sources[name];
+    if (!source) throw new Error(`sources has no entry for "${name}"`);
+    return source;
+  }
+
+  function publishRecording(recording: Recording): void {
+    store.setState({
+      sessionState: recording.state,
+      options: recording.options,
+      live: getLiveValues(recording),
+      finished: recording.state === "finished" ? buildRecordedSession(recording) : null,
+    });
+  }
+
+  async function writeCheckpoint(recording: Recording): Promise<void> {
+    const isWritten = await didResolve(checkpoints.writeRecording(recording));
+    store.setState({ hasCheckpointFailed: !isWritten });
+  }
+
+  function runRecording(initialRecording: Recording): void {
+    runner = startRecordingRunner({
+      initialRecording,
+      source: getSource(initialRecording.options.source),
+      clock,
+      lifecycle,
+      onChange: publishRecording,
+      onCheckpoint: (recording) => void writeCheckpoint(recording),
+    });
+    publishRecording(initialRecording);
+  }
+
+  async function reopenStoredRecording(): Promise<void> {
+    const recording = await checkpoints.readRecording(clock.getEpochMs());
+    if (!recording) return;
+    // A crash can fall between saving a session and removing its checkpoint.
+    const isSaved = await history.getState().hasSession(buildRecordedSession(recording).session);
+    if (isSaved) await checkpoints.removeRecording(recording.options.id);
+    else if (recording.state === "finished") publishRecording(recording);
+    else runRecording(recording);
+  }
+
+  async function loadCheckpoint(): Promise<void> {
+    isCheckpointLoaded ||= await didResolve(reopenStoredRecording());
+  }
+
+  async function startSession(options: StartOptions): Promise<boolean> {
+    await loadCheckpoint();
+    if (!isCheckpointLoaded) return reportFailure(i18n.t("recording:storageUnreadable"));
+    const { sessionState } = store.getState();
+    if (sessionState === "finished") return reportFailure(i18n.t("recording:reviewPending"));
+    if (sessionState !== "idle") return false;
+
+    const failureMessage = await getSource(options.source ?? DEFAULT_SOURCE).connect();
+    if (failureMessage) return reportFailure(failureMessage);
+
+    const context = { clock, random, healthWeightKg, settings: settings.getState().settings };
+    const recording = startRecording(buildRecordingOptions(options, context));
+    void writeCheckpoint(recording);
+    runRecording(recording);
+    return true;
+  }
+
+  async function resumeSession(): Promise<boolean> {
+    const { sessionState, options } = store.getState();
+    if (sessionState !== "paused" || !options) return false;
+    const failureMessage = await getSource(options.source).connect();
+    // The athlete can stop the session while the source connects.
+    if (store.getState().sessionState !== "paused") return false;
+    if (failureMessage) return reportFailure(failureMessage);
+    runner?.runCommand("resume");
+    return true;
+  }
+
+  async function saveSession(): Promise<boolean> {
+    const { finished } = store.getState();
+    if (!finished || !canSaveSession(finished.session)) return false;
+    if (!(await history.getState().saveSession(finished.session, finished.timeline))) return false;
+    // If this fails, the next launch finds the session in the history and removes the checkpoint.
+    await didResolve(checkpoints.removeRecording(finished.session.id));
+    store.setState(IDLE_STATE);
+    return true;
+  }
+
+  async function discardSession(): Promise<boolean> {
+    const { finished } = store.getState();
+    if (!finished) return false;
+    const isRemoved = await didResolve(checkpoints.removeRecording(finished.session.id));
+    if (!isRemoved) return reportFailure(i18n.t("recording:discardFailed"));
+    store.setState(IDLE_STATE);
+    return true;
+  }
+
+  return store;
+}
