@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { AccessibilityProps } from "react-native";
 
+import { getAveragePaceSeconds } from "@/domain/session/pace";
 import type { Session } from "@/domain/session/session";
 import { formatDurationInWords, formatPrecisePace } from "@/format/durations";
 import { formatMeters } from "@/format/quantities";
@@ -46,8 +47,7 @@ export function SessionRow({
     session.logbookId !== null && t("session.imported"),
   );
   const distance = formatMeters(session.distanceM, session.distanceEstimated);
-  const paceSeconds = (500 * session.workSeconds) / session.workDistanceM;
-  const pace = `${formatPrecisePace(paceSeconds)} ${t("units.pace")}`;
+  const pace = `${formatPrecisePace(getAveragePaceSeconds(session))} ${t("units.pace")}`;
 
   return (
     <ListRow
