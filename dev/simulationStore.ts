@@ -4,6 +4,7 @@ import type { Services } from "@/services/services";
 import { createFakePhone, type FakePhone } from "@test/fakePhone";
 
 import { startClockDriver, type ClockDriver } from "./clockDriver";
+import { followSession } from "./followSession";
 import type { LaunchOptions } from "./launchOptions";
 import { loadPersistentStorage } from "./persistentStorage";
 import { applyScenarios } from "./scenarios/applyScenarios";
@@ -39,6 +40,12 @@ async function createPhone(options: LaunchOptions): Promise<FakePhone> {
   return phone;
 }
 
+function startApp(phone: FakePhone): Pick<Simulation, "services" | "processId"> {
+  const services = phone.startProcess();
+  followSession(phone.athlete, services);
+  return { services, processId: nextProcessId++ };
+}
+
 export const simulationStore = createStore<SimulationState>((set, get) => ({
   simulation: null,
   errorMessage: null,
@@ -50,8 +57,7 @@ export const simulationStore = createStore<SimulationState>((set, get) => ({
     try {
       const phone = await createPhone(options);
       const clockDriver = startClockDriver(phone.clock, options.speed);
-      const services = phone.startProcess();
-      set({ simulation: { options, phone, clockDriver, services, processId: nextProcessId++ } });
+      set({ simulation: { options, phone, clockDriver, ...startApp(phone) } });
     } catch (error) {
       console.error(error);
       set({ errorMessage: String(error) });
@@ -68,7 +74,6 @@ export const simulationStore = createStore<SimulationState>((set, get) => ({
   restartApp() {
     const { simulation } = get();
     if (!simulation) return;
-    const services = simulation.phone.startProcess();
-    set({ simulation: { ...simulation, services, processId: nextProcessId++ } });
+    set({ simulation: { ...simulation, ...startApp(simulation.phone) } });
   },
 }));

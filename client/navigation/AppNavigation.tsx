@@ -1,11 +1,23 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from "@react-navigation/native";
+import { useMemo, useState, type ReactElement } from "react";
 
 import { useTheme } from "@/theme/useTheme";
 
 import { RootStack } from "./RootStack";
+import type { RootStackParamList } from "./routes";
+import { useSessionRouting } from "./useSessionRouting";
 
 export function AppNavigation(): ReactElement {
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useSessionRouting(navigationRef, isReady);
+
   const { colors, scheme } = useTheme();
   const theme = useMemo<Theme>(() => {
     const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
@@ -13,7 +25,12 @@ export function AppNavigation(): ReactElement {
   }, [colors, scheme]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <RootStack />
     </NavigationContainer>
   );

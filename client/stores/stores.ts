@@ -1,24 +1,30 @@
 import type { Services } from "@/services/services";
 import { createAppStorage } from "@/services/storage/appStorage";
 
+import { subscribeBackgroundSession } from "./backgroundSession";
+import { createCoachingStore, type CoachingStore } from "./coachingStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
 import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
 import { createMonitorStore, type MonitorStore } from "./monitorStore";
+import { createMonitorSource } from "./recording/monitorSource";
+import { createRecordingStore, type RecordingStore } from "./recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
 import { createToastStore, type ToastStore } from "./toastStore";
 
 export interface Stores {
+  coaching: CoachingStore;
   history: HistoryStore;
   monitor: MonitorStore;
   monitorPairing: MonitorPairingStore;
+  recording: RecordingStore;
   settings: SettingsStore;
   storageProblem: StorageProblemStore;
   toast: ToastStore;
 }
 
 export function createStores(services: Services): Stores {
-  const { clock, lifecycle, random } = services;
+  const { background, clock, haptics, lifecycle, random, voice } = services;
   const storage = createAppStorage(services);
 
   const toast = createToastStore();
@@ -39,8 +45,20 @@ export function createStores(services: Services): Stores {
     lifecycle,
     storage,
   });
+  const recording = createRecordingStore({
+    storage,
+    clock,
+    random,
+    lifecycle,
+    toast,
+    settings,
+    history,
+    sources: { monitor: createMonitorSource({ monitorService: services.monitor, monitor }) },
+  });
+  const coaching = createCoachingStore({ recording, settings, clock, haptics, voice });
+  subscribeBackgroundSession({ recording, background, lifecycle });
 
-  return { history, monitor, monitorPairing, settings, storageProblem, toast };
+  return { coaching, history, recording, monitor, monitorPairing, settings, storageProblem, toast };
 }
 
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
@@ -48,6 +66,7 @@ export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
     stores.history.getState().load(),
+    stores.recording.getState().load(),
     stores.monitor.getState().load(),
   ]);
 }
