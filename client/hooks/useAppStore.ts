@@ -1,4 +1,4 @@
-import { useStore, type ExtractState, type StoreApi } from "zustand";
+import { useStore, type ExtractState } from "zustand";
 
 import type { Stores } from "@/stores/stores";
 
@@ -9,6 +9,5 @@ export function useAppStore<Name extends keyof Stores, Value>(
   name: Name,
   selectValue: (state: ExtractState<Stores[Name]>) => Value,
 ): Value {
-  const store = useAppContext().stores[name] as unknown as StoreApi<ExtractState<Stores[Name]>>;
-  return useStore(store, selectValue);
+  return useStore(useAppContext().stores[name], selectValue);
 }

@@ -1,11 +1,13 @@
 import type { FakePhone } from "@test/fakePhone";
 
+import { homeScenarios } from "./home";
 import { monitorScenarios } from "./monitor";
 import type { ScenarioMap } from "./scenario";
 
 export const SCENARIOS: ScenarioMap = {
   empty: { description: "No sessions and no source", setUpPhone() {} },
   ...monitorScenarios,
+  ...homeScenarios,
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
