@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ProgressBar } from "@/components/ProgressBar";
+import { PACE_DISTANCE_M } from "@/domain/session/pace";
+import type { Split } from "@/domain/session/splits";
+import { formatPreciseDuration } from "@/format/durations";
+import { formatInteger } from "@/format/numbers";
+import { formatMeters } from "@/format/quantities";
+import { useFontScale } from "@/hooks/useFontScale";
+import { spacing } from "@/theme/metrics";
+import { getTypeStyle } from "@/theme/typography";
+
+interface SplitRowProps {
+  split: Split;
+  /** From 0 to 1. */
+  barFraction: number;
+  isFastest: boolean;
+}
+
+// Fixed columns keep the bars aligned; the widths hold "100,000 m" and "100 spm".
+const DISTANCE_COLUMN_EM = 5;
+const RATE_COLUMN_EM = 4;
+const MAX_FONT_SCALE = 1.3;
+
+/** False for the remainder at the end of a session. */
+export function isFullSplit(split: Split): boolean {
+  return Math.round(split.distanceM) >= PACE_DISTANCE_M;
+}
+
+export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): ReactElement {
+  const { t } = useTranslation(["summary", "common"]);
+  const captionStyle = getTypeStyle("small", Math.min(useFontScale(), MAX_FONT_SCALE));
+  const isFull = isFullSplit(split);
+  const distance = isFull
+    ? formatMeters((split.index + 1) * PACE_DISTANCE_M)
+    : t("splits.remainder", { distance: formatMeters(split.distanceM) });
+  const time = formatPreciseDuration(split.seconds);
+  const spm = formatInteger(split.spm || null);
+  const color = isFull ? "textPrimary" : "textSubtle";
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t(isFastest ? "splits.fastestRow" : "splits.row", { distance, time, spm })}
+      style={styles.row}
+    >
+      <AppText
+        color="textMuted"
+        style={[captionStyle, { width: DISTANCE_COLUMN_EM * captionStyle.fontSize }]}
+      >
+        {distance}
+      </AppText>
+      <ProgressBar progress={barFraction} color={isFastest ? "accent" : color} style={styles.bar} />
+      <AppText variant="numberSmall" color={color}>
+        {time}
+      </AppText>
+      <AppText
+        color="textMuted"
+        align="right"
+        style={[captionStyle, { width: RATE_COLUMN_EM * captionStyle.fontSize }]}
+      >
+        {`${spm} ${t("common:units.spm")}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  bar: { flex: 1, marginRight: spacing.sm },
+});

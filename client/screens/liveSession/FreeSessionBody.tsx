@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import {
+  selectDistanceText,
+  selectHeartRateText,
+  selectPaceText,
+  selectStrokeRateText,
+  selectTimeText,
+} from "@/components/session/liveSelectors";
+import { useFontScale } from "@/hooks/useFontScale";
+import { spacing } from "@/theme/metrics";
+
+import { HeroMetric } from "./HeroMetric";
+import { LiveGoalRings } from "./LiveGoalRings";
+import { MetricCell, MetricRow } from "./MetricGrid";
+import { SecondaryMetrics } from "./SecondaryMetrics";
+import { SplitProgress } from "./SplitProgress";
+
+/** At the default text size. Below it the rings give their space to the main numbers. */
+const MIN_HEIGHT_WITH_RINGS = 400;
+
+export function FreeSessionBody(): ReactElement {
+  const { t } = useTranslation(["live", "common"]);
+  const [height, setHeight] = useState(Infinity);
+  const hasSpaceForRings = height >= MIN_HEIGHT_WITH_RINGS * Math.sqrt(useFontScale());
+
+  return (
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
+      <View style={styles.pace}>
+        <HeroMetric label={t("metrics.pace")} selectText={selectPaceText} />
+        <SplitProgress />
+      </View>
+      <Card padded={false} style={styles.grid}>
+        <MetricRow
+          left={
+            <MetricCell label={t("metrics.time")} selectText={selectTimeText} testID="live-time" />
+          }
+          right={
+            <MetricCell
+              label={t("metrics.distance")}
+              selectText={selectDistanceText}
+              unit={t("common:units.m")}
+              testID="live-distance"
+            />
+          }
+        />
+        <Divider />
+        <MetricRow
+          left={
+            <MetricCell
+              label={t("metrics.strokeRate")}
+              labelColor="strokeRate"
+              selectText={selectStrokeRateText}
+              unit={t("common:units.spm")}
+              testID="live-stroke-rate"
+            />
+          }
+          right={
+            <MetricCell
+              label={t("metrics.heartRate")}
+              labelColor="heartRate"
+              selectText={selectHeartRateText}
+              unit={t("common:units.bpm")}
+              testID="live-heart-rate"
+            />
+          }
+        />
+        <Divider />
+        <SecondaryMetrics />
+      </Card>
+      {hasSpaceForRings && <LiveGoalRings />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.sm },
+  pace: { flex: 3 },
+  grid: { flex: 4 },
+});

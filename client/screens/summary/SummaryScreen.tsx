@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import { NewRecordsCard } from "@/components/records/NewRecordsCard";
+import { Screen } from "@/components/Screen";
+import { SessionTotals } from "@/components/session/SessionTotals";
+import { SplitTable } from "@/components/session/SplitTable";
+import { canSaveSession } from "@/domain/session/minimumLength";
+import { useAppStore } from "@/hooks/useAppStore";
+import type { RootScreenProps } from "@/navigation/routes";
+
+import { SummaryActions } from "./SummaryActions";
+import { SummaryHeading } from "./SummaryHeading";
+
+/** Reviews the finished session. Leaving without Save or Discard keeps it for later. */
+export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): ReactElement | null {
+  const { t } = useTranslation("summary");
+  const finished = useAppStore("recording", (state) => state.finished);
+  // Save and Discard clear the store, while the screen is still visible as it slides away.
+  const [lastFinished, setLastFinished] = useState(finished);
+  if (finished && finished !== lastFinished) setLastFinished(finished);
+
+  useEffect(() => {
+    if (!finished && navigation.isFocused()) navigation.popToTop();
+  }, [finished, navigation]);
+
+  if (!lastFinished) return null;
+  const { session, timeline } = lastFinished;
+  return (
+    <Screen footer={<SummaryActions session={session} />} testID="summary">
+      <SummaryHeading session={session} onClose={() => navigation.goBack()} />
+      {canSaveSession(session) ? (
+        <NewRecordsCard session={session} />
+      ) : (
+        <Banner tone="warning" title={t("tooShort.title")} message={t("tooShort.message")} />
+      )}
+      <SessionTotals session={session} />
+      <SplitTable timeline={timeline} />
+    </Screen>
+  );
+}
