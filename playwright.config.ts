@@ -15,7 +15,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: externalUrl ?? `http://127.0.0.1:${APP_PORT}`,
-    launchOptions: { executablePath: findChromiumPath() },
+    // Phones do not hint fonts.
+    launchOptions: { executablePath: findChromiumPath(), args: ["--font-render-hinting=none"] },
     viewport: { width: 390, height: 844 },
     colorScheme: "dark",
     locale: "en-GB",

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
 import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
+import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen";
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
 
 import type { RootStackParamList } from "./routes";
@@ -14,6 +16,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
         <Stack.Screen
@@ -22,6 +25,7 @@ export function RootStack(): ReactElement {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="EditSession" component={EditSessionScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

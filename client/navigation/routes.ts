@@ -16,6 +16,7 @@ export type RootStackParamList = {
   LiveSession: undefined;
   Summary: undefined;
   SessionDetail: { sessionId: string };
+  EditSession: { sessionId: string; field: "title" | "note" };
   RaceSetup: { distanceM?: RaceDistanceM } | undefined;
 };
 

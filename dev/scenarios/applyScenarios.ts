@@ -1,5 +1,6 @@
 import type { FakePhone } from "@test/fakePhone";
 
+import { HISTORY_SCENARIOS } from "./history";
 import { homeScenarios } from "./home";
 import { monitorScenarios } from "./monitor";
 import type { ScenarioMap } from "./scenario";
@@ -7,6 +8,7 @@ import type { ScenarioMap } from "./scenario";
 export const SCENARIOS: ScenarioMap = {
   empty: { description: "No sessions and no source", setUpPhone() {} },
   ...monitorScenarios,
+  ...HISTORY_SCENARIOS,
   ...homeScenarios,
 };
 
