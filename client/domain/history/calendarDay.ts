@@ -34,3 +34,7 @@ export function getWeekStart(day: CalendarDay, firstWeekday: number): CalendarDa
 export function toLocalDate(day: CalendarDay): Date {
   return new Date(1970, 0, 1 + day);
 }
+
+export function isSameYear(firstDay: CalendarDay, secondDay: CalendarDay): boolean {
+  return toLocalDate(firstDay).getFullYear() === toLocalDate(secondDay).getFullYear();
+}

@@ -1,9 +1,7 @@
-import type { Session } from "../session/session";
-
 import { getSessionDay, type CalendarDay } from "./calendarDay";
 import { memoizeBySessions } from "./memoizeBySessions";
 import { sortOldestFirst } from "./sessionOrder";
-import { sumSessions } from "./totals";
+import type { Session } from "../session/session";
 
 export const FIRST_SESSION_MILESTONE_M = 0;
 export const MARATHON_MILESTONE_M = 42_195;
@@ -54,8 +52,7 @@ export interface NextMilestone {
 }
 
 /** Returns null once the last milestone is reached. */
-export function getNextMilestone(sessions: readonly Session[]): NextMilestone | null {
-  const lifetimeM = sumSessions(sessions).distanceM;
+export function getNextMilestone(lifetimeM: number): NextMilestone | null {
   const distanceM = MILESTONE_DISTANCES_M.find((milestoneM) => milestoneM > lifetimeM);
   if (distanceM === undefined) return null;
   return { distanceM, remainingM: distanceM - lifetimeM, fraction: lifetimeM / distanceM };

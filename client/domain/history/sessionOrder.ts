@@ -1,6 +1,5 @@
-import type { Session } from "../session/session";
-
 import { memoizeBySessions } from "./memoizeBySessions";
+import type { Session } from "../session/session";
 
 /** Linear for input that is already ordered either way, as the history store's is. */
 export const sortOldestFirst = memoizeBySessions((sessions): readonly Session[] =>

@@ -1,7 +1,6 @@
-import type { Session } from "../session/session";
-
 import { DAYS_PER_WEEK, getWeekStart, type CalendarDay } from "./calendarDay";
 import { listTrainingDays } from "./totals";
+import type { Session } from "../session/session";
 
 /** Consecutive weeks with at least one session. */
 export interface Streak {

@@ -1,10 +1,9 @@
-import type { Session } from "../session/session";
-
 import { DAYS_PER_WEEK, getSessionDay, getWeekStart, type CalendarDay } from "./calendarDay";
 import { memoizeBySessions } from "./memoizeBySessions";
 import { sortOldestFirst } from "./sessionOrder";
+import type { Session } from "../session/session";
 
-export const ROLLING_PERIOD_DAYS = 14;
+const ROLLING_PERIOD_DAYS = 14;
 
 export interface Totals {
   sessionCount: number;

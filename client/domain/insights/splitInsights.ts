@@ -1,6 +1,5 @@
+import { PACE_DISTANCE_M } from "../session/pace";
 import type { Split } from "../session/splits";
-
-const FULL_SPLIT_M = 500;
 
 /** Halves whose times differ by no more than this are even: about 2 s per 500 m. */
 const EVEN_PACING_TOLERANCE = 0.015;
@@ -19,9 +18,14 @@ export interface SplitInsights {
   pacing: Pacing;
 }
 
+/** False for the remainder at the end of a session. */
+export function isFullSplit(split: Split): boolean {
+  return Math.round(split.distanceM) >= PACE_DISTANCE_M;
+}
+
 /** Returns null for fewer than two full splits. A shorter last split is ignored. */
 export function getSplitInsights(splits: readonly Split[]): SplitInsights | null {
-  const fullSplits = splits.filter((split) => Math.round(split.distanceM) === FULL_SPLIT_M);
+  const fullSplits = splits.filter(isFullSplit);
   if (fullSplits.length < 2) return null;
   return {
     fastest: fullSplits.reduce((best, split) => (split.seconds < best.seconds ? split : best)),

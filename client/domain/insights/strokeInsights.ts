@@ -6,12 +6,17 @@ export interface StrokeRateRange {
   maxSpm: number;
 }
 
-/** Seconds of work by stroke rate. */
+type RangePosition = "below" | "inside" | "above";
+
 export interface StrokeRateTime {
-  belowSeconds: number;
-  insideSeconds: number;
-  aboveSeconds: number;
+  seconds: Record<RangePosition, number>;
+  insideFraction: number;
+  /** "inside" when the range was held, and otherwise the side on which more time was spent. */
+  advicePosition: RangePosition;
 }
+
+/** The share of time inside the range from which it counts as held. */
+const HELD_RANGE_FRACTION = 0.8;
 
 /** Work distance over work strokes. Returns null when no stroke was counted. */
 export function getMetersPerStroke(timeline: Timeline): number | null {
@@ -33,16 +38,22 @@ export function getStrokeRateTime(
   timeline: Timeline,
   { minSpm, maxSpm }: StrokeRateRange,
 ): StrokeRateTime | null {
-  const time = { belowSeconds: 0, insideSeconds: 0, aboveSeconds: 0 };
+  const seconds = { below: 0, inside: 0, above: 0 };
   for (const { kind, start, end } of timeline.segments) {
     if (kind !== "work") continue;
     for (let second = Math.floor(start.seconds) + 1; second <= end.seconds; second++) {
       const spm = Math.round(timeline.samples.spm[second] ?? 0);
       if (spm === 0) continue;
-      if (spm < minSpm) time.belowSeconds++;
-      else if (spm > maxSpm) time.aboveSeconds++;
-      else time.insideSeconds++;
+      if (spm < minSpm) seconds.below++;
+      else if (spm > maxSpm) seconds.above++;
+      else seconds.inside++;
     }
   }
-  return time.belowSeconds + time.insideSeconds + time.aboveSeconds > 0 ? time : null;
+
+  const totalSeconds = seconds.below + seconds.inside + seconds.above;
+  if (totalSeconds === 0) return null;
+  const insideFraction = seconds.inside / totalSeconds;
+  const outsidePosition = seconds.below >= seconds.above ? "below" : "above";
+  const advicePosition = insideFraction >= HELD_RANGE_FRACTION ? "inside" : outsidePosition;
+  return { seconds, insideFraction, advicePosition };
 }

@@ -1,6 +1,3 @@
-import { memoizeBySessions } from "../history/memoizeBySessions";
-import { SESSION_SOURCES, type Session, type SessionSource } from "../session/session";
-
 import {
   isImprovement,
   PERSONAL_BEST_KINDS,
@@ -8,6 +5,8 @@ import {
   type PersonalBestKind,
 } from "./personalBest";
 import { getProgression } from "./progression";
+import { memoizeBySessions } from "../history/memoizeBySessions";
+import { SESSION_SOURCES, type Session, type SessionSource } from "../session/session";
 
 export interface NewRecord {
   best: PersonalBest;
@@ -25,10 +24,7 @@ export function getPersonalBest(
 }
 
 /** The kinds that have a best, in the order of `PERSONAL_BEST_KINDS`. */
-export function listPersonalBests(
-  sessions: readonly Session[],
-  source: SessionSource,
-): PersonalBest[] {
+function listPersonalBests(sessions: readonly Session[], source: SessionSource): PersonalBest[] {
   return PERSONAL_BEST_KINDS.flatMap((kind) => getPersonalBest(sessions, kind, source) ?? []);
 }
 
@@ -41,13 +37,19 @@ const NOTABILITY_ORDER: readonly PersonalBestKind[] = [
   "rolling14d",
 ];
 
-/** The most notable best of the latest day on which one of `bests` was set. */
-export function findNewestBest(bests: readonly PersonalBest[]): PersonalBest | undefined {
-  return [...bests].sort(
-    (first, second) =>
-      second.day - first.day ||
-      NOTABILITY_ORDER.indexOf(first.kind) - NOTABILITY_ORDER.indexOf(second.kind),
-  )[0];
+/** The most notable best of the latest day on which a session of `source` set one. */
+export function findNewestRecord(
+  sessions: readonly Session[],
+  source: SessionSource,
+): NewRecord | undefined {
+  const [best] = listPersonalBests(sessions, source)
+    .filter((candidate) => candidate.source === source)
+    .sort(
+      (first, second) =>
+        second.day - first.day ||
+        NOTABILITY_ORDER.indexOf(first.kind) - NOTABILITY_ORDER.indexOf(second.kind),
+    );
+  return best && { best, previous: getProgression(sessions, best.kind, source).at(-2) };
 }
 
 /** The sessions that hold a current best. The 14-day total belongs to no single session. */

@@ -1,5 +1,5 @@
 import type { CalendarDay } from "../history/calendarDay";
-import type { RaceDistanceM } from "../session/session";
+import type { RaceDistanceM, SessionSource } from "../session/session";
 
 export const PERSONAL_BEST_KINDS = [
   "t500",
@@ -26,6 +26,7 @@ export interface PersonalBest {
   value: number;
   /** For `rolling14d`, the last session of the period. */
   sessionId: string;
+  source: SessionSource;
   /** The session's start, ISO 8601 in UTC. */
   achievedAt: string;
   day: CalendarDay;
@@ -38,14 +39,18 @@ export function isTimeKind(kind: PersonalBestKind): kind is TimeKind {
   return kind in TIME_KIND_DISTANCES_M;
 }
 
-/** Compares at the displayed precision, 0.1 s or 1 m, so a record never shows its previous value. */
+/** Rounds to the displayed precision: 0.1 s or 1 m. */
+export function roundValue(kind: PersonalBestKind, value: number): number {
+  return isTimeKind(kind) ? Math.round(value * 10) / 10 : Math.round(value);
+}
+
+/** Compares rounded values, so that a new record never reads the same as the previous one. */
 export function isImprovement(
   kind: PersonalBestKind,
   value: number,
   best: PersonalBest | undefined,
 ): boolean {
   if (best === undefined) return true;
-  return isTimeKind(kind)
-    ? Math.round(value * 10) < Math.round(best.value * 10)
-    : Math.round(value) > Math.round(best.value);
+  const difference = roundValue(kind, value) - roundValue(kind, best.value);
+  return isTimeKind(kind) ? difference < 0 : difference > 0;
 }

@@ -1,11 +1,5 @@
 import { isPlausibleScore } from "@shared/plausibility";
 
-import { getSessionDay } from "../history/calendarDay";
-import { memoizeBySessions } from "../history/memoizeBySessions";
-import { sortOldestFirst } from "../history/sessionOrder";
-import { getRollingTotals, indexSessionsByDay, listTrainingDays } from "../history/totals";
-import type { Session, SessionSource } from "../session/session";
-
 import {
   isImprovement,
   TIME_KIND_DISTANCES_M,
@@ -13,6 +7,11 @@ import {
   type PersonalBestKind,
   type TimeKind,
 } from "./personalBest";
+import { getSessionDay } from "../history/calendarDay";
+import { memoizeBySessions } from "../history/memoizeBySessions";
+import { sortOldestFirst } from "../history/sessionOrder";
+import { getRollingTotals, indexSessionsByDay, listTrainingDays } from "../history/totals";
+import type { Session, SessionSource } from "../session/session";
 
 /** A piece runs on a little past its distance while the flywheel slows down. */
 const SAME_DISTANCE_RATIO = 1.05;
@@ -89,6 +88,7 @@ function createBest(kind: PersonalBestKind, value: number, session: Session): Pe
     kind,
     value,
     sessionId: session.id,
+    source: session.source,
     achievedAt: session.startedAt,
     day: getSessionDay(session),
     distanceEstimated: session.distanceEstimated,

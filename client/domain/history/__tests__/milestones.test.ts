@@ -22,7 +22,7 @@ describe("getReachedMilestones", () => {
 
 describe("getNextMilestone", () => {
   it("gives the meters that remain", () => {
-    expect(getNextMilestone([FIRST])).toEqual({
+    expect(getNextMilestone(4000)).toEqual({
       distanceM: 10_000,
       remainingM: 6000,
       fraction: 0.4,
@@ -30,7 +30,7 @@ describe("getNextMilestone", () => {
   });
 
   it("is null past the last milestone", () => {
-    expect(getNextMilestone([buildSessionOn("2027-01-01", { distanceM: 50e6 })])).toBeNull();
+    expect(getNextMilestone(50_000_000)).toBeNull();
   });
 });
 

@@ -3,11 +3,10 @@ import { describe, expect, it } from "vitest";
 import { buildSessionOn, buildTimeTrial } from "@test/builders/history";
 
 import {
-  findNewestBest,
+  findNewestRecord,
   findNewRecords,
   getRecordSessionIds,
   listHeldBests,
-  listPersonalBests,
 } from "../currentBests";
 
 const OLD_BEST = buildTimeTrial("2026-12-01", 478.9);
@@ -47,16 +46,22 @@ describe("findNewRecords", () => {
   });
 });
 
-describe("findNewestBest", () => {
+describe("findNewestRecord", () => {
   it("is the best from the latest day", () => {
     const longSession = buildSessionOn("2027-01-20", { distanceM: 9000 });
-    const bests = listPersonalBests([NEW_BEST, longSession], "monitor");
 
-    expect(findNewestBest(bests)?.kind).toBe("longestSession");
+    expect(findNewestRecord([NEW_BEST, longSession], "monitor")).toMatchObject({
+      best: { kind: "longestSession", value: 9000 },
+      previous: { value: 2000 },
+    });
   });
 
   it("prefers a time to a distance from the same day", () => {
-    expect(findNewestBest(listPersonalBests([NEW_BEST], "monitor"))?.kind).toBe("t2000");
+    expect(findNewestRecord([NEW_BEST], "monitor")?.best.kind).toBe("t2000");
+  });
+
+  it("is undefined for a source that has set no best", () => {
+    expect(findNewestRecord([NEW_BEST], "watch")).toBeUndefined();
   });
 });
 

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/EmptyState";
+import { DeleteSessionSheet } from "@/components/history/DeleteSessionSheet";
+import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
+import { Screen } from "@/components/Screen";
+import type { Session } from "@/domain/session/session";
+import { useAllSessions } from "@/hooks/useAllSessions";
+
+import { SessionList } from "./SessionList";
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation("history");
+  const navigation = useNavigation();
+  const sessions = useAllSessions();
+  // The session outlasts the sheet's visibility, so that its name stays while the sheet closes.
+  const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasSessions = sessions !== null && sessions.length > 0;
+
+  const requestDeletion = useCallback((session: Session) => {
+    setSessionToDelete(session);
+    setIsConfirming(true);
+  }, []);
+
+  return (
+    <Screen title={t("title")} layout={hasSessions ? "bare" : "fixed"}>
+      {sessions === null && <HistoryLoadingState />}
+      {sessions?.length === 0 && (
+        <EmptyState
+          title={t("empty.title")}
+          message={t("empty.message")}
+          action={{
+            label: t("empty.action"),
+            onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
+          }}
+        />
+      )}
+      {hasSessions && <SessionList sessions={sessions} onDelete={requestDeletion} />}
+      {sessionToDelete && (
+        <DeleteSessionSheet
+          session={sessionToDelete}
+          visible={isConfirming}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/EmptyState";
+import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
+import { Screen } from "@/components/Screen";
+import { useAllSessions } from "@/hooks/useAllSessions";
+
+import { LifetimeSection } from "./LifetimeSection";
+import { MilestonesSection } from "./MilestonesSection";
+import { PersonalBestsSection } from "./PersonalBestsSection";
+
+export function RecordsScreen(): ReactElement {
+  const { t } = useTranslation("records");
+  const navigation = useNavigation();
+  const sessions = useAllSessions();
+  const hasSessions = sessions !== null && sessions.length > 0;
+
+  return (
+    <Screen title={t("title")}>
+      {sessions === null && <HistoryLoadingState />}
+      {sessions?.length === 0 && (
+        <EmptyState
+          title={t("empty.title")}
+          message={t("empty.message")}
+          action={{
+            label: t("empty.action"),
+            onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
+          }}
+        />
+      )}
+      {hasSessions && <PersonalBestsSection sessions={sessions} />}
+      {hasSessions && <LifetimeSection sessions={sessions} />}
+      {hasSessions && <MilestonesSection sessions={sessions} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { millisecondsInDay, millisecondsInMinute, secondsInHour } from "date-fns/constants";
+
+import { DAYS_PER_WEEK, getCalendarDay } from "@/domain/history/calendarDay";
+import type { Session } from "@/domain/session/session";
+import type { Clock } from "@/services/clock/clock";
+import type { SessionRecord } from "@/services/storage/sessions/sessionRepository";
+import { recordSession } from "@test/builders/recordSession";
+import { storeSessions } from "@test/storeSessions";
+
+import {
+  listScheduledWorkouts,
+  PLAN_WEEK_COUNT,
+  type ScheduledWorkout,
+} from "./history/trainingPlan";
+import type { ScenarioMap } from "./scenario";
+
+const LARGE_HISTORY_SESSION_COUNT = 3650;
+
+const FOUR_HOUR_WORKOUT: ScheduledWorkout = {
+  title: "Four hours",
+  seconds: 4 * secondsInHour,
+  paceSeconds: (positionM) => 146 + positionM / 8000 + 2 * Math.sin(positionM / 700),
+  spm: 34,
+  hr: 136,
+  daysAgo: 2,
+  startMinutes: 8 * 60,
+};
+
+/** The plan ends today, or yesterday while today's sessions would still lie in the future. */
+const PLAN_END_MINUTES = 6 * 60 + 30;
+
+function recordWorkout(clock: Clock, workout: ScheduledWorkout): SessionRecord {
+  const { daysAgo, startMinutes, note = "", ...script } = workout;
+  const utcOffsetMinutes = clock.getUtcOffsetMinutes();
+  const lastDay = getCalendarDay(clock.getEpochMs(), utcOffsetMinutes - PLAN_END_MINUTES);
+  const startMs =
+    (lastDay - daysAgo) * millisecondsInDay +
+    (startMinutes - utcOffsetMinutes) * millisecondsInMinute;
+  const { session, timeline } = recordSession({
+    ...script,
+    utcOffsetMinutes,
+    id: createSessionId(startMs),
+    startedAt: new Date(startMs).toISOString(),
+  });
+  return { session: { ...session, note }, timeline };
+}
+
+/** A UUID that is the same on each load of a scenario. */
+function createSessionId(startMs: number): string {
+  return `00000000-0000-4000-8000-${startMs.toString(16).padStart(12, "0")}`;
+}
+
+function recordTwelveWeeks(clock: Clock): SessionRecord[] {
+  return listScheduledWorkouts().map((workout) => recordWorkout(clock, workout));
+}
+
+/** An earlier copy of `template` as a Logbook import: a summary without a timeline. */
+function createImportedRecord(template: Session, daysEarlier: number): SessionRecord {
+  const startMs = Date.parse(template.startedAt) - daysEarlier * millisecondsInDay;
+  const endMs = Date.parse(template.endedAt) - daysEarlier * millisecondsInDay;
+  const session: Session = {
+    ...template,
+    id: createSessionId(startMs),
+    startedAt: new Date(startMs).toISOString(),
+    endedAt: new Date(endMs).toISOString(),
+    fastestWindows: {},
+    logbookId: String(Math.floor(startMs / millisecondsInMinute)),
+  };
+  return { session, timeline: null };
+}
+
+function recordLargeHistory(clock: Clock): SessionRecord[] {
+  const twelveWeeks = recordTwelveWeeks(clock);
+  const templates = twelveWeeks
+    .map(({ session }) => session)
+    .filter((session) => session.source === "monitor");
+  const records = [...twelveWeeks, recordWorkout(clock, FOUR_HOUR_WORKOUT)];
+  for (let cycle = 1; records.length < LARGE_HISTORY_SESSION_COUNT; cycle++) {
+    const daysEarlier = cycle * PLAN_WEEK_COUNT * DAYS_PER_WEEK;
+    records.push(...templates.map((template) => createImportedRecord(template, daysEarlier)));
+  }
+  return records.slice(0, LARGE_HISTORY_SESSION_COUNT);
+}
+
+export const HISTORY_SCENARIOS: ScenarioMap = {
+  twelveWeeks: {
+    description: "Twelve weeks of training with a monitor and a watch",
+    setUpPhone: (phone) => storeSessions(phone, recordTwelveWeeks(phone.clock)),
+  },
+  largeHistory: {
+    description: "3,650 sessions, most of them imported, and one of four hours",
+    setUpPhone: (phone) => storeSessions(phone, recordLargeHistory(phone.clock)),
+  },
+};
