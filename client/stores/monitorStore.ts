@@ -70,7 +70,7 @@ export function createMonitorStore(dependencies: {
     },
     async pairMonitor({ deviceId, name }) {
       await setPairedMonitor({ deviceId, name, lastConnected: getTimestamp() });
-      restoreLink();
+      if (lifecycle.isForeground()) void get().connectMonitor();
     },
     async forgetMonitor() {
       monitor.disconnect();
