@@ -4,8 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import type { DailyGoalProgress } from "@/domain/history/goalProgress";
 import { formatInteger } from "@/format/numbers";
+import { markEstimate } from "@/format/quantities";
 import { useFontScale } from "@/hooks/useFontScale";
 import { spacing } from "@/theme/metrics";
+import { LARGE_FONT_SCALE } from "@/theme/typography";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
@@ -17,19 +19,34 @@ const RINGS = [
   { kind: "minutes", icon: "clock", color: "strokeRate" },
 ] as const;
 
+interface GoalRingsCardProps {
+  progress: DailyGoalProgress;
+  isDistanceEstimated?: boolean;
+}
+
 const RING_DIAMETER = 42;
-const LARGE_TEXT_RING_DIAMETER = 36;
+const COMPACT_RING_DIAMETER = 34;
+/** From this distance the three values no longer fit beside full-size rings on a small phone. */
+const COMPACT_DISTANCE_M = 20_000;
 
 /** Today's meters, calories and minutes against their goals. */
-export function GoalRingsCard({ progress }: { progress: DailyGoalProgress }): ReactElement {
+export function GoalRingsCard({
+  progress,
+  isDistanceEstimated = false,
+}: GoalRingsCardProps): ReactElement {
   const { t } = useTranslation();
-  const diameter = useFontScale() > 1 ? LARGE_TEXT_RING_DIAMETER : RING_DIAMETER;
+  const isCompact =
+    useFontScale() >= LARGE_FONT_SCALE || progress.distanceM.value >= COMPACT_DISTANCE_M;
+  const diameter = isCompact ? COMPACT_RING_DIAMETER : RING_DIAMETER;
 
   return (
     <Card style={styles.card}>
       {RINGS.map(({ kind, icon, color }) => {
         const { value, goal, fraction } = progress[kind];
-        const valueText = formatInteger(value);
+        const valueText = markEstimate(
+          formatInteger(value),
+          kind === "distanceM" && isDistanceEstimated,
+        );
         const unit = t(`rings.${kind}`);
         return (
           <View

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type PressableProps } from "react-native";
 
+import { useFontScale } from "@/hooks/useFontScale";
 import { sizes, spacing } from "@/theme/metrics";
 import type { ColorToken } from "@/theme/palettes";
+import { LARGE_FONT_SCALE } from "@/theme/typography";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -40,9 +42,11 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const isPressable = Boolean(pressableProps.onPress);
+  // Large text needs the width of the icon tile when the row also has a value.
+  const isIconHidden = useFontScale() >= LARGE_FONT_SCALE && value !== undefined;
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={titleColor} />}
+      {icon && !isIconHidden && <IconTile icon={icon} color={titleColor} />}
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>

@@ -8,7 +8,10 @@ export const fontFamilies = {
 /** The width of each IBM Plex Mono glyph, as a fraction of the font size. */
 export const NUMBER_GLYPH_WIDTH_EM = 0.6;
 
-export interface TypeStyle {
+/** The system text size from which a layout gives up decoration to make room for text. */
+export const LARGE_FONT_SCALE = 1.15;
+
+interface TypeStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
@@ -45,7 +48,7 @@ const TEXT_VARIANTS = {
     textTransform: "uppercase",
     maxScale: 1.4,
   },
-  numberTiny: { ...number, fontSize: 15, lineHeight: 20, maxScale: 1.15 },
+  numberTiny: { ...number, fontSize: 15, lineHeight: 20, maxScale: 1 },
   numberSmall: { ...number, fontSize: 17, lineHeight: 22, maxScale: 1.3 },
   numberMedium: { ...number, fontSize: 22, lineHeight: 28, maxScale: 1.3 },
   numberLarge: { ...number, fontSize: 40, lineHeight: 48, letterSpacing: -1, maxScale: 1.1 },

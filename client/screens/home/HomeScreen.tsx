@@ -3,7 +3,10 @@ import type { ReactElement } from "react";
 import { Logo } from "@/components/art/Logo";
 import { GoalRingsCard } from "@/components/GoalRingsCard";
 import { Screen } from "@/components/Screen";
+import { getDayTotals } from "@/domain/history/totals";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useDailyGoalProgress } from "@/hooks/useDailyGoalProgress";
+import { useToday } from "@/hooks/useToday";
 
 import { PendingReviewCard } from "./PendingReviewCard";
 import { RecentTraining } from "./RecentTraining";
@@ -12,12 +15,14 @@ import { StorageProblemBanner } from "./StorageProblemBanner";
 
 export function HomeScreen(): ReactElement {
   const goalProgress = useDailyGoalProgress();
+  const sessions = useAppStore("history", (state) => state.sessions);
+  const { distanceEstimated } = getDayTotals(sessions, useToday());
   return (
     <Screen headerCenter={<Logo />} testID="home-screen">
       <StorageProblemBanner />
       <PendingReviewCard />
       <StartCard />
-      <GoalRingsCard progress={goalProgress} />
+      <GoalRingsCard progress={goalProgress} isDistanceEstimated={distanceEstimated} />
       <RecentTraining />
     </Screen>
   );

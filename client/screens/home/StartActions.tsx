@@ -22,9 +22,9 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
   const isConnecting = useAppStore("recording", (state) => state.isConnecting);
   const hasSource = source.kind !== null;
 
-  async function startSession(): Promise<void> {
-    if (source.kind === null) return;
-    if (await start({ source: source.kind })) navigation.navigate("LiveSession");
+  // `useSessionRouting` opens Live Session, and the store reports a failure.
+  function startSession(): void {
+    if (source.kind !== null) void start({ source: source.kind });
   }
 
   return (
@@ -42,7 +42,7 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
           icon="play"
           disabled={!hasSource}
           loading={isConnecting}
-          onPress={() => void startSession()}
+          onPress={startSession}
         />
       )}
       <AppText variant="small" color="textMuted" align="center" aria-live="polite">

@@ -61,7 +61,14 @@ export function StartCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
-  ridge: { position: "absolute", top: spacing.xl, right: 0, width: "64%", height: 104 },
+  ridge: {
+    position: "absolute",
+    top: spacing.xl,
+    right: 0,
+    width: "64%",
+    height: 104,
+    opacity: 0.6,
+  },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   date: { flex: 1 },
   source: { minHeight: sizes.touchTarget, justifyContent: "center" },
