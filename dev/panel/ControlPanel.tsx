@@ -7,6 +7,7 @@ import { StorageControls } from "./StorageControls";
 import type { Simulation } from "../simulationStore";
 import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
+import { VoiceControls } from "./VoiceControls";
 
 const REFRESH_INTERVAL_MS = 250;
 
@@ -24,6 +25,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <PhoneControls simulation={simulation} />
       <MonitorControls phone={phone} />
       <StorageControls phone={phone} />
+      <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />
     </ScrollView>
   );
