@@ -1,4 +1,3 @@
-import type { PlannedSegment, SegmentGoal, SegmentKind } from "@/domain/session/plannedSegment";
 import { WATCH_START_EPOCH_MS } from "@test/fakes/fakeWatchPlatform";
 import { getEpochDay, type LiveStats, type PhoneContext } from "@watch/messages";
 
@@ -30,12 +29,4 @@ export function buildLiveStats(overrides: Partial<LiveStats> = {}): LiveStats {
     segment: null,
     ...overrides,
   };
-}
-
-export function buildPlannedSegment(
-  kind: SegmentKind,
-  amount: number,
-  unit: SegmentGoal["unit"],
-): PlannedSegment {
-  return { kind, goal: { unit, amount }, targetPaceSeconds: null, targetSpm: null };
 }
