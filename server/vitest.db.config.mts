@@ -1,10 +1,11 @@
 import { defineConfig } from "vitest/config";
 
 import baseConfig from "../vitest.config.mjs";
-import { parseConfig } from "./config";
 
-// Fails once, before any test file starts, if DATABASE_URL is missing.
-parseConfig(process.env);
+if (!process.env.DATABASE_URL) {
+  console.error("DATABASE_URL must name a PostgreSQL server and a role with CREATEDB.");
+  process.exit(1);
+}
 
 export default defineConfig({
   ...baseConfig,

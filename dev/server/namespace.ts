@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers/promises";
+import { setImmediate, setTimeout } from "node:timers/promises";
 
 import express, { Router } from "express";
 import type { Logger } from "pino";
@@ -34,6 +34,15 @@ export async function createNamespace(isSeeded: boolean, logger: Logger): Promis
   };
   if (isSeeded) await seedAthletes({ repository, getCurrentDate });
 
+  // Leaves the request's call stack, in which express-rate-limit warns about any new limiter.
+  await setImmediate();
+  const app = createApp({
+    repository: observedRepository,
+    getCurrentDate,
+    logger,
+    trustedProxyCount: 0,
+  });
+
   const router = Router();
   router.get("/controls", (_request, response) => void response.json(controls));
   router.patch("/controls", express.json(), (request, response) => {
@@ -54,8 +63,6 @@ export async function createNamespace(isSeeded: boolean, logger: Logger): Promis
     if (rivalPaceSeconds !== null) await rival.performDueActions(rivalPaceSeconds);
     next();
   });
-  router.use(
-    createApp({ repository: observedRepository, getCurrentDate, logger, trustedProxyCount: 0 }),
-  );
+  router.use(app);
   return router;
 }

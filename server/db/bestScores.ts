@@ -33,8 +33,10 @@ export async function refreshBestScores(transaction: Transaction, deviceId: stri
       source: scores.source,
       sortKey: scores.sortKey,
       achievedAt: scores.achievedAt,
+      nickname: devices.nickname,
     })
     .from(scores)
+    .innerJoin(devices, eq(devices.id, scores.deviceId))
     .where(eq(scores.deviceId, deviceId))
     .orderBy(scores.kind, scores.source, scores.sortKey, scores.achievedAt);
 

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { lockDevice, refreshBestScores } from "./bestScores";
 import { runTransaction, type Database } from "./connection";
 import type { DeviceRepository } from "./repository";
-import { devices, scores } from "./schema";
+import { bestScores, devices, scores } from "./schema";
 
 export function createDeviceRepository(database: Database): DeviceRepository {
   return {
@@ -16,12 +16,15 @@ export function createDeviceRepository(database: Database): DeviceRepository {
       await database.insert(devices).values({ id, nickname }).onConflictDoNothing();
     },
 
-    async upsertDevice(id, nickname) {
-      await database
-        .insert(devices)
-        .values({ id, nickname })
-        .onConflictDoUpdate({ target: devices.id, set: { nickname } });
-    },
+    upsertDevice: (id, nickname) =>
+      runTransaction(database, async (transaction) => {
+        // The upsert takes the same row lock as `lockDevice`.
+        await transaction
+          .insert(devices)
+          .values({ id, nickname })
+          .onConflictDoUpdate({ target: devices.id, set: { nickname } });
+        await transaction.update(bestScores).set({ nickname }).where(eq(bestScores.deviceId, id));
+      }),
 
     deleteDevice: (deviceId) =>
       runTransaction(database, async (transaction) => {

@@ -1,7 +1,7 @@
 import { and, eq, gte, lt, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Transaction } from "./connection";
-import type { Score } from "./repository";
+import type { Board, Score } from "./repository";
 import { rankBuckets } from "./schema";
 
 /**
@@ -13,9 +13,8 @@ import { rankBuckets } from "./schema";
 export const BUCKET_WIDTHS = [4096, 64, 1] as const;
 
 type Bucket = typeof rankBuckets.$inferInsert;
-type BoardExpression = Record<"kind" | "source", SQLWrapper>;
 
-function sumBuckets(board: BoardExpression, width: number, range?: SQL): SQL<number> {
+function sumBuckets(board: Board, width: number, range?: SQL): SQL<number> {
   const condition = and(
     eq(rankBuckets.kind, board.kind),
     eq(rankBuckets.source, board.source),
@@ -26,11 +25,11 @@ function sumBuckets(board: BoardExpression, width: number, range?: SQL): SQL<num
     from ${rankBuckets} where ${condition})`;
 }
 
-export function buildEntryCountSql(board: BoardExpression): SQL<number> {
+export function buildEntryCountSql(board: Board): SQL<number> {
   return sumBuckets(board, BUCKET_WIDTHS[0]);
 }
 
-export function buildRankSql(board: BoardExpression, sortKey: SQLWrapper): SQL<number> {
+export function buildRankSql(board: Board, sortKey: SQLWrapper): SQL<number> {
   const precedingCounts = BUCKET_WIDTHS.map((width, level) => {
     const parentWidth = BUCKET_WIDTHS[level - 1];
     const range = and(

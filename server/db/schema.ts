@@ -43,17 +43,24 @@ export const scores = pgTable(
   ],
 );
 
-/** Each device's best row of `scores` on each board. */
-export const bestScores = pgTable("best_scores", scoreColumns, (table) => [
-  primaryKey({ columns: [table.deviceId, table.kind, table.source] }),
-  index("best_scores_order_index").on(
-    table.kind,
-    table.source,
-    table.sortKey,
-    table.achievedAt,
-    table.deviceId,
-  ),
-]);
+/**
+ * Each device's best row of `scores` on each board. It repeats the nickname, since joining
+ * `devices` would be most of the cost of reading a top 100.
+ */
+export const bestScores = pgTable(
+  "best_scores",
+  { ...scoreColumns, nickname: text("nickname").notNull() },
+  (table) => [
+    primaryKey({ columns: [table.deviceId, table.kind, table.source] }),
+    index("best_scores_order_index").on(
+      table.kind,
+      table.source,
+      table.sortKey,
+      table.achievedAt,
+      table.deviceId,
+    ),
+  ],
+);
 
 /** Histograms of `best_scores`, from which ranks are summed. See rankBuckets.ts. */
 export const rankBuckets = pgTable(

@@ -17,17 +17,21 @@ const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTra
 const NAME_FRAGMENT =
   /^(ann?al|anus|arse|ass|cock|cum|dick|dyke|fag|fuk|penis|piss|porn|rape|sex|shit|slut|tit|wank)$/;
 const INSULTING_PREFIX = /(big|bull|dip|dumb|huge|jack|my|suck|your)$/;
+const INSULTING_ENDING = /^(s|y|o|u|ed|ers?|ing|gy|g?ots?|t?ty|ties|you)$/;
 const INSULTING_SUFFIX =
-  /^(s|y|o|ed|ers?|ing|t?ty|ties|u|you|(bag|face|head|hole|hub|lick|lord|off|shot|star|suck).*)$/;
+  /^(bag|butt|face|hat|head|hole|hub|lick|lord|off|sex|shot|slut|stain|star|suck|wad|wipe)/;
 
-/** Joins spelled-out words ("b.a.d"), splits camel case and removes diacritics. */
-function separateWords(nickname: string): string {
+/** Removes diacritics and joins spelled-out words ("b.a.d"). */
+function simplifySpelling(nickname: string): string {
   return nickname
     .normalize("NFD")
     .replace(/\p{M}/gu, "")
     .replace(/(?<=(?<!\p{L})\p{L})[ ._-]+(?=\p{L}(?!\p{L}))/gu, "")
-    .replace(/(?<=\p{Ll})(?=\p{Lu}\p{Ll})|_/gu, " ")
-    .toLowerCase();
+    .replaceAll("_", " ");
+}
+
+function splitCamelCase(text: string): string {
+  return text.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " ");
 }
 
 function isOffensiveMatch(text: string, startIndex: number, endIndex: number): boolean {
@@ -39,12 +43,21 @@ function isOffensiveMatch(text: string, startIndex: number, endIndex: number): b
   const prefix = text.slice(0, startIndex).replace(/^.*\P{L}/u, "");
   const suffix = text.slice(endIndex + 1).replace(/\P{L}.*$/u, "");
   const isWholeWord = prefix === "" && suffix === "";
-  return isWholeWord || INSULTING_PREFIX.test(prefix) || INSULTING_SUFFIX.test(suffix);
+  return (
+    isWholeWord ||
+    INSULTING_PREFIX.test(prefix) ||
+    INSULTING_ENDING.test(suffix) ||
+    INSULTING_SUFFIX.test(suffix)
+  );
 }
 
-export function containsProfanity(nickname: string): boolean {
-  const text = separateWords(nickname);
+function hasOffensiveMatch(text: string): boolean {
   return matcher
     .getAllMatches(text)
     .some((match) => isOffensiveMatch(text, match.startIndex, match.endIndex));
+}
+
+export function containsProfanity(nickname: string): boolean {
+  const text = simplifySpelling(nickname);
+  return [text, splitCamelCase(text)].some((variant) => hasOffensiveMatch(variant.toLowerCase()));
 }

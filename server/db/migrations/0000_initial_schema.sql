@@ -6,6 +6,7 @@ CREATE TABLE "best_scores" (
 	"source" "score_source" NOT NULL,
 	"sort_key" integer NOT NULL,
 	"achieved_at" timestamp with time zone NOT NULL,
+	"nickname" text NOT NULL,
 	CONSTRAINT "best_scores_device_id_kind_source_pk" PRIMARY KEY("device_id","kind","source")
 );
 --> statement-breakpoint

@@ -1,0 +1,4 @@
+import { describeApi } from "./api/apiSuite";
+import { setUpTestDatabase } from "./testDatabase";
+
+describeApi(setUpTestDatabase().getRepository);
