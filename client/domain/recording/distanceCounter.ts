@@ -23,7 +23,7 @@ export const distanceCounterSchema = z.object({
   phase: z.enum(WORKOUT_PHASES).nullable(),
   isIntervalWorkout: z.boolean(),
   goal: z.object({ unit: z.enum(["meters", "seconds"]), amount: z.number() }).nullable(),
-  /** The last value before the latest reset, against which a late split total is compared. */
+  /** The counter's end before the latest reset, against which a late split total is compared. */
   lastReset: z.object({ distanceM: z.number(), atMs: z.number() }).nullable(),
 });
 
@@ -37,6 +37,8 @@ export interface CounterChange {
   isReset: boolean;
   /** After a reset, only the distance since the reset. */
   distanceM: number;
+  /** At a reset, the distance from the previous reading to the interval's programmed end. */
+  tailM: number;
   /** By the monitor's clock, or null when that clock is absent, stood still or jumped. */
   monitorSeconds: number | null;
   wallSeconds: number;
@@ -47,6 +49,17 @@ function isCounterReset(previous: DistanceCounter, distanceM: number): boolean {
   const decreaseM = previous.distanceM - distanceM;
   if (decreaseM <= 0) return false;
   return previous.phase === "waiting" || decreaseM > Math.min(MAXIMUM_TAIL_M, distanceM);
+}
+
+/** Whether one work interval ran straight into the next, so that it reached its goal unobserved. */
+export function isBackToBack(previous: DistanceCounter, current: DistanceCounter): boolean {
+  return previous.isIntervalWorkout && previous.phase === "work" && current.phase === "work";
+}
+
+function getTailM(previous: DistanceCounter, current: DistanceCounter): number {
+  if (previous.goal?.unit !== "meters" || !isBackToBack(previous, current)) return 0;
+  const tailM = previous.goal.amount - previous.distanceM;
+  return tailM > 0 && tailM <= MAXIMUM_TAIL_M ? tailM : 0;
 }
 
 export function createDistanceCounter(
@@ -80,6 +93,7 @@ export function compareCounters(
   // An impossible jump, such as a stale value, only moves the baseline.
   const maximumSeconds = wallMs / 1000 + MAXIMUM_LATENCY_SECONDS;
   const distanceM = increaseM <= MAXIMUM_SPEED_MPS * maximumSeconds ? increaseM : 0;
+  const tailM = isReset ? getTailM(previous, reading) : 0;
   const startSeconds = isReset ? 0 : previous.elapsedSeconds;
   const monitorSeconds = (reading.elapsedSeconds ?? NaN) - (startSeconds ?? NaN);
   return {
@@ -89,11 +103,12 @@ export function compareCounters(
       distanceM: isReset ? reading.distanceM : Math.max(previous.distanceM, reading.distanceM),
       isRising: distanceM > 0,
       lastReset: isReset
-        ? { distanceM: previous.distanceM, atMs: reading.readAtMs }
+        ? { distanceM: previous.distanceM + tailM, atMs: reading.readAtMs }
         : previous.lastReset,
     },
     isReset,
     distanceM,
+    tailM,
     monitorSeconds: monitorSeconds > 0 && monitorSeconds <= maximumSeconds ? monitorSeconds : null,
     wallSeconds: wallMs / 1000,
   };

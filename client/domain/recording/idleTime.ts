@@ -9,7 +9,7 @@ import type { Recording } from "./recording";
 /** A longer time between two events means a suspended process or a changed system clock. */
 const MAXIMUM_EVENT_INTERVAL_MS = 10_000;
 
-export function isResting({ segment, distanceCounter }: Recording): boolean {
+function isResting({ segment, distanceCounter }: Recording): boolean {
   return segment.kind === "rest" && (segment.plan !== null || distanceCounter?.phase === "rest");
 }
 
@@ -68,12 +68,13 @@ export function passTimeWithoutReading(recording: Recording, isFinal: boolean): 
   if (!counter) return passIdleTime(recording, nowMs);
 
   const silenceSeconds = (nowMs - counter.readAtMs) / 1000;
+  const canWait = !isFinal && !hasStrokeTimedOut(recording, nowMs);
   if (counter.phase !== null) {
     // A PM5 reports even when idle, so its silence is a lost link and not a stop.
-    if (silenceSeconds > MAXIMUM_LATENCY_SECONDS) return recording;
+    if (canWait || silenceSeconds > MAXIMUM_LATENCY_SECONDS) return recording;
     return counter.isRising ? applyStrokeTimeout(recording) : passIdleTime(recording, nowMs);
   }
-  const isReadingDue = silenceSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS && counter.isRising;
-  const canWait = !isFinal && !isResting(recording) && !hasStrokeTimedOut(recording, nowMs);
-  return isReadingDue && canWait ? recording : passIdleTime(recording, nowMs);
+  const isReadingDue = counter.isRising && silenceSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS;
+  const isWaiting = canWait && isReadingDue && !isResting(recording);
+  return isWaiting ? recording : passIdleTime(recording, nowMs);
 }

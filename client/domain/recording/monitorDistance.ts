@@ -34,9 +34,19 @@ function markMotionEdge(recording: Recording): Recording {
     : appendEntry(recording, "motionEdges", recording.position);
 }
 
+/** Completes a PM5's interval that was still in motion at the last reading before a reset. */
+function applyTail(recording: Recording, change: CounterChange): Recording {
+  const { previous, isReset, wallSeconds } = change;
+  if (!isReset || !previous.isIntervalWorkout || wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
+    return recording;
+  }
+  return addMotion({ ...recording, countedAtMs: recording.nowMs }, getTailStep(change));
+}
+
 function applyStandstill(recording: Recording, change: CounterChange): Recording {
+  const { isRising } = change.previous;
   const stopped = settlePendingStep(
-    change.previous.isRising ? markMotionEdge(recording) : recording,
+    isRising ? markMotionEdge(applyTail(recording, change)) : recording,
   );
   const idle = passIdleTime(stopped, recording.nowMs);
   return addMonitorStep(idle, change, { seconds: 0, distanceM: 0 });
@@ -48,7 +58,7 @@ function applyTimeBeforeMotion(
   change: CounterChange,
   motionSeconds: number,
 ): Recording {
-  const { previous, isReset, wallSeconds } = change;
+  const { previous, wallSeconds } = change;
   if (!previous.isRising) {
     return markMotionEdge(passIdleTime(recording, recording.nowMs - motionSeconds * 1000));
   }
@@ -57,16 +67,18 @@ function applyTimeBeforeMotion(
   const checked = isDropout
     ? { ...recording, activeAtMs: recording.nowMs }
     : applyStrokeTimeout(recording);
-  const hasTail = isReset && wallSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS && previous.phase !== null;
-  return hasTail ? addMotion(checked, getTailStep(change)) : checked;
+  return applyTail(checked, change);
 }
 
 function applyMotion(recording: Recording, change: CounterChange): Recording {
   const { distanceM } = change;
   const motionSeconds = getMotionSeconds(change);
-  // Ticks may have counted a part of the time while the reading was overdue.
-  const countedSeconds = recording.position.seconds - recording.readingPosition.seconds;
-  const seconds = Math.max(0, motionSeconds - (change.previous.isRising ? countedSeconds : 0));
+  // Ticks wait for a PM5, but may have counted a part of the time for another monitor.
+  const countedSeconds =
+    change.previous.phase === null
+      ? recording.position.seconds - recording.readingPosition.seconds
+      : 0;
+  const seconds = Math.max(0, motionSeconds - countedSeconds);
   const prepared = applyTimeBeforeMotion(recording, change, motionSeconds);
   if (motionSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS) {
     const strokeValues = noteSpeed(

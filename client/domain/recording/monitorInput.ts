@@ -8,14 +8,10 @@ import type { Recording } from "./recording";
 import { hasStrokeCount, readStrokes } from "./strokeCounter";
 import { mergeStrokeValues, noteStrokes } from "./strokeValues";
 
-/** Whether `sample` shows skiing on a monitor that sends no stroke count. */
-function showsUncountedStroke(recording: Recording, sample: MonitorSample): boolean {
-  const { strokeCounter, distanceCounter, strokeValues } = recording;
-  if (hasStrokeCount(strokeCounter) || !distanceCounter?.isRising) return false;
-  if (strokeCounter.isDriving === null) return distanceCounter.readAtMs === recording.nowMs;
-  // Status packets can miss a short drive, but a PM5 changes its speed only at a stroke.
-  const { speedMps } = strokeValues;
-  return speedMps !== null && (sample.speedMps ?? speedMps) !== speedMps;
+/** Whether the distance has just risen on a monitor that gives no other sign of a stroke. */
+function isSkiingUncounted({ strokeCounter, distanceCounter, nowMs }: Recording): boolean {
+  if (hasStrokeCount(strokeCounter) || strokeCounter.isDriving !== null) return false;
+  return distanceCounter !== null && distanceCounter.isRising && distanceCounter.readAtMs === nowMs;
 }
 
 function applyStrokesWhilePaused(recording: Recording, newStrokes: number): Recording {
@@ -31,9 +27,8 @@ function applyStrokesWhilePaused(recording: Recording, newStrokes: number): Reco
 
 function applyStrokes(recording: Recording, sample: MonitorSample): Recording {
   const { counter, newStrokes } = readStrokes(recording.strokeCounter, sample, recording.nowMs);
-  const read =
-    counter === recording.strokeCounter ? recording : { ...recording, strokeCounter: counter };
-  if (newStrokes === 0 && !showsUncountedStroke(read, sample)) return read;
+  const read = { ...recording, strokeCounter: counter };
+  if (newStrokes === 0 && !isSkiingUncounted(read)) return read;
   if (read.state === "paused") return applyStrokesWhilePaused(read, Math.max(1, newStrokes));
 
   const counted = {
@@ -48,7 +43,7 @@ function applyStrokes(recording: Recording, sample: MonitorSample): Recording {
 export function applyMonitorSample(recording: Recording, sample: MonitorSample): Recording {
   const { nowMs } = recording;
   const heartRates = addHeartRate(recording.heartRates, "monitor", sample.hr ?? 0, nowMs);
-  let next = heartRates === recording.heartRates ? recording : { ...recording, heartRates };
+  let next = { ...recording, heartRates };
   if (sample.distanceM !== undefined) {
     next = applyDistanceReading(next, createDistanceCounter(sample, sample.distanceM, nowMs));
   }

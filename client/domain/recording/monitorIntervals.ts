@@ -1,7 +1,12 @@
 import { clamp, roundTo } from "@/domain/session/arithmetic";
 import type { SegmentKind } from "@/domain/session/plannedSegment";
 
-import { type CounterChange, MAXIMUM_LATENCY_SECONDS, MAXIMUM_TAIL_M } from "./distanceCounter";
+import {
+  type CounterChange,
+  isBackToBack,
+  MAXIMUM_LATENCY_SECONDS,
+  MAXIMUM_TAIL_M,
+} from "./distanceCounter";
 import type { MonitorSample } from "./monitorSample";
 import { addMotion, noteActivity, settlePendingStep } from "./pauses";
 import { advance, scaleStep, type Step } from "./progress";
@@ -37,18 +42,16 @@ function getWorkFraction({ previous }: CounterChange, step: Step): number {
 
 /** The motion between the last reading of an interval and the reset that follows it. */
 export function getTailStep(change: CounterChange): Step {
-  const { previous, current, wallSeconds, monitorSeconds } = change;
-  const tail = { seconds: Math.max(0, wallSeconds - (monitorSeconds ?? 0)), distanceM: 0 };
-  const { goal } = previous;
-  if (!goal || previous.phase !== "work" || current.phase !== "work") return tail;
-  if (goal.unit === "meters") {
-    const distanceM = goal.amount - previous.distanceM;
-    return distanceM > 0 && distanceM <= MAXIMUM_TAIL_M ? { ...tail, distanceM } : tail;
-  }
-  const seconds = goal.amount - (previous.elapsedSeconds ?? 0);
-  return seconds >= 0 && seconds <= wallSeconds + MAXIMUM_LATENCY_SECONDS
-    ? { ...tail, seconds }
-    : tail;
+  const { previous, current, wallSeconds, monitorSeconds, tailM } = change;
+  const { goal, elapsedSeconds } = previous;
+  const goalSeconds =
+    goal?.unit === "seconds" && isBackToBack(previous, current) ? goal.amount : Infinity;
+  const remainingSeconds = goalSeconds - (elapsedSeconds ?? 0);
+  const seconds =
+    remainingSeconds <= wallSeconds + MAXIMUM_LATENCY_SECONDS
+      ? remainingSeconds
+      : wallSeconds - (monitorSeconds ?? 0);
+  return { seconds: Math.max(0, seconds), distanceM: tailM };
 }
 
 /** Adds `step`, and starts the work or rest segment that the monitor began within it. */

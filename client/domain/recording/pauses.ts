@@ -75,7 +75,9 @@ export function pauseRecording(
   const settled = settlePendingStep(recording);
   const state = getNextState(settled.state, "pause");
   if (state === settled.state) return settled;
-  return openPause({ ...settled, state, pauseReason }, settled.countedAtMs);
+  // An involuntary pause begins at the last reading.
+  const startedAtMs = pauseReason === "manual" ? settled.nowMs : settled.countedAtMs;
+  return openPause({ ...settled, state, pauseReason }, startedAtMs);
 }
 
 export function resumeRecording(recording: Recording): Recording {

@@ -5,8 +5,8 @@ import { STROKE_TIMEOUT_MS } from "@/domain/session/sessionState";
 
 import type { MonitorSample } from "./monitorSample";
 
-/** The first stroke after a pause reports a rate of up to 78, so the rate waits for the second. */
-const STROKES_FOR_RATE = 2;
+/** Strokes that are noted closer together arrived in one burst of packets. */
+const MINIMUM_STROKE_SECONDS = 0.5;
 
 /** The time constant for the speed that is derived from distance. It spans about two strokes. */
 const SPEED_SMOOTHING_SECONDS = 3;
@@ -73,7 +73,8 @@ export function noteStrokes(values: StrokeValues, strokes: number, nowMs: number
   const seconds = (nowMs - (values.strokeAtMs ?? nowMs)) / 1000;
   return {
     ...values,
-    derivedSpm: getStrokeRate(seconds, strokes) || values.derivedSpm,
+    derivedSpm:
+      seconds >= MINIMUM_STROKE_SECONDS ? getStrokeRate(seconds, strokes) : values.derivedSpm,
     strokeAtMs: nowMs,
     consecutiveStrokes: values.consecutiveStrokes + strokes,
   };
@@ -87,8 +88,8 @@ export function noteSpeed(values: StrokeValues, speedMps: number, seconds: numbe
 
 /** A field that `sample` lacks keeps its previous value. */
 export function mergeStrokeValues(values: StrokeValues, sample: MonitorSample): StrokeValues {
-  const isFirstStroke =
-    values.consecutiveStrokes > 0 && values.consecutiveStrokes < STROKES_FOR_RATE;
+  // The first stroke after a pause can report a rate of 78 where the next reports 29.
+  const isFirstStroke = values.consecutiveStrokes === 1;
   return {
     ...values,
     spm: isFirstStroke ? null : (sample.spm ?? values.spm),

@@ -33,7 +33,7 @@ function applyTotals(recording: Recording, reading: WatchReading): Recording {
 
 /** Mirrors the watch, which owns the state. Totals below the current ones add nothing. */
 export function applyWatchReading(recording: Recording, reading: WatchReading): Recording {
-  const next = applyTotals(recording, reading);
+  const next = { ...applyTotals(recording, reading), countedAtMs: recording.nowMs };
   if (next.state === "finished") return next;
 
   const { state } = reading;
