@@ -1,10 +1,8 @@
-import { isDeepStrictEqual } from "node:util";
-
-import { and, eq, or } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Transaction } from "./connection";
-import { updateRankBuckets } from "./rankBuckets";
-import { bestScores, devices, scores } from "./schema";
+import { updateRankBuckets, type RankedEntry } from "./rankBuckets";
+import { devices } from "./schema";
 
 /** Serializes the device's transactions. Returns false if the device does not exist. */
 export async function lockDevice(transaction: Transaction, deviceId: string): Promise<boolean> {
@@ -16,41 +14,23 @@ export async function lockDevice(transaction: Transaction, deviceId: string): Pr
   return rows.length > 0;
 }
 
-function subtractRows<Row>(rows: Row[], excludedRows: Row[]): Row[] {
-  return rows.filter((row) => !excludedRows.some((excluded) => isDeepStrictEqual(row, excluded)));
-}
-
 /** Derives the device's `best_scores` and their `rank_buckets`. The caller holds `lockDevice`. */
 export async function refreshBestScores(transaction: Transaction, deviceId: string): Promise<void> {
-  const storedRows = await transaction
-    .select()
-    .from(bestScores)
-    .where(eq(bestScores.deviceId, deviceId));
-  const currentRows = await transaction
-    .selectDistinctOn([scores.kind, scores.source], {
-      deviceId: scores.deviceId,
-      kind: scores.kind,
-      source: scores.source,
-      sortKey: scores.sortKey,
-      achievedAt: scores.achievedAt,
-      nickname: devices.nickname,
-    })
-    .from(scores)
-    .innerJoin(devices, eq(devices.id, scores.deviceId))
-    .where(eq(scores.deviceId, deviceId))
-    .orderBy(scores.kind, scores.source, scores.sortKey, scores.achievedAt);
+  const currentBests = sql`
+    select distinct on (kind, source) kind, source, sort_key, achieved_at
+    from scores where device_id = ${deviceId}
+    order by kind, source, sort_key, achieved_at`;
 
-  const removedRows = subtractRows(storedRows, currentRows);
-  const addedRows = subtractRows(currentRows, storedRows);
+  const removed = await transaction.execute<RankedEntry>(sql`
+    delete from best_scores
+    where device_id = ${deviceId} and (kind, source, sort_key, achieved_at) not in (${currentBests})
+    returning kind, source, sort_key as "sortKey"`);
+  const added = await transaction.execute<RankedEntry>(sql`
+    insert into best_scores (kind, source, sort_key, achieved_at, device_id, nickname)
+    select best.*, devices.id, devices.nickname
+    from (${currentBests}) best join devices on devices.id = ${deviceId}
+    on conflict do nothing
+    returning kind, source, sort_key as "sortKey"`);
 
-  if (removedRows.length > 0) {
-    const boards = removedRows.map((row) =>
-      and(eq(bestScores.kind, row.kind), eq(bestScores.source, row.source)),
-    );
-    await transaction
-      .delete(bestScores)
-      .where(and(eq(bestScores.deviceId, deviceId), or(...boards)));
-  }
-  if (addedRows.length > 0) await transaction.insert(bestScores).values(addedRows);
-  await updateRankBuckets(transaction, removedRows, addedRows);
+  await updateRankBuckets(transaction, removed.rows, added.rows);
 }

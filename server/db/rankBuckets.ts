@@ -12,6 +12,7 @@ import { rankBuckets } from "./schema";
  */
 export const BUCKET_WIDTHS = [4096, 64, 1] as const;
 
+export type RankedEntry = Pick<Score, "kind" | "source" | "sortKey">;
 type Bucket = typeof rankBuckets.$inferInsert;
 
 function sumBuckets(board: Board, width: number, range?: SQL): SQL<number> {
@@ -43,12 +44,12 @@ export function buildRankSql(board: Board, sortKey: SQLWrapper): SQL<number> {
 
 export async function updateRankBuckets(
   transaction: Transaction,
-  removedScores: Score[],
-  addedScores: Score[],
+  removedEntries: RankedEntry[],
+  addedEntries: RankedEntry[],
 ): Promise<void> {
   const deltas = new Map<string, Bucket>();
 
-  function addDelta({ kind, source, sortKey }: Score, delta: number): void {
+  function addDelta({ kind, source, sortKey }: RankedEntry, delta: number): void {
     for (const width of BUCKET_WIDTHS) {
       const firstSortKey = sortKey & -width;
       const key = [kind, source, width, firstSortKey].join();
@@ -57,8 +58,8 @@ export async function updateRankBuckets(
     }
   }
 
-  for (const score of removedScores) addDelta(score, -1);
-  for (const score of addedScores) addDelta(score, 1);
+  for (const entry of removedEntries) addDelta(entry, -1);
+  for (const entry of addedEntries) addDelta(entry, 1);
 
   // All transactions lock buckets in the same order, so they cannot deadlock.
   const changedBuckets = [...deltas]
@@ -67,11 +68,11 @@ export async function updateRankBuckets(
     .filter((bucket) => bucket.entryCount !== 0);
   if (changedBuckets.length === 0) return;
 
-  await transaction
-    .insert(rankBuckets)
-    .values(changedBuckets)
-    .onConflictDoUpdate({
-      target: [rankBuckets.kind, rankBuckets.source, rankBuckets.width, rankBuckets.firstSortKey],
-      set: { entryCount: sql`${rankBuckets.entryCount} + excluded.entry_count` },
-    });
+  // One JSON parameter, since the query builder is slow for the up to 120 values of a session.
+  await transaction.execute(sql`
+    insert into rank_buckets (kind, source, width, first_sort_key, entry_count)
+    select * from json_to_recordset(${JSON.stringify(changedBuckets)})
+      as bucket(kind score_kind, source score_source, width int, "firstSortKey" int, "entryCount" int)
+    on conflict (kind, source, width, first_sort_key)
+    do update set entry_count = rank_buckets.entry_count + excluded.entry_count`);
 }

@@ -1,8 +1,8 @@
 import { and, eq } from "drizzle-orm";
 
 import { lockDevice, refreshBestScores } from "./bestScores";
-import { runTransaction, type Database } from "./connection";
 import { prepareBoardReader, type BoardReader } from "./boardReader";
+import { runTransaction, type Database } from "./connection";
 import type { ScoreRepository } from "./repository";
 import { scores } from "./schema";
 

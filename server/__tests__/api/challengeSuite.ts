@@ -42,8 +42,9 @@ export function describeChallengeApi(getRepository) {
     });
 
     it("refuses a 21st open challenge", async () => {
-      for (let index = 2; index <= 20; index++)
+      for (let index = 2; index <= 20; index++) {
         await fox.createChallenge({ requestId: `${index}` });
+      }
 
       const response = await fox.postChallenge({ requestId: "21" });
 
