@@ -20,6 +20,7 @@ import { getSignalLevel, SignalBars } from "./SignalBars";
 import { usePairingStatus } from "./usePairingStatus";
 
 const COMPACT_SCREEN_HEIGHT = 720;
+const MESSAGE_MAX_WIDTH = 300;
 
 export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">): ReactElement {
   const { t } = useTranslation("monitor");
@@ -39,6 +40,7 @@ export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">
   const closeScreen = (): void => navigation.goBack();
   const status = usePairingStatus(step, isNothingFound, closeScreen);
   const { primaryAction, secondaryAction } = status;
+  const hasActions = Boolean(primaryAction ?? secondaryAction);
 
   useEffect(() => {
     void startScan();
@@ -62,8 +64,9 @@ export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">
       <Screen
         title={t("title")}
         onClose={closeScreen}
+        contentStyle={hasActions && styles.centeredContent}
         footer={
-          (primaryAction ?? secondaryAction) && (
+          hasActions && (
             <>
               {primaryAction && <Button {...primaryAction} size="large" />}
               {secondaryAction && <Button {...secondaryAction} variant="text" />}
@@ -76,7 +79,7 @@ export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">
           <AppText role="heading" variant="heading" align="center" style={styles.title}>
             {status.title}
           </AppText>
-          <AppText color="textMuted" align="center">
+          <AppText color="textMuted" align="center" style={styles.message}>
             {status.message}
           </AppText>
         </View>
@@ -99,11 +102,12 @@ export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  centeredContent: { justifyContent: "center" },
   status: {
     alignItems: "center",
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   title: { marginTop: spacing.md },
+  message: { maxWidth: MESSAGE_MAX_WIDTH },
 });

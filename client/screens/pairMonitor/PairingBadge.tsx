@@ -18,7 +18,7 @@ import { useTheme } from "@/theme/useTheme";
 const TONES = {
   searching: { fill: "accent", icon: "textOnAccent" },
   success: { fill: "success", icon: "textInverse" },
-  question: { fill: "personalBest", icon: "textInverse" },
+  question: { fill: "strokeRate", icon: "textInverse" },
   blocked: { fill: "textMuted", icon: "textInverse" },
   error: { fill: "danger", icon: "textInverse" },
 } satisfies Record<string, { fill: ColorToken; icon: ColorToken }>;
@@ -31,7 +31,8 @@ export interface PairingBadgeProps {
   isCompact: boolean;
 }
 
-const DIAMETERS = { regular: 200, compact: 136 };
+const DIAMETER = 200;
+const COMPACT_SCALE = 0.7;
 const CORE_SCALE = 0.44;
 const PULSE_DURATION_MS = 2_200;
 const PULSE_OPACITY = 0.4;
@@ -39,11 +40,10 @@ const PULSE_OPACITY = 0.4;
 export function PairingBadge({ icon, tone, isCompact }: PairingBadgeProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const diameter = isCompact ? DIAMETERS.compact : DIAMETERS.regular;
   const disc: ViewStyle = { ...styles.disc, backgroundColor: colors[TONES[tone].fill] };
 
   return (
-    <View aria-hidden style={[styles.badge, { width: diameter, height: diameter }]}>
+    <View aria-hidden style={[styles.badge, isCompact && styles.compactBadge]}>
       <View style={[disc, styles.outerRing]} />
       <View style={[disc, styles.innerRing]} />
       {tone === "searching" && !isMotionReduced && <Pulse style={disc} />}
@@ -71,7 +71,11 @@ function Pulse({ style }: { style: ViewStyle }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: "center", justifyContent: "center" },
+  badge: { width: DIAMETER, height: DIAMETER, alignItems: "center", justifyContent: "center" },
+  compactBadge: {
+    transform: [{ scale: COMPACT_SCALE }],
+    marginVertical: (DIAMETER * (COMPACT_SCALE - 1)) / 2,
+  },
   disc: { position: "absolute", width: "100%", height: "100%", borderRadius: radii.capsule },
   outerRing: { opacity: 0.07 },
   innerRing: { opacity: 0.14, transform: [{ scale: 0.72 }] },

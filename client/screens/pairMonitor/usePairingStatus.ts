@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import type { IconName } from "@/components/Icon";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -47,6 +48,7 @@ export function usePairingStatus(
   const startScan = useAppStore("monitorPairing", (state) => state.startScan);
   const selectMonitor = useAppStore("monitorPairing", (state) => state.selectMonitor);
   const confirmSkiErg = useAppStore("monitorPairing", (state) => state.confirmSkiErg);
+  const doneAction = { label: t("actions.done"), onPress: closeScreen };
 
   function getText(
     key: "scanning" | "nothingFound" | "connecting" | "connected" | "rower" | "sessionActive",
@@ -59,10 +61,11 @@ export function usePairingStatus(
   }
 
   function getFailureStatus(failure: Failure, retry: () => Promise<void>): PairingStatus {
+    const isAndroidPermission = failure === "unauthorized" && Platform.OS === "android";
     const status = {
       icon: FAILURE_ICONS[failure],
       title: t(`failureTitle.${failure}`),
-      message: t(`failure.${failure}`),
+      message: isAndroidPermission ? t("androidPermission") : t(`failure.${failure}`),
     };
     const retryAction = { label: t("actions.tryAgain"), onPress: () => void retry() };
     const chooseAction = createScanAction(t("actions.chooseAnother"));
@@ -98,8 +101,6 @@ export function usePairingStatus(
         };
     }
   }
-
-  const doneAction = { label: t("actions.done"), onPress: closeScreen };
 
   switch (step.type) {
     case "closed":

@@ -4,7 +4,6 @@ import type { MonitorSample } from "@/domain/recording/monitorSample";
 export type MachineKind = "ski" | "rower" | "bike" | "other" | "unknown";
 
 export interface DecodedPacket extends MonitorSample {
-  strokeDistanceM?: number;
   machineKind?: MachineKind;
 }
 
