@@ -1,8 +1,4 @@
-import {
-  CommonActions,
-  type NavigationContainerRef,
-  type NavigationState,
-} from "@react-navigation/native";
+import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { isInProgress, type SessionState } from "@/domain/session/sessionState";
@@ -15,12 +11,6 @@ type SessionRoute = "LiveSession" | "Summary";
 function getSessionRoute(state: SessionState): SessionRoute | null {
   if (isInProgress(state)) return "LiveSession";
   return state === "finished" ? "Summary" : null;
-}
-
-/** Puts `name` directly above the tabs, so that leaving it never returns to a setup screen. */
-function createOpenAction(name: SessionRoute, state: NavigationState): CommonActions.Action {
-  const route = state.routes.find((candidate) => candidate.name === name) ?? { name };
-  return CommonActions.reset({ index: 1, routes: [...state.routes.slice(0, 1), route] });
 }
 
 /**
@@ -37,7 +27,10 @@ export function useSessionRouting(
     if (!isNavigationReady) return undefined;
 
     function openRoute(name: SessionRoute): void {
-      navigation.dispatch(createOpenAction(name, navigation.getRootState()));
+      if (navigation.getCurrentRoute()?.name === name) return;
+      // Directly above the tabs, so that leaving it never returns to a setup screen.
+      navigation.dispatch(StackActions.popTo("Tabs"));
+      navigation.navigate(name);
     }
 
     if (isInProgress(recording.getState().sessionState)) openRoute("LiveSession");

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
+import { isFullSplit } from "@/domain/insights/splitInsights";
 import { PACE_DISTANCE_M } from "@/domain/session/pace";
 import type { Split } from "@/domain/session/splits";
 import { formatPreciseDuration } from "@/format/durations";
@@ -20,15 +21,10 @@ interface SplitRowProps {
   isFastest: boolean;
 }
 
-// Fixed columns keep the bars aligned; the widths hold "100,000 m" and "100 spm".
-const DISTANCE_COLUMN_EM = 5;
-const RATE_COLUMN_EM = 4;
+// Fixed columns keep the bars aligned; the widths hold "42,000 m" and "40 spm".
+const DISTANCE_COLUMN_EM = 4.3;
+const RATE_COLUMN_EM = 3.7;
 const MAX_FONT_SCALE = 1.3;
-
-/** False for the remainder at the end of a session. */
-export function isFullSplit(split: Split): boolean {
-  return Math.round(split.distanceM) >= PACE_DISTANCE_M;
-}
 
 export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): ReactElement {
   const { t } = useTranslation(["summary", "common"]);
@@ -50,7 +46,7 @@ export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): Reac
     >
       <AppText
         color="textMuted"
-        style={[captionStyle, { width: DISTANCE_COLUMN_EM * captionStyle.fontSize }]}
+        style={[captionStyle, { minWidth: DISTANCE_COLUMN_EM * captionStyle.fontSize }]}
       >
         {distance}
       </AppText>
@@ -61,7 +57,7 @@ export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): Reac
       <AppText
         color="textMuted"
         align="right"
-        style={[captionStyle, { width: RATE_COLUMN_EM * captionStyle.fontSize }]}
+        style={[captionStyle, { minWidth: RATE_COLUMN_EM * captionStyle.fontSize }]}
       >
         {`${spm} ${t("common:units.spm")}`}
       </AppText>

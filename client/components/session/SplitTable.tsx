@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
+import { isFullSplit } from "@/domain/insights/splitInsights";
 import { getSpeedMps } from "@/domain/session/pace";
 import { getSplits, type Split } from "@/domain/session/splits";
 import type { Timeline } from "@/domain/session/timeline";
 
-import { isFullSplit, SplitRow } from "./SplitRow";
+import { SplitRow } from "./SplitRow";
 
 const COLLAPSED_ROW_COUNT = 10;
 

@@ -19,10 +19,9 @@ export function usePauseControl(): PauseControl {
   const isConnecting = useAppStore("recording", (state) => state.isConnecting);
   const pause = useAppStore("recording", (state) => state.pause);
   const resume = useAppStore("recording", (state) => state.resume);
-  const resumeLabel = t(isConnecting ? "controls.connecting" : "controls.resume");
 
   return {
-    label: isPaused ? resumeLabel : t("controls.pause"),
+    label: t(isPaused ? "controls.resume" : "controls.pause"),
     icon: isPaused ? "play" : "pause",
     isConnecting: isPaused && isConnecting,
     togglePause() {

@@ -15,7 +15,7 @@ export type LiveStatus =
 export function getLiveStatus(live: LiveValues, source: SessionSource): LiveStatus {
   if (source === "watch" && live.isLinkLost) return "watchDisconnected";
   if (live.pauseReason === "recovery") return "recovered";
-  if (live.pauseReason === "linkTimeout") return "monitorTimedOut";
+  if (live.pauseReason === "linkTimeout" && live.isLinkLost) return "monitorTimedOut";
   if (live.state === "paused") return "paused";
   if (live.isLinkLost) return "monitorReconnecting";
   if (live.isAwaitingFirstStroke) return "awaitingStroke";

@@ -55,6 +55,7 @@ export function FillingNumber({
           fontSize > 0 && { fontSize, lineHeight, height: lineHeight, letterSpacing },
         ]}
         {...valueProps}
+        color={value === MISSING_VALUE ? "textSubtle" : valueProps.color}
       />
     </View>
   );

@@ -73,15 +73,15 @@ export function HoldToStopButton(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: "50%",
+    // Half of the row, or more when enlarged text needs it.
+    minWidth: "48%",
+    maxWidth: "55%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
     minHeight: controlHeights.large,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     overflow: "hidden",
     borderRadius: radii.capsule,
     borderWidth: sizes.border,

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingTop: 0 },
   source: { width: sizes.touchTarget, alignItems: "center" },
   controls: { flexDirection: "row", gap: spacing.md },
-  pauseButton: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", paddingHorizontal: spacing.sm },
+  pauseButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -24,6 +24,7 @@ const MESSAGES = {
   steady: { textKey: "live:feedback.steady", icon: "activity", ...NOTE },
   autoPaused: { textKey: "live:feedback.autoPaused", icon: "pause-circle", ...NOTE },
   paused: { textKey: "live:feedback.paused", icon: "pause-circle", ...NOTE },
+  connecting: { textKey: "live:feedback.connecting", icon: "bluetooth", ...NOTE },
   lowRate: { textKey: "coaching:cues.lowRate", icon: "chevrons-up", ...CUE },
   highRate: { textKey: "coaching:cues.highRate", icon: "chevrons-down", ...CUE },
   paceDrop: { textKey: "coaching:cues.paceDrop", icon: "trending-down", ...CUE },
@@ -47,8 +48,11 @@ function useMessageName(): keyof typeof MESSAGES {
   const status = useLiveStatus() ?? "paused";
   const technique = useAppStore("coaching", (state) => state.feedback);
   const isSkiingWhilePaused = useLiveValue((live) => live.strokesWhilePaused > 0);
+  const isLinkLost = useLiveValue((live) => live.isLinkLost);
   const hasCheckpointFailed = useAppStore("recording", (state) => state.hasCheckpointFailed);
+  const isConnecting = useAppStore("recording", (state) => state.isConnecting);
 
+  if (isConnecting && isLinkLost) return "connecting";
   if (isSkiingWhilePaused) return "skiingWhilePaused";
   const name = status === "running" ? technique : status;
   return hasCheckpointFailed && !MESSAGES[name].isUrgent ? "checkpointFailed" : name;

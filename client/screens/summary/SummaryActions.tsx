@@ -29,9 +29,7 @@ function SaveButton(): ReactElement {
 
   return (
     <>
-      {hasFailed && (
-        <Banner tone="error" title={t("saveFailed.title")} message={t("saveFailed.message")} />
-      )}
+      {hasFailed && <Banner tone="error" message={t("saveFailed")} />}
       <Button
         label={t(hasFailed ? "common:actions.retry" : "common:actions.save")}
         size="large"

@@ -27,15 +27,15 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
 
   if (!lastFinished) return null;
   const { session, timeline } = lastFinished;
+  const canSave = canSaveSession(session);
   return (
     <Screen footer={<SummaryActions session={session} />} testID="summary">
       <SummaryHeading session={session} onClose={() => navigation.goBack()} />
-      {canSaveSession(session) ? (
-        <NewRecordsCard session={session} />
-      ) : (
+      {!canSave && (
         <Banner tone="warning" title={t("tooShort.title")} message={t("tooShort.message")} />
       )}
       <SessionTotals session={session} />
+      {canSave && <NewRecordsCard session={session} />}
       <SplitTable timeline={timeline} />
     </Screen>
   );
