@@ -32,9 +32,11 @@ export function ValueWithUnit({
 }: ValueWithUnitProps): ReactElement {
   const { colors } = useTheme();
   const fontScale = useFontScale();
-  const { lineHeight } = getTypeStyle(variant, fontScale);
+  const { lineHeight, letterSpacing = 0 } = getTypeStyle(variant, fontScale);
   const { fontFamily, fontSize } = getTypeStyle(getUnitVariant(variant), fontScale);
   const unitStyle = { fontFamily, fontSize, letterSpacing: 0, color: colors.textMuted };
+  // The negative tracking of a large number would pull the unit against its last digit.
+  const spaceStyle = { letterSpacing: 2 * Math.abs(letterSpacing) };
 
   return (
     <AppText
@@ -44,7 +46,12 @@ export function ValueWithUnit({
       {...textProps}
     >
       {value}
-      {unit !== undefined && <Text style={unitStyle}> {unit}</Text>}
+      {unit !== undefined && (
+        <Text style={unitStyle}>
+          <Text style={spaceStyle}> </Text>
+          {unit}
+        </Text>
+      )}
     </AppText>
   );
 }

@@ -63,3 +63,13 @@ test("Home during a session and before its review", async ({ app, page, captureS
   await expect(app.getButton("Review")).toBeVisible();
   await captureScreen("home-pending-review");
 });
+
+test("Home after a failed write", async ({ app, captureScreen }) => {
+  await openPairedApp(app);
+  await startSession(app);
+  await app.controlPhone((phone) => phone.storage.setFault("full"));
+  await skiFor(app, 20);
+  await app.getButton("Minimise session").click();
+  await expect(app.getText(/^Staka can.t save right now$/)).toBeVisible();
+  await captureScreen("home-write-failed");
+});
