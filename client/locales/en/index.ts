@@ -6,9 +6,11 @@ import home from "./home.json";
 import live from "./live.json";
 import monitor from "./monitor.json";
 import onboarding from "./onboarding.json";
+import race from "./race.json";
 import recording from "./recording.json";
 import records from "./records.json";
 import settings from "./settings.json";
+import share from "./share.json";
 import storage from "./storage.json";
 import summary from "./summary.json";
 
@@ -22,9 +24,11 @@ export const englishResources = {
   live,
   monitor,
   onboarding,
+  race,
   recording,
   records,
   settings,
+  share,
   storage,
   summary,
 };
