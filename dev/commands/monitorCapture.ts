@@ -22,7 +22,7 @@ const notificationSchema = z.object({
   hex: z.hex(),
 });
 
-type Notification = z.infer<typeof notificationSchema>;
+export type Notification = z.infer<typeof notificationSchema>;
 
 interface TimedSample {
   atMs: number;

@@ -4,7 +4,7 @@ import type { SampleColumns } from "@/domain/session/timeline";
 import { segmentSchema, timelineSchema } from "@/domain/session/timelineSchema";
 
 /** The number of samples at which a chunk is sealed. */
-export const CHUNK_SAMPLE_COUNT = 120;
+export const CHUNK_SAMPLE_COUNT = 60;
 
 /** A segment ends where the next one starts, so only its start is recorded. */
 export const segmentStartSchema = segmentSchema

@@ -14,8 +14,6 @@ export interface AppStorage {
   /** Null when `key` is absent. A value that does not match `format` is quarantined first. */
   readValue<Value>(key: string, format: ValueFormat<Value>): Promise<Value | null>;
   writeValues<Value>(entries: [key: string, Value][], format: ValueFormat<Value>): Promise<void>;
-  /** Moves a value that cannot be used to a key that nothing overwrites. */
-  quarantineKey(key: string): Promise<void>;
   removeKeys(keys: string[]): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
   onProblem(listener: (problem: StorageProblem) => void): Unsubscribe;
@@ -72,10 +70,6 @@ export function createAppStorage(services: {
         storage.multiSet(entries.map(([key, value]) => [key, serializeValue(format, value)])),
       );
       writeSuccesses.emit();
-    },
-    async quarantineKey(key) {
-      const text = await readText(key);
-      if (text !== null) await quarantineText(key, text, "invalid");
     },
     async removeKeys(keys) {
       if (keys.length === 0) return;

@@ -1,10 +1,6 @@
-import {
-  checkpointSchema,
-  getCheckpoint,
-  recordingChunkSchema,
-  recoverRecording,
-} from "@/domain/recording/checkpoint";
+import { checkpointSchema, getCheckpoint, recoverRecording } from "@/domain/recording/checkpoint";
 import type { Recording } from "@/domain/recording/recording";
+import { recordingChunkSchema } from "@/domain/recording/recordingChunk";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import type { AppStorage } from "./appStorage";
@@ -38,10 +34,7 @@ export function createCheckpointRepository(storage: AppStorage): CheckpointRepos
     if (!checkpoint) return null;
     const keys = getChunkKeys(checkpoint.options.id, checkpoint.chunkCount);
     const chunks = await Promise.all(keys.map((key) => storage.readValue(key, CHUNK_FORMAT)));
-    if (!chunks.every((chunk) => chunk !== null)) {
-      await Promise.all([...keys, CHECKPOINT_KEY].map(storage.quarantineKey));
-      return null;
-    }
+
     storedChunkCount = chunks.length;
     return recoverRecording(checkpoint, chunks, atMs);
   }

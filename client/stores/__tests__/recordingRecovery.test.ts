@@ -82,12 +82,13 @@ describe("a restart during a session", () => {
     expect(recording.getState().sessionState).toBe("paused");
   });
 
-  it("quarantines the checkpoint when one of its chunks is corrupt", async () => {
+  it("quarantines a corrupt chunk and keeps the session", async () => {
     const { phone, recording } = await launchSkiingPhone(130);
     phone.storage.entries.set(`recording:chunk:${recording.getState().options.id}:0`, "{corrupt");
-    const { storageProblem } = await launchStores(phone);
-    expect(storageProblem.getState().problems).toEqual(["invalid"]);
-    expect([...phone.storage.entries.keys()].join()).toMatch("quarantine:recording:checkpoint");
+    const stores = await launchStores(phone);
+    expect(stores.storageProblem.getState().problems).toEqual(["invalid"]);
+    expect([...phone.storage.entries.keys()].join()).toMatch("quarantine:recording:chunk");
+    expect(stores.recording.getState().live?.state).toBe("paused");
   });
 });
 

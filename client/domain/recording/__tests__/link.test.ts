@@ -1,11 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import {
-  checkpointSchema,
-  getCheckpoint,
-  recordingChunkSchema,
-  recoverRecording,
-} from "../checkpoint";
+import { checkpointSchema, getCheckpoint, recoverRecording } from "../checkpoint";
+import { recordingChunkSchema } from "../recordingChunk";
 import { createRecorderDriver, type RecorderDriver } from "./recorderDriver";
 
 function reconnect(driver: RecorderDriver) {
@@ -182,10 +178,31 @@ describe("recovery", () => {
     expect(driver.getLive().state).toBe("finished");
   });
 
-  it("refuses a checkpoint whose chunks are missing", () => {
+  function restartWithoutChunk(driver: RecorderDriver, lostIndex: number) {
+    const chunks = driver.recording.chunks.map((chunk, index) =>
+      index === lostIndex ? null : chunk,
+    );
+    driver.recording = recoverRecording(getCheckpoint(driver.recording), chunks, driver.atMs);
+  }
+
+  it("replaces an unreadable chunk with a gap", () => {
     const driver = createRecorderDriver();
-    driver.ski(130);
-    expect(() => recoverRecording(getCheckpoint(driver.recording), [], 0)).toThrow("chunkCount 1");
+    driver.ski(200);
+    restartWithoutChunk(driver, 1);
+    const { samples, gaps } = driver.stop().timeline;
+    expect(samples.distanceM[90]).toBe(360);
+    expect(gaps).toEqual([
+      { start: { seconds: 59, distanceM: 236 }, end: { seconds: 120, distanceM: 480 } },
+    ]);
+  });
+
+  it("keeps the first interval's distance when its chunk is unreadable", () => {
+    const driver = createRecorderDriver({}, { isIntervalWorkout: true });
+    driver.ski(20);
+    driver.resetCounters();
+    driver.ski(100);
+    restartWithoutChunk(driver, 0);
+    expect(driver.stop().session.workDistanceM).toBe(480);
   });
 
   it("never changes a sealed chunk", () => {
