@@ -1,6 +1,11 @@
 import { isSameYear, type CalendarDay } from "@/domain/history/calendarDay";
 import { FIRST_SESSION_MILESTONE_M, MARATHON_MILESTONE_M } from "@/domain/history/milestones";
-import { isTimeKind, roundValue, type PersonalBest } from "@/domain/personalBests/personalBest";
+import {
+  isTimeKind,
+  roundValue,
+  TIME_KIND_DISTANCES_M,
+  type PersonalBest,
+} from "@/domain/personalBests/personalBest";
 import { i18n } from "@/locales/i18n";
 
 import { formatDay, formatRelativeDay } from "./dates";
@@ -13,6 +18,13 @@ export function formatBestValue({ kind, value, distanceEstimated }: PersonalBest
   return isTimeKind(kind)
     ? markEstimate(formatPreciseDuration(value), distanceEstimated)
     : formatMeters(value, distanceEstimated);
+}
+
+/** "500 m best 1:46.3" or "Longest session" */
+export function formatBestBadge(best: PersonalBest): string {
+  if (!isTimeKind(best.kind)) return i18n.t(`records:kinds.${best.kind}`);
+  const distance = formatMeters(TIME_KIND_DISTANCES_M[best.kind]);
+  return i18n.t("records:badge", { distance, time: formatBestValue(best) });
 }
 
 /** "Today" or "2 Jan"; for the 14-day total, "Ended 10 Jan". */

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { findNewMilestones } from "@/domain/history/milestones";
 import { findNewRecords } from "@/domain/personalBests/currentBests";
-import { canSaveSession } from "@/domain/session/minimumLength";
 import type { Session } from "@/domain/session/session";
 import { formatBestValue, formatMilestone } from "@/format/records";
 import { useAllSessions } from "@/hooks/useAllSessions";
@@ -19,7 +18,7 @@ export function NewRecordsCard({ session }: { session: Session }): ReactElement 
   const savedSessions = useAllSessions();
 
   const { records, milestones } = useMemo(() => {
-    if (savedSessions === null || !canSaveSession(session)) return { records: [], milestones: [] };
+    if (savedSessions === null) return { records: [], milestones: [] };
     return {
       records: findNewRecords(savedSessions, session),
       milestones: findNewMilestones(savedSessions, session),

@@ -38,7 +38,7 @@ export function NewestRecordCard({
   );
 
   return (
-    <Card highlighted testID="newest-record">
+    <Card highlighted style={styles.card} testID="newest-record">
       <AppText variant="label" color="personalBest">
         {joinDetails(t("newest"), formatRelativeDay(best.day, today, "dayMonth"))}
       </AppText>
@@ -73,7 +73,8 @@ export function NewestRecordCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md, marginTop: spacing.xs },
+  card: { gap: spacing.xs },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
   record: { flex: 1 },
   raceButton: { paddingHorizontal: spacing.lg },
 });

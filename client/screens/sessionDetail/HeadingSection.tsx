@@ -10,14 +10,14 @@ import { Pill } from "@/components/Pill";
 import { SessionOverline } from "@/components/session/SessionOverline";
 import { listHeldBests } from "@/domain/personalBests/currentBests";
 import type { Session } from "@/domain/session/session";
-import { formatBestValue } from "@/format/records";
-import { formatSessionTitle, joinDetails } from "@/format/sessions";
+import { formatBestBadge } from "@/format/records";
+import { formatSessionTitle } from "@/format/sessions";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { spacing } from "@/theme/metrics";
 
 /** When and how the session was recorded, its title, and the personal bests that it holds. */
 export function HeadingSection({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(["history", "records"]);
+  const { t } = useTranslation("history");
   const navigation = useNavigation();
   const sessions = useAllSessions();
   const heldBests = sessions ? listHeldBests(sessions, session) : [];
@@ -44,7 +44,7 @@ export function HeadingSection({ session }: { session: Session }): ReactElement 
             key={best.kind}
             color="personalBest"
             leading={<Icon name="award" size="small" color="personalBest" />}
-            label={joinDetails(t(`records:kinds.${best.kind}`), formatBestValue(best))}
+            label={formatBestBadge(best)}
           />
         ))}
       </View>
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   // The margin aligns the button with those of the header.
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
   title: { flex: 1 },
-  bests: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  bests: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -1,0 +1,50 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildTimeTrial } from "@test/builders/history";
+import { createFakePhone } from "@test/fakePhone";
+import { advanceTime } from "@test/renderApp";
+import { renderComponent } from "@test/renderComponent";
+import { storeSessions } from "@test/storeSessions";
+
+import { NewRecordsCard } from "../NewRecordsCard";
+
+const OLD_BEST = buildTimeTrial("2026-06-01", 478.9);
+
+async function renderCard(session, savedSessions) {
+  const phone = createFakePhone();
+  await storeSessions(
+    phone,
+    savedSessions.map((savedSession) => ({ session: savedSession, timeline: null })),
+  );
+  renderComponent(<NewRecordsCard session={session} />, phone);
+  await advanceTime(phone, 0);
+  return phone;
+}
+
+describe("NewRecordsCard", () => {
+  it("shows a new record with its previous value", async () => {
+    await renderCard(buildTimeTrial("2027-01-14", 472.4), [OLD_BEST]);
+
+    expect(screen.getByTestId("new-records")).toHaveTextContent(
+      /Fastest 2,000 m7:52\.4was 7:58\.9/,
+    );
+  });
+
+  it("plays one haptic for several records", async () => {
+    const phone = await renderCard(buildTimeTrial("2027-01-14", 472.4), []);
+
+    expect(phone.haptics.playedPatterns).toEqual(["success"]);
+  });
+
+  it("shows a milestone that the session reaches", async () => {
+    await renderCard(buildTimeTrial("2027-01-14", 500, { distanceM: 8000 }), [OLD_BEST]);
+
+    expect(screen.getByText("10 km")).toBeOnTheScreen();
+  });
+
+  it("renders nothing for a session that improves nothing", async () => {
+    await renderCard(buildTimeTrial("2027-01-14", 500), [OLD_BEST]);
+
+    expect(screen.queryByTestId("new-records")).toBeNull();
+  });
+});

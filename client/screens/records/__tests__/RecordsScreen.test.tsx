@@ -1,0 +1,63 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildTimeTrial } from "@test/builders/history";
+import { pressControl, renderAppWithSessions } from "@test/historyActions";
+
+const SESSIONS = [
+  buildTimeTrial("2027-01-14", 472.4, { title: "January test" }),
+  buildTimeTrial("2027-01-05", 460, { source: "watch", distanceM: 5000 }),
+  buildTimeTrial("2026-11-03", 478.9),
+];
+
+async function openRecords() {
+  const phone = await renderAppWithSessions(SESSIONS);
+  await pressControl(phone, "tab", "Records");
+  return phone;
+}
+
+describe("Records", () => {
+  it("features the newest record with its gain over a best from months ago", async () => {
+    await openRecords();
+
+    expect(screen.getByTestId("newest-record")).toHaveTextContent(
+      /Fastest 2,000 m7:52\.4.*6\.5 s faster than before/,
+    );
+  });
+
+  it("shows estimated times under Watch", async () => {
+    const phone = await openRecords();
+
+    await pressControl(phone, "radio", "Watch");
+
+    expect(screen.getByTestId("newest-record")).toHaveTextContent(
+      /≈7:40\.0.*from a longer session/,
+    );
+  });
+
+  it("opens the session of a record", async () => {
+    const phone = await openRecords();
+
+    await pressControl(phone, "button", /Fastest 2,000 m/);
+
+    expect(screen.getByRole("heading", { name: "January test" })).toBeOnTheScreen();
+  });
+
+  it("offers a race over a distance without a best", async () => {
+    await openRecords();
+
+    expect(screen.getByRole("button", { name: "Race 500 m" })).toBeEnabled();
+  });
+
+  it("shows the meters to the next milestone", async () => {
+    await openRecords();
+
+    expect(screen.getByText("Next: 10 km")).toBeOnTheScreen();
+    expect(screen.getByText("1,000 m to go")).toBeOnTheScreen();
+  });
+
+  it("shows the streak of weeks", async () => {
+    await openRecords();
+
+    expect(screen.getByText("2 weeks in a row")).toBeOnTheScreen();
+  });
+});
