@@ -72,7 +72,9 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+    languageOptions: {
+      globals: { __dirname: "readonly", jest: "readonly", beforeAll: "readonly" },
+    },
   },
   {
     files: ["client/**", "shared/**", "watch/reference/**", "dev/**", "test/**"],

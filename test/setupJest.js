@@ -8,3 +8,6 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 require("react-native-reanimated").setUpTests();
+
+// Fonts are loaded once, so that no icon renders again outside act().
+beforeAll(() => require("expo-font").loadAsync(require("@/theme/fonts").FONT_SOURCES));

@@ -13,6 +13,7 @@ import settings from "./settings.json";
 import share from "./share.json";
 import storage from "./storage.json";
 import summary from "./summary.json";
+import watch from "./watch.json";
 
 /** One namespace per feature. */
 export const englishResources = {
@@ -31,4 +32,5 @@ export const englishResources = {
   share,
   storage,
   summary,
+  watch,
 };
