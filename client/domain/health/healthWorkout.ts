@@ -1,0 +1,66 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
+import type { Session, SessionSource } from "@/domain/session/session";
+import type { Timeline } from "@/domain/session/timeline";
+
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+export interface TimedValue {
+  epochMs: number;
+  value: number;
+}
+
+/** A session on the wall clock, as the health store takes it. */
+export interface HealthWorkout extends TimeRange {
+  sessionId: string;
+  source: SessionSource;
+  title: string;
+  distanceM: number;
+  kcal: number;
+  heartRatesBpm: TimedValue[];
+  powersW: TimedValue[];
+}
+
+const MIN_SAMPLE_INTERVAL_SECONDS = 5;
+/** Keeps a series well below Health Connect's limit of 1 MB per record. */
+const MAX_SAMPLE_COUNT = 3_600;
+
+function buildSeries(timeline: Timeline, column: "hr" | "powerW", range: TimeRange): TimedValue[] {
+  const values = timeline.samples[column];
+  const step = Math.max(MIN_SAMPLE_INTERVAL_SECONDS, Math.ceil(values.length / MAX_SAMPLE_COUNT));
+  const series: TimedValue[] = [];
+  for (let seconds = 0; seconds < values.length; seconds += step) {
+    const pausedSeconds = timeline.pauses
+      .filter((pause) => pause.position.seconds < seconds)
+      .reduce((sum, pause) => sum + pause.durationSeconds, 0);
+    const epochMs = range.startMs + Math.round((seconds + pausedSeconds) * 1000);
+    const value = values[seconds] ?? null;
+    if (value !== null && epochMs < range.endMs) series.push({ epochMs, value });
+  }
+  return series;
+}
+
+/** Without a `timeline`, the workout has totals only. */
+export function buildHealthWorkout(session: Session, timeline: Timeline | null): HealthWorkout {
+  const range = { startMs: Date.parse(session.startedAt), endMs: Date.parse(session.endedAt) };
+  return {
+    ...range,
+    sessionId: session.id,
+    source: session.source,
+    title: session.title,
+    distanceM: session.distanceM,
+    kcal: session.kcal,
+    heartRatesBpm: timeline ? buildSeries(timeline, "hr", range) : [],
+    powersW: timeline ? buildSeries(timeline, "powerW", range) : [],
+  };
+}
+
+/** Removes the entries of `series` in each clock minute in which `storedSeries` has one. */
+export function omitStoredMinutes(series: TimedValue[], storedSeries: TimedValue[]): TimedValue[] {
+  const getMinute = ({ epochMs }: TimedValue): number => Math.floor(epochMs / millisecondsInMinute);
+  const storedMinutes = new Set(storedSeries.map(getMinute));
+  return series.filter((entry) => !storedMinutes.has(getMinute(entry)));
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HealthRow } from "./HealthRow";
+import { MonitorRow } from "./MonitorRow";
+import { SettingsSection } from "./SettingsSection";
+
+export function ConnectionsSection(): ReactElement {
+  const { t } = useTranslation("settings");
+  return (
+    <SettingsSection title={t("sections.connections")}>
+      <MonitorRow />
+      <HealthRow />
+    </SettingsSection>
+  );
+}

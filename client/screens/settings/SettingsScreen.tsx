@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/Screen";
+
+import { AppSection } from "./AppSection";
+import { AthleteSection } from "./AthleteSection";
+import { ConnectionsSection } from "./ConnectionsSection";
+import { GoalsSection } from "./GoalsSection";
+import { SessionSection } from "./SessionSection";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("tabs.Settings")} testID="settings-screen">
+      <AthleteSection />
+      <SessionSection />
+      <ConnectionsSection />
+      <GoalsSection />
+      <AppSection />
+    </Screen>
+  );
+}
