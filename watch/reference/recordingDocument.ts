@@ -13,11 +13,14 @@ import {
   versionSchema,
 } from "./wireFormat";
 
+/** The year 2223. The sum of two such times is still a valid Date. */
+const timeMsSchema = countSchema.max(8e12);
+
 /** Everything that is fixed at Start. */
 export const recordingHeaderSchema = z.object({
   version: versionSchema,
   sessionId: sessionIdSchema,
-  startedAtEpochMs: countSchema,
+  startedAtEpochMs: timeMsSchema,
   utcOffsetMinutes: z.int(),
   plan: z.array(plannedSegmentSchema),
   metadata: allowNull(z.string()),
@@ -29,7 +32,7 @@ export const recordingHeaderSchema = z.object({
 });
 
 /** `timeMs` is the time since Start, pauses included. */
-const timedEvent = z.object({ timeMs: countSchema });
+const timedEvent = z.object({ timeMs: timeMsSchema });
 
 export const watchEventSchema = z.discriminatedUnion("type", [
   timedEvent.extend({

@@ -67,7 +67,8 @@ function playDocument({ header, events }: RecordingDocument): Playback {
     } else if (event.type === "energy") {
       addInput(event.timeMs, { type: "activeEnergy", kcal: event.activeKcal });
     } else {
-      addIdleReadings(event.timeMs - (event.type === "stroke" ? event.durationMs : 0));
+      if (event.type === "stroke") addIdleReadings(event.timeMs - event.durationMs);
+      else if (event.type !== "resume") addIdleReadings(event.timeMs);
       tracker.applyEvent(event);
     }
   }

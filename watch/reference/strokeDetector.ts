@@ -124,11 +124,9 @@ export function createStrokeDetector(wrist: Wrist): StrokeDetector {
       if (!Number.isFinite(upwardAcceleration) || !(intervalSeconds > 0)) return [];
 
       previousTimeSeconds = timeSeconds;
-      if ((-mirrorSign * gx) / gravity > MIN_FOREARM_ELEVATION_SINE) {
-        forearmRaisedAtSeconds = timeSeconds;
-      } else {
-        forearmLoweredAtSeconds = timeSeconds;
-      }
+      const elevationSine = (-mirrorSign * gx) / gravity;
+      if (elevationSine > MIN_FOREARM_ELEVATION_SINE) forearmRaisedAtSeconds = timeSeconds;
+      if (elevationSine < -MIN_FOREARM_ELEVATION_SINE) forearmLoweredAtSeconds = timeSeconds;
       if (intervalSeconds > MAX_SAMPLE_INTERVAL_SECONDS) {
         velocityMps = 0;
         return [];

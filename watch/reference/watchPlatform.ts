@@ -2,7 +2,7 @@ export type Haptic = "split" | "segment" | "finish";
 export type WorkoutState = "running" | "paused" | "ended";
 
 /** Files in one private directory. A write returns false when it fails. */
-export interface WatchFiles {
+interface WatchFiles {
   listFileNames(): string[];
   readFile(fileName: string): string | null;
   /** Replaces the file atomically. */
