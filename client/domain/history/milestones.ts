@@ -1,5 +1,5 @@
 import { getSessionDay, type CalendarDay } from "./calendarDay";
-import { memoizeBySessions } from "./memoizeBySessions";
+import { memoizeByReference } from "../memoizeByReference";
 import { sortOldestFirst } from "./sessionOrder";
 import type { Session } from "../session/session";
 
@@ -30,19 +30,21 @@ export interface Milestone {
 }
 
 /** Ascending. */
-export const getReachedMilestones = memoizeBySessions((sessions): readonly Milestone[] => {
-  const milestones: Milestone[] = [];
-  let lifetimeM = 0;
-  for (const session of sortOldestFirst(sessions)) {
-    lifetimeM += session.distanceM;
-    let distanceM = MILESTONE_DISTANCES_M[milestones.length];
-    while (distanceM !== undefined && distanceM <= lifetimeM) {
-      milestones.push({ distanceM, sessionId: session.id, day: getSessionDay(session) });
-      distanceM = MILESTONE_DISTANCES_M[milestones.length];
+export const getReachedMilestones = memoizeByReference(
+  (sessions: readonly Session[]): readonly Milestone[] => {
+    const milestones: Milestone[] = [];
+    let lifetimeM = 0;
+    for (const session of sortOldestFirst(sessions)) {
+      lifetimeM += session.distanceM;
+      let distanceM = MILESTONE_DISTANCES_M[milestones.length];
+      while (distanceM !== undefined && distanceM <= lifetimeM) {
+        milestones.push({ distanceM, sessionId: session.id, day: getSessionDay(session) });
+        distanceM = MILESTONE_DISTANCES_M[milestones.length];
+      }
     }
-  }
-  return milestones;
-});
+    return milestones;
+  },
+);
 
 export interface NextMilestone {
   distanceM: number;

@@ -1,9 +1,9 @@
-import { memoizeBySessions } from "./memoizeBySessions";
+import { memoizeByReference } from "../memoizeByReference";
 import type { Session } from "../session/session";
 
 /** Linear for input that is already ordered either way, as the history store's is. */
-export const sortOldestFirst = memoizeBySessions((sessions): readonly Session[] =>
-  [...sessions].sort(compareStartTimes),
+export const sortOldestFirst = memoizeByReference(
+  (sessions: readonly Session[]): readonly Session[] => [...sessions].sort(compareStartTimes),
 );
 
 // ISO 8601 timestamps in UTC sort as text.

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, getSessionDay, getWeekStart, type CalendarDay } from "./calendarDay";
-import { memoizeBySessions } from "./memoizeBySessions";
+import { memoizeByReference } from "../memoizeByReference";
 import { sortOldestFirst } from "./sessionOrder";
 import type { Session } from "../session/session";
 
@@ -37,8 +37,8 @@ export function sumSessions(sessions: readonly Session[]): Totals {
 }
 
 /** Holds only the days with a session. Each day's sessions are oldest first. */
-export const indexSessionsByDay = memoizeBySessions(
-  (sessions): ReadonlyMap<CalendarDay, readonly Session[]> => {
+export const indexSessionsByDay = memoizeByReference(
+  (sessions: readonly Session[]): ReadonlyMap<CalendarDay, readonly Session[]> => {
     const sessionsByDay = new Map<CalendarDay, Session[]>();
     for (const session of sortOldestFirst(sessions)) {
       const day = getSessionDay(session);
@@ -51,8 +51,9 @@ export const indexSessionsByDay = memoizeBySessions(
 );
 
 /** The days with a session, ascending. After travel west this differs from the order of starts. */
-export const listTrainingDays = memoizeBySessions((sessions): readonly CalendarDay[] =>
-  [...indexSessionsByDay(sessions).keys()].sort((first, second) => first - second),
+export const listTrainingDays = memoizeByReference(
+  (sessions: readonly Session[]): readonly CalendarDay[] =>
+    [...indexSessionsByDay(sessions).keys()].sort((first, second) => first - second),
 );
 
 export function listPeriodSessions(

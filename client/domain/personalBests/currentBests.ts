@@ -5,7 +5,7 @@ import {
   type PersonalBestKind,
 } from "./personalBest";
 import { getProgression } from "./progression";
-import { memoizeBySessions } from "../history/memoizeBySessions";
+import { memoizeByReference } from "../memoizeByReference";
 import { SESSION_SOURCES, type Session, type SessionSource } from "../session/session";
 
 export interface NewRecord {
@@ -53,10 +53,12 @@ export function findNewestRecord(
 }
 
 /** The sessions that hold a current best. The 14-day total belongs to no single session. */
-export const getRecordSessionIds = memoizeBySessions((sessions): ReadonlySet<string> => {
-  const bests = SESSION_SOURCES.flatMap((source) => listSessionBests(sessions, source));
-  return new Set(bests.map((best) => best.sessionId));
-});
+export const getRecordSessionIds = memoizeByReference(
+  (sessions: readonly Session[]): ReadonlySet<string> => {
+    const bests = SESSION_SOURCES.flatMap((source) => listSessionBests(sessions, source));
+    return new Set(bests.map((best) => best.sessionId));
+  },
+);
 
 /** The current bests that `session` holds. */
 export function listHeldBests(sessions: readonly Session[], session: Session): PersonalBest[] {

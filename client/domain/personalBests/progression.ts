@@ -8,9 +8,9 @@ import {
   type TimeKind,
 } from "./personalBest";
 import { getSessionDay } from "../history/calendarDay";
-import { memoizeBySessions } from "../history/memoizeBySessions";
 import { sortOldestFirst } from "../history/sessionOrder";
 import { getRollingTotals, indexSessionsByDay, listTrainingDays } from "../history/totals";
+import { memoizeByReference } from "../memoizeByReference";
 import type { Session, SessionSource } from "../session/session";
 
 /** A piece runs on a little past its distance while the flywheel slows down. */
@@ -30,23 +30,25 @@ export function getProgression(
   return getProgressions(sessions)[source][kind];
 }
 
-const getProgressions = memoizeBySessions((sessions): Record<SessionSource, Progressions> => {
-  const orderedSessions = sortOldestFirst(sessions);
-  const longestSession = listLongestSessions(orderedSessions);
-  const rolling14d = listLongestRollingTotals(sessions);
+const getProgressions = memoizeByReference(
+  (sessions: readonly Session[]): Record<SessionSource, Progressions> => {
+    const orderedSessions = sortOldestFirst(sessions);
+    const longestSession = listLongestSessions(orderedSessions);
+    const rolling14d = listLongestRollingTotals(sessions);
 
-  function getSourceProgressions(source: SessionSource): Progressions {
-    const sourceSessions = orderedSessions.filter((session) => session.source === source);
-    return {
-      t500: listFastestTimes(sourceSessions, "t500"),
-      t1000: listFastestTimes(sourceSessions, "t1000"),
-      t2000: listFastestTimes(sourceSessions, "t2000"),
-      longestSession,
-      rolling14d,
-    };
-  }
-  return { monitor: getSourceProgressions("monitor"), watch: getSourceProgressions("watch") };
-});
+    function getSourceProgressions(source: SessionSource): Progressions {
+      const sourceSessions = orderedSessions.filter((session) => session.source === source);
+      return {
+        t500: listFastestTimes(sourceSessions, "t500"),
+        t1000: listFastestTimes(sourceSessions, "t1000"),
+        t2000: listFastestTimes(sourceSessions, "t2000"),
+        longestSession,
+        rolling14d,
+      };
+    }
+    return { monitor: getSourceProgressions("monitor"), watch: getSourceProgressions("watch") };
+  },
+);
 
 function listFastestTimes(orderedSessions: readonly Session[], kind: TimeKind): PersonalBest[] {
   const distanceM = TIME_KIND_DISTANCES_M[kind];

@@ -1,14 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
+import { SessionTotals } from "@/components/session/SessionTotals";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useSavedSession } from "@/hooks/useSavedSession";
 import type { RootScreenProps } from "@/navigation/routes";
 
-import { SessionSections } from "./SessionSections";
+import { DeleteSection } from "./DeleteSection";
+import { HeadingSection } from "./HeadingSection";
+import { NoteSection } from "./NoteSection";
+import { TimelineSections } from "./TimelineSections";
 
 export function SessionDetailScreen({
   navigation,
@@ -18,13 +23,28 @@ export function SessionDetailScreen({
   const isHistoryLoaded = useAllSessions() !== null;
   const session = useSavedSession(route.params.sessionId);
 
+  if (!session) {
+    return (
+      <Screen title={t("detail.title")} onBack={navigation.goBack}>
+        {isHistoryLoaded ? (
+          <EmptyState title={t("detail.notFound.title")} message={t("detail.notFound.message")} />
+        ) : (
+          <HistoryLoadingState />
+        )}
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={t("detail.title")} onBack={navigation.goBack} testID="session-detail">
-      {session && <SessionSections session={session} />}
-      {!session && !isHistoryLoaded && <HistoryLoadingState />}
-      {!session && isHistoryLoaded && (
-        <EmptyState title={t("detail.notFound.title")} message={t("detail.notFound.message")} />
+      <HeadingSection session={session} />
+      <SessionTotals session={session} />
+      {session.distanceEstimated && (
+        <Banner tone="info" icon="watch" message={t("detail.estimatedNotice")} />
       )}
+      <TimelineSections session={session} />
+      <NoteSection session={session} />
+      <DeleteSection session={session} />
     </Screen>
   );
 }
