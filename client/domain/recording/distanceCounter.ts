@@ -9,7 +9,7 @@ export const MAXIMUM_SPEED_MPS = 10;
 export const MAXIMUM_LATENCY_SECONDS = 2;
 
 /** The most distance that can fall between the last reading of an interval and its end. */
-export const MAXIMUM_TAIL_M = 30;
+const MAXIMUM_TAIL_M = 30;
 
 /** Some monitors repeat a distance between updates, so a standstill must last this long. */
 const STANDSTILL_DELAY_MS = 1_500;
@@ -25,6 +25,8 @@ export const distanceCounterSchema = z.object({
   goal: z.object({ unit: z.enum(["meters", "seconds"]), amount: z.number() }).nullable(),
   /** The counter's end before the latest reset, against which a late split total is compared. */
   lastReset: z.object({ distanceM: z.number(), atMs: z.number() }).nullable(),
+  /** A split total that has arrived ahead of its reset. `distanceM` includes the rest. */
+  earlyTotal: z.object({ distanceM: z.number(), workSeconds: z.number() }).nullable(),
 });
 
 /** The latest reading of the monitor's distance counter. */
@@ -37,14 +39,14 @@ export interface CounterChange {
   isReset: boolean;
   /** After a reset, only the distance since the reset. */
   distanceM: number;
-  /** At a reset, the distance from the previous reading to the interval's programmed end. */
+  /** At a reset, the distance from the previous reading to the interval's end. */
   tailM: number;
   /** By the monitor's clock, or null when that clock is absent, stood still or jumped. */
   monitorSeconds: number | null;
   wallSeconds: number;
 }
 
-/** A small step back is not a reset: a split total may have moved the counter ahead. */
+/** A small step back is not a reset, or the whole counter would be credited a second time. */
 function isCounterReset(previous: DistanceCounter, distanceM: number): boolean {
   const decreaseM = previous.distanceM - distanceM;
   if (decreaseM <= 0) return false;
@@ -56,10 +58,16 @@ export function isBackToBack(previous: DistanceCounter, current: DistanceCounter
   return previous.isIntervalWorkout && previous.phase === "work" && current.phase === "work";
 }
 
+/** How far `totalM` lies beyond the last reading, or 0 if that is negative or implausible. */
+export function getMissedDistanceM(totalM: number, lastReadingM: number): number {
+  const missedM = totalM - lastReadingM;
+  return missedM > 0 && missedM <= MAXIMUM_TAIL_M ? missedM : 0;
+}
+
 function getTailM(previous: DistanceCounter, current: DistanceCounter): number {
-  if (previous.goal?.unit !== "meters" || !isBackToBack(previous, current)) return 0;
-  const tailM = previous.goal.amount - previous.distanceM;
-  return tailM > 0 && tailM <= MAXIMUM_TAIL_M ? tailM : 0;
+  const { goal, earlyTotal } = previous;
+  const goalM = goal?.unit === "meters" && isBackToBack(previous, current) ? goal.amount : 0;
+  return getMissedDistanceM(earlyTotal?.distanceM ?? goalM, previous.distanceM);
 }
 
 export function createDistanceCounter(
@@ -76,6 +84,7 @@ export function createDistanceCounter(
     isIntervalWorkout: sample.isIntervalWorkout ?? false,
     goal: sample.workoutGoal ?? null,
     lastReset: null,
+    earlyTotal: null,
   };
 }
 
@@ -105,6 +114,7 @@ export function compareCounters(
       lastReset: isReset
         ? { distanceM: previous.distanceM + tailM, atMs: reading.readAtMs }
         : previous.lastReset,
+      earlyTotal: isReset ? null : previous.earlyTotal,
     },
     isReset,
     distanceM,

@@ -66,8 +66,10 @@ function getLiveSegment(recording: Recording): LiveSegment {
   const { kind, intervalNumber, planIndex, plan } = recording.segment;
   const progress =
     plan && clamp(getSegmentAmount(recording, plan.goal.unit) / plan.goal.amount, 0, 1);
+  const { seconds, distanceM } = getSegmentLength(recording);
   return {
-    ...getSegmentLength(recording),
+    seconds,
+    distanceM,
     kind,
     intervalNumber,
     planIndex,
@@ -84,7 +86,6 @@ export function getLiveValues(recording: Recording): LiveValues {
   const current = isSkiing ? getCurrentValues(strokeValues, nowMs) : NO_CURRENT_VALUES;
   const work = getWorkTotal(recording);
   return {
-    ...current,
     state,
     pauseReason: recording.pauseReason,
     isAwaitingFirstStroke: recording.isAwaitingFirstStroke,
@@ -95,6 +96,11 @@ export function getLiveValues(recording: Recording): LiveValues {
     strokes: recording.strokes,
     consecutiveStrokes: isSkiing ? strokeValues.consecutiveStrokes : 0,
     strokesWhilePaused: state === "paused" ? (openPause?.strokes ?? 0) : 0,
+    spm: current.spm,
+    speedMps: current.speedMps,
+    powerW: current.powerW,
+    driveLengthM: current.driveLengthM,
+    strokeDistanceM: current.strokeDistanceM,
     paceSeconds: getPaceSeconds(1, current.speedMps ?? 0),
     avgPaceSeconds: getPaceSeconds(work.seconds, work.distanceM),
     hasPower: strokeValues.hasPower,

@@ -34,19 +34,20 @@ function markMotionEdge(recording: Recording): Recording {
     : appendEntry(recording, "motionEdges", recording.position);
 }
 
-/** Completes a PM5's interval that was still in motion at the last reading before a reset. */
+/** Completes a PM5's interval at the reset that follows it. */
 function applyTail(recording: Recording, change: CounterChange): Recording {
   const { previous, isReset, wallSeconds } = change;
   if (!isReset || !previous.isIntervalWorkout || wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
     return recording;
   }
+  if (!previous.isRising) return addMotion(recording, { seconds: 0, distanceM: change.tailM });
   return addMotion({ ...recording, countedAtMs: recording.nowMs }, getTailStep(change));
 }
 
 function applyStandstill(recording: Recording, change: CounterChange): Recording {
-  const { isRising } = change.previous;
+  const completed = applyTail(recording, change);
   const stopped = settlePendingStep(
-    isRising ? markMotionEdge(applyTail(recording, change)) : recording,
+    change.previous.isRising ? markMotionEdge(completed) : completed,
   );
   const idle = passIdleTime(stopped, recording.nowMs);
   return addMonitorStep(idle, change, { seconds: 0, distanceM: 0 });
@@ -60,7 +61,8 @@ function applyTimeBeforeMotion(
 ): Recording {
   const { previous, wallSeconds } = change;
   if (!previous.isRising) {
-    return markMotionEdge(passIdleTime(recording, recording.nowMs - motionSeconds * 1000));
+    const idle = passIdleTime(recording, recording.nowMs - motionSeconds * 1000);
+    return markMotionEdge(applyTail(idle, change));
   }
   // The stroke packets of a dropout are lost, so the stroke timeout starts again after it.
   const isDropout = wallSeconds > MAXIMUM_LATENCY_SECONDS;

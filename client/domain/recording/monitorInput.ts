@@ -1,8 +1,8 @@
 import { createDistanceCounter } from "./distanceCounter";
 import { addHeartRate } from "./heartRate";
 import { applyDistanceReading } from "./monitorDistance";
-import { applyMonitorTotal } from "./monitorIntervals";
 import type { MonitorSample } from "./monitorSample";
+import { applyMonitorTotal } from "./monitorTotals";
 import { noteActivity } from "./pauses";
 import type { Recording } from "./recording";
 import { hasStrokeCount, readStrokes } from "./strokeCounter";

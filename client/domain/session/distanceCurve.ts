@@ -19,7 +19,7 @@ export function buildDistanceCurve(
     .slice(findEdgeIndex(start.seconds), findEdgeIndex(end.seconds))
     .filter((edge) => edge.seconds > start.seconds);
   const firstSecond = Math.floor(start.seconds) + 1;
-  const endSecond = clamp(Math.ceil(end.seconds), firstSecond, Infinity);
+  const endSecond = Math.max(firstSecond, Math.ceil(end.seconds));
 
   const pointCount = 2 + edges.length + endSecond - firstSecond;
   const seconds = new Float64Array(pointCount).fill(start.seconds, 0, 1);
@@ -30,7 +30,10 @@ export function buildDistanceCurve(
   for (const point of [...edges, end]) {
     for (; second < point.seconds; second++, index++) {
       // Samples are rounded, so one can lie slightly outside the exact points around it.
-      lastDistanceM = clamp(samples.distanceM[second] ?? 0, lastDistanceM, point.distanceM);
+      lastDistanceM = Math.max(
+        lastDistanceM,
+        Math.min(samples.distanceM[second] ?? 0, point.distanceM, end.distanceM),
+      );
       seconds[index] = second;
       distanceM[index] = lastDistanceM;
     }
@@ -47,7 +50,7 @@ export function interpolateSeconds(curve: DistanceCurve, index: number, distance
   const startSeconds = curve.seconds[index - 1] ?? 0;
   const lengthM = (curve.distanceM[index] ?? startM) - startM;
   if (lengthM === 0) return startSeconds;
-  const fraction = clamp((distanceM - startM) / lengthM, 0, 1);
+  const fraction = Math.min(1, Math.max(0, (distanceM - startM) / lengthM));
   return startSeconds + fraction * ((curve.seconds[index] ?? 0) - startSeconds);
 }
 

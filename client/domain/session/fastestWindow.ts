@@ -46,38 +46,36 @@ function buildContinuousCurves(timeline: Timeline): DistanceCurve[] {
 
 /**
  * A window's duration is piecewise linear in its start, so the fastest one starts or ends on a
- * point of the curve. Each of the two cases takes one pass with two indexes.
+ * point of the curve. Each of the two cases takes one pass with two indexes, and interpolates only
+ * where the whole points inside the window are faster than the best so far.
  */
 function searchCurve(curve: DistanceCurve, lengthM: number): FastestWindow {
   const { seconds, distanceM } = curve;
   const pointCount = distanceM.length;
-  let bestStart = 0;
-  let bestDuration = Infinity;
+  const minimumM = lengthM - EPSILON;
+  let best = { startSeconds: 0, seconds: Infinity };
 
   for (let startIndex = 0, endIndex = 1; startIndex < pointCount; startIndex++) {
-    const endM = (distanceM[startIndex] ?? 0) + lengthM;
-    while (endIndex < pointCount && (distanceM[endIndex] ?? 0) < endM - EPSILON) endIndex++;
+    const startM = distanceM[startIndex] ?? 0;
+    while (endIndex < pointCount && (distanceM[endIndex] ?? 0) - startM < minimumM) endIndex++;
     if (endIndex === pointCount) break;
-    const start = seconds[startIndex] ?? 0;
-    const duration = interpolateSeconds(curve, endIndex, endM) - start;
-    if (duration < bestDuration) {
-      bestStart = start;
-      bestDuration = duration;
-    }
+    const startSeconds = seconds[startIndex] ?? 0;
+    if ((seconds[endIndex - 1] ?? 0) - startSeconds >= best.seconds) continue;
+    const duration = interpolateSeconds(curve, endIndex, startM + lengthM) - startSeconds;
+    if (duration < best.seconds) best = { startSeconds, seconds: duration };
   }
 
   for (let endIndex = pointCount - 1, startIndex = endIndex; endIndex >= 0; endIndex--) {
-    const startM = (distanceM[endIndex] ?? 0) - lengthM;
-    while (startIndex >= 0 && (distanceM[startIndex] ?? 0) > startM + EPSILON) startIndex--;
+    const endM = distanceM[endIndex] ?? 0;
+    while (startIndex >= 0 && endM - (distanceM[startIndex] ?? 0) < minimumM) startIndex--;
     if (startIndex < 0) break;
-    const start = interpolateSeconds(curve, startIndex + 1, startM);
-    const duration = (seconds[endIndex] ?? 0) - start;
-    if (duration < bestDuration) {
-      bestStart = start;
-      bestDuration = duration;
-    }
+    const endSeconds = seconds[endIndex] ?? 0;
+    if (endSeconds - (seconds[startIndex + 1] ?? 0) >= best.seconds) continue;
+    const startSeconds = interpolateSeconds(curve, startIndex + 1, endM - lengthM);
+    const duration = endSeconds - startSeconds;
+    if (duration < best.seconds) best = { startSeconds, seconds: duration };
   }
-  return { startSeconds: bestStart, seconds: bestDuration };
+  return best;
 }
 
 function searchCurves(curves: DistanceCurve[], lengthM: number): FastestWindow | null {

@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../memoizeByReference";
 import { EPSILON, getMean } from "./arithmetic";
 import { buildDistanceCurve, getSecondsAt } from "./distanceCurve";
 import { PACE_DISTANCE_M } from "./pace";
@@ -41,7 +42,7 @@ function divideWork(timeline: Timeline, splitCount: number): SplitParts[] {
 }
 
 /** The 500 m splits of the work segments. They add up to the session's work distance and time. */
-export function getSplits(timeline: Timeline): Split[] {
+export const getSplits = memoizeByReference((timeline: Timeline): Split[] => {
   const workM = getWorkSegments(timeline).reduce(
     (sum, segment) => sum + getLength(segment).distanceM,
     0,
@@ -58,4 +59,4 @@ export function getSplits(timeline: Timeline): Split[] {
       spm: getMean(rates.filter((spm) => spm > 0)) ?? 0,
     };
   });
-}
+});

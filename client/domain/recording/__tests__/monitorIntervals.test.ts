@@ -127,6 +127,8 @@ describe("the tail that is missed at a reset", () => {
     driver.monitor.workoutPhase = "rest";
     driver.ski(10, 2);
     sendSplitTotal(driver, 80, 21);
+    driver.resetCounters({ workoutPhase: "work" });
+    driver.idle(0.5);
     expect(driver.getLive().distanceM).toBe(101);
   });
 
@@ -148,10 +150,23 @@ describe("the tail that is missed at a reset", () => {
     expect(driver.getLive().distanceM).toBe(81);
   });
 
+  it("takes the time of the split total, so that the interval's best is the monitor's", () => {
+    const driver = startIntervals(500, "meters");
+    driver.ski(124, 499 / 124);
+    driver.sendSample({
+      splitTotal: { number: 1, workSeconds: 124.3, workDistanceM: 500, restDistanceM: 0 },
+    });
+    driver.resetCounters();
+    driver.idle(1);
+    expect(driver.stop().session.fastestWindows[500]?.seconds).toBe(124.3);
+  });
+
   it("is never negative", () => {
     const driver = startIntervals(20, "seconds");
     driver.ski(20);
     sendSplitTotal(driver, 79);
+    driver.resetCounters();
+    driver.idle(0.5);
     expect(driver.getLive().distanceM).toBe(80);
   });
 });
