@@ -9,6 +9,7 @@ import { createNativeBluetoothTransport } from "@/services/bluetooth/nativeBluet
 import { systemClock } from "@/services/clock/systemClock";
 import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
 import { nativeHaptics } from "@/services/haptics/nativeHaptics";
+import { createNativeHealthService } from "@/services/health/nativeHealthService";
 import { nativeAppLifecycle } from "@/services/lifecycle/nativeAppLifecycle";
 import { nativeSystemLinks } from "@/services/links/nativeSystemLinks";
 import { createMonitorService } from "@/services/monitor/monitorService";
@@ -24,6 +25,7 @@ const services: Services = {
   clock: systemClock,
   device: nativeDevicePreferences,
   haptics: nativeHaptics,
+  health: createNativeHealthService(systemClock),
   lifecycle: nativeAppLifecycle,
   links: nativeSystemLinks,
   monitor: createMonitorService({ transport: bluetoothTransport, clock: systemClock }),

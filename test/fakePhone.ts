@@ -8,6 +8,7 @@ import {
 } from "./fakes/fakeBackgroundService";
 import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
+import { createFakeHealthService, type FakeHealthService } from "./fakes/fakeHealthService";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
 import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
 import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
@@ -33,6 +34,7 @@ export interface FakePhone {
   clock: FakeClock;
   device: FakeDevice;
   haptics: FakeHaptics;
+  health: FakeHealthService;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   monitor: SimulatedMonitor;
@@ -65,6 +67,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     clock,
     device: createFakeDevice(),
     haptics: createFakeHaptics(),
+    health: createFakeHealthService(clock),
     lifecycle,
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
@@ -88,6 +91,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     clock,
     device: phone.device,
     haptics: bindService(phone.haptics),
+    health: bindService(phone.health),
     lifecycle: bindService(phone.lifecycle),
     links: bindService(phone.links),
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),

@@ -8,3 +8,9 @@ export async function launchStores(phone: FakePhone): Promise<Stores> {
   await loadStores(stores);
   return stores;
 }
+
+export async function skipOnboarding(phone: FakePhone): Promise<void> {
+  const { settings } = await launchStores(phone);
+  await settings.getState().updateSettings({ onboarded: true });
+  phone.terminateProcess();
+}

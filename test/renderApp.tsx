@@ -3,7 +3,7 @@ import { act, render } from "@testing-library/react-native";
 import { App } from "@/App";
 
 import type { FakePhone } from "./fakePhone";
-import { launchStores } from "./launchStores";
+import { skipOnboarding } from "./launchStores";
 
 /** Advances the phone's clock and renders the resulting state. */
 export async function advanceTime(phone: FakePhone, durationMs: number): Promise<void> {
@@ -18,6 +18,6 @@ export async function launchApp(phone: FakePhone): Promise<void> {
 
 /** Launches the whole app on `phone`, past onboarding. */
 export async function renderApp(phone: FakePhone): Promise<void> {
-  await launchStores(phone);
+  await skipOnboarding(phone);
   await launchApp(phone);
 }

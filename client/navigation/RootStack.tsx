@@ -1,21 +1,30 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { useAppStore } from "@/hooks/useAppStore";
 import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
 import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
+import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
 import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen";
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
 
+import { OnboardingStack } from "./OnboardingStack";
 import type { RootStackParamList } from "./routes";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
+  const isOnboarded = useAppStore("settings", (state) => state.settings.onboarded);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={Tabs} />
+      {isOnboarded ? (
+        <Stack.Screen name="Tabs" component={Tabs} />
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingStack} />
+      )}
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />

@@ -6,11 +6,11 @@ import { TabBar } from "@/components/TabBar";
 import { HistoryScreen } from "@/screens/history/HistoryScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
 import { RecordsScreen } from "@/screens/records/RecordsScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 
 import type { TabParamList } from "./routes";
 
 const Tab = createBottomTabNavigator<TabParamList>();
-const Blank = (): null => null;
 
 export function Tabs(): ReactElement {
   return (
@@ -21,7 +21,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Records" component={RecordsScreen} />
-      <Tab.Screen name="Settings" component={Blank} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

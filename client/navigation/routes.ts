@@ -11,6 +11,8 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  Onboarding: undefined;
+  Privacy: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PairMonitor: undefined;
   LiveSession: undefined;

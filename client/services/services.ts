@@ -2,6 +2,7 @@ import type { BackgroundService } from "./background/backgroundService";
 import type { Clock } from "./clock/clock";
 import type { DevicePreferences } from "./device/devicePreferences";
 import type { Haptics } from "./haptics/haptics";
+import type { HealthService } from "./health/healthService";
 import type { AppLifecycle } from "./lifecycle/appLifecycle";
 import type { SystemLinks } from "./links/systemLinks";
 import type { MonitorService } from "./monitor/monitorService";
@@ -15,6 +16,7 @@ export interface Services {
   clock: Clock;
   device: DevicePreferences;
   haptics: Haptics;
+  health: HealthService;
   lifecycle: AppLifecycle;
   links: SystemLinks;
   monitor: MonitorService;

@@ -3,6 +3,7 @@ import { createAppStorage } from "@/services/storage/appStorage";
 
 import { subscribeBackgroundSession } from "./backgroundSession";
 import { createCoachingStore, type CoachingStore } from "./coachingStore";
+import { createHealthStore, type HealthStore } from "./healthStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
 import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
 import { createMonitorStore, type MonitorStore } from "./monitorStore";
@@ -14,6 +15,7 @@ import { createToastStore, type ToastStore } from "./toastStore";
 
 export interface Stores {
   coaching: CoachingStore;
+  health: HealthStore;
   history: HistoryStore;
   monitor: MonitorStore;
   monitorPairing: MonitorPairingStore;
@@ -56,9 +58,28 @@ export function createStores(services: Services): Stores {
     sources: { monitor: createMonitorSource({ monitorService: services.monitor, monitor }) },
   });
   const coaching = createCoachingStore({ recording, settings, clock, haptics, voice });
+  const health = createHealthStore({
+    health: services.health,
+    storage,
+    clock,
+    lifecycle,
+    toast,
+    history,
+    recording,
+  });
   subscribeBackgroundSession({ recording, background, lifecycle });
 
-  return { coaching, history, recording, monitor, monitorPairing, settings, storageProblem, toast };
+  return {
+    coaching,
+    health,
+    history,
+    recording,
+    monitor,
+    monitorPairing,
+    settings,
+    storageProblem,
+    toast,
+  };
 }
 
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
@@ -66,7 +87,9 @@ export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
     stores.history.getState().load(),
+    stores.health.getState().load(),
     stores.recording.getState().load(),
     stores.monitor.getState().load(),
   ]);
+  void stores.health.getState().synchronize();
 }

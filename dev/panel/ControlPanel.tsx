@@ -2,11 +2,12 @@ import { useEffect, useReducer, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AthleteControls } from "./AthleteControls";
+import { HealthControls } from "./HealthControls";
 import { MonitorControls } from "./MonitorControls";
-import { StorageControls } from "./StorageControls";
-import type { Simulation } from "../simulationStore";
 import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
+import { StorageControls } from "./StorageControls";
+import type { Simulation } from "../simulationStore";
 import { VoiceControls } from "./VoiceControls";
 
 const REFRESH_INTERVAL_MS = 250;
@@ -24,6 +25,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <AthleteControls phone={phone} />
       <PhoneControls simulation={simulation} />
       <MonitorControls phone={phone} />
+      <HealthControls phone={phone} />
       <StorageControls phone={phone} />
       <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />

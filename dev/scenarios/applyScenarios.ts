@@ -1,5 +1,7 @@
 import type { FakePhone } from "@test/fakePhone";
+import { skipOnboarding } from "@test/launchStores";
 
+import { healthScenarios } from "./health";
 import { HISTORY_SCENARIOS } from "./history";
 import { homeScenarios } from "./home";
 import { monitorScenarios } from "./monitor";
@@ -7,12 +9,16 @@ import type { ScenarioMap } from "./scenario";
 
 export const SCENARIOS: ScenarioMap = {
   empty: { description: "No sessions and no source", setUpPhone() {} },
+  firstLaunch: { description: "Starts at onboarding, which other scenarios skip", setUpPhone() {} },
   ...monitorScenarios,
+  ...healthScenarios,
   ...HISTORY_SCENARIOS,
   ...homeScenarios,
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
+  if (scenarioNames.length > 0 && !scenarioNames.includes("firstLaunch"))
+    await skipOnboarding(phone);
   for (const name of scenarioNames) {
     const scenario = SCENARIOS[name];
     if (!scenario) {

@@ -1,8 +1,10 @@
+import challenges from "./challenges.json";
 import coaching from "./coaching.json";
 import common from "./common.json";
 import health from "./health.json";
 import history from "./history.json";
 import home from "./home.json";
+import leaderboards from "./leaderboards.json";
 import live from "./live.json";
 import monitor from "./monitor.json";
 import onboarding from "./onboarding.json";
@@ -17,11 +19,13 @@ import watch from "./watch.json";
 
 /** One namespace per feature. */
 export const englishResources = {
+  challenges,
   coaching,
   common,
   health,
   history,
   home,
+  leaderboards,
   live,
   monitor,
   onboarding,
