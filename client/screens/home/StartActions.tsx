@@ -6,9 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { useAppStore } from "@/hooks/useAppStore";
+import type { InputSource } from "@/hooks/useInputSource";
 import { spacing } from "@/theme/metrics";
-
-import type { InputSource } from "./useInputSource";
 
 interface StartActionsProps {
   source: InputSource;

@@ -14,11 +14,11 @@ import { isInProgress } from "@/domain/session/sessionState";
 import { formatDay } from "@/format/dates";
 import { useFormatters } from "@/format/useFormatters";
 import { useAppStore } from "@/hooks/useAppStore";
+import { useInputSource } from "@/hooks/useInputSource";
 import { useToday } from "@/hooks/useToday";
 import { sizes, spacing } from "@/theme/metrics";
 
 import { StartActions } from "./StartActions";
-import { useInputSource } from "./useInputSource";
 
 /** Today's distance, the input source and the ways to start. */
 export function StartCard(): ReactElement {

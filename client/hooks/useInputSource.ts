@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { StatusTone } from "@/components/StatusPill";
 import type { SessionSource } from "@/domain/session/session";
 import { joinDetails } from "@/format/sessions";
-import { useAppStore } from "@/hooks/useAppStore";
+
+import { useAppStore } from "./useAppStore";
 
 export interface InputSource {
   /** The source that Start would record from, or null without one. */
