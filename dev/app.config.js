@@ -1,3 +1,9 @@
 const { name, slug, scheme } = require("../app.json").expo;
 
-module.exports = { name, slug, scheme, userInterfaceStyle: "automatic" };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  userInterfaceStyle: "automatic",
+  web: { favicon: "../assets/images/icon.png" },
+};

@@ -11,12 +11,14 @@ import { useTheme } from "@/theme/useTheme";
 
 import { RootStack } from "./RootStack";
 import type { RootStackParamList } from "./routes";
+import { useLinkRouting } from "./useLinkRouting";
 import { useSessionRouting } from "./useSessionRouting";
 
 export function AppNavigation(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useSessionRouting(navigationRef, isReady);
+  useLinkRouting(navigationRef, isReady);
 
   const { colors, scheme } = useTheme();
   const theme = useMemo<Theme>(() => {

@@ -17,8 +17,9 @@ export const SCENARIOS: ScenarioMap = {
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
-  if (scenarioNames.length > 0 && !scenarioNames.includes("firstLaunch"))
+  if (scenarioNames.length > 0 && !scenarioNames.includes("firstLaunch")) {
     await skipOnboarding(phone);
+  }
   for (const name of scenarioNames) {
     const scenario = SCENARIOS[name];
     if (!scenario) {

@@ -59,10 +59,16 @@ export function createFakeHaptics(): FakeHaptics {
 export interface FakeLinks extends SystemLinks {
   /** URLs, and "appSettings", "bluetoothSettings" or "locationSettings". */
   readonly openedPages: string[];
+  /** Sets the link that the next launch receives. */
+  setInitialUrl(url: string | null): void;
+  /** Delivers a link to the running app. */
+  receiveUrl(url: string): void;
 }
 
 export function createFakeLinks(): FakeLinks {
   const openedPages: string[] = [];
+  const receivedUrls = createEmitter<string>();
+  let initialUrl: string | null = null;
 
   async function openPage(page: string): Promise<void> {
     openedPages.push(page);
@@ -74,6 +80,12 @@ export function createFakeLinks(): FakeLinks {
     openBluetoothSettings: () => openPage("bluetoothSettings"),
     openLocationSettings: () => openPage("locationSettings"),
     openUrl: openPage,
+    getInitialUrl: async () => initialUrl,
+    onUrl: receivedUrls.subscribe,
+    setInitialUrl(url) {
+      initialUrl = url;
+    },
+    receiveUrl: receivedUrls.emit,
   };
 }
 

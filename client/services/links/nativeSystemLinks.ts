@@ -15,4 +15,9 @@ export const nativeSystemLinks: SystemLinks = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
+  getInitialUrl: () => Linking.getInitialURL(),
+  onUrl(listener) {
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 };
