@@ -66,7 +66,9 @@ export async function readTimeline(
     getChunkKeys(sessionId, reference).map((key) => storage.readValue(key, CHUNK_FORMAT)),
   );
   if (!chunks.every((chunk) => chunk !== null)) return null;
+  // `concat` copies whole arrays, where `flatMap` visits each sample.
+  const emptyColumn: unknown[] = [];
   return decodeTimeline(
-    buildFromColumns((name) => chunks.flatMap<unknown>((chunk) => chunk[name])),
+    buildFromColumns((name) => emptyColumn.concat(...chunks.map((chunk) => chunk[name]))),
   );
 }

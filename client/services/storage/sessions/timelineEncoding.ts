@@ -3,16 +3,35 @@ import { z } from "zod";
 import type { Timeline } from "@/domain/session/timeline";
 import { timelineSchema } from "@/domain/session/timelineSchema";
 
+function isInteger(value: unknown): value is number {
+  return Number.isSafeInteger(value);
+}
+
+function isNonNegativeInteger(value: unknown): value is number {
+  return isInteger(value) && value >= 0;
+}
+
+function isNullOrNonNegativeInteger(value: unknown): value is number | null {
+  return value === null || isNonNegativeInteger(value);
+}
+
+// `z.array` allocates a result per element, which delays opening a session of several hours.
+function createColumnSchema<Value>(
+  isValid: (value: unknown) => value is Value,
+): z.ZodType<Value[]> {
+  return z.custom<Value[]>((column) => Array.isArray(column) && column.every(isValid));
+}
+
 /** A timeline, or one chunk of it, with the samples as integer columns. */
 export const encodedTimelineSchema = timelineSchema
   .omit({ samples: true })
   .extend({
     /** The increase since the previous sample. */
-    distanceDeltaCm: z.array(z.int()),
-    spmTenths: z.array(z.int().nonnegative()),
-    speedCmps: z.array(z.int().nonnegative()),
-    powerW: z.array(z.int().nonnegative().nullable()),
-    hr: z.array(z.int().nonnegative().nullable()),
+    distanceDeltaCm: createColumnSchema(isInteger),
+    spmTenths: createColumnSchema(isNonNegativeInteger),
+    speedCmps: createColumnSchema(isNonNegativeInteger),
+    powerW: createColumnSchema(isNullOrNonNegativeInteger),
+    hr: createColumnSchema(isNullOrNonNegativeInteger),
   })
   .refine(
     ({ distanceDeltaCm, spmTenths, speedCmps, powerW, hr }) =>
