@@ -16,7 +16,7 @@ export const checkpointSchema = recordingStateSchema.extend({
 });
 
 /** A recording without its sealed chunks, which are stored once each. Its size is bounded. */
-export type Checkpoint = z.infer<typeof checkpointSchema>;
+type Checkpoint = z.infer<typeof checkpointSchema>;
 
 function offsetDistances(chunk: RecordingChunk, offsetM: number): RecordingChunk {
   const distanceM = chunk.samples.distanceM.map((sampleM) => roundTo(sampleM + offsetM, 2));

@@ -11,6 +11,8 @@ export const MAXIMUM_LATENCY_SECONDS = 2;
 /** The most distance that can fall between the last reading of an interval and its end. */
 const MAXIMUM_TAIL_M = 30;
 
+const MAXIMUM_STEP_BACK_M = 10;
+
 /** Some monitors repeat a distance between updates, so a standstill must last this long. */
 const STANDSTILL_DELAY_MS = 1_500;
 
@@ -47,10 +49,14 @@ export interface CounterChange {
 }
 
 /** A small step back is not a reset, or the whole counter would be credited a second time. */
-function isCounterReset(previous: DistanceCounter, distanceM: number): boolean {
+function isCounterReset(
+  previous: DistanceCounter,
+  { distanceM, elapsedSeconds }: DistanceCounter,
+): boolean {
   const decreaseM = previous.distanceM - distanceM;
   if (decreaseM <= 0) return false;
-  return previous.phase === "waiting" || decreaseM > Math.min(MAXIMUM_TAIL_M, distanceM);
+  const hasClockRestarted = (elapsedSeconds ?? Infinity) < (previous.elapsedSeconds ?? 0) / 2;
+  return hasClockRestarted || decreaseM > Math.min(MAXIMUM_STEP_BACK_M, distanceM);
 }
 
 /** Whether one work interval ran straight into the next, so that it reached its goal unobserved. */
@@ -94,7 +100,7 @@ export function compareCounters(
   reading: DistanceCounter,
 ): CounterChange | null {
   const wallMs = reading.readAtMs - previous.readAtMs;
-  const isReset = isCounterReset(previous, reading.distanceM);
+  const isReset = isCounterReset(previous, reading);
   const increaseM = Math.max(0, reading.distanceM - (isReset ? 0 : previous.distanceM));
   const isRepeat = !isReset && increaseM === 0 && reading.phase === previous.phase;
   if (isRepeat && previous.isRising && wallMs < STANDSTILL_DELAY_MS) return null;

@@ -12,7 +12,7 @@ export const heartRatesSchema = z.partialRecord(
 );
 
 /** The latest reading of each source. */
-export type HeartRates = z.infer<typeof heartRatesSchema>;
+type HeartRates = z.infer<typeof heartRatesSchema>;
 
 /** Ignores a `bpm` that no heart has, such as the markers 0 and 255. */
 export function addHeartRate(

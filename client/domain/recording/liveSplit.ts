@@ -12,7 +12,7 @@ export const liveSplitSchema = z.object({
 });
 
 /** The running count of 500 m splits, kept so that live values need no search of the samples. */
-export type LiveSplit = z.infer<typeof liveSplitSchema>;
+type LiveSplit = z.infer<typeof liveSplitSchema>;
 
 /** Completes each split that `step` crosses. `work` is the total of work before `step`. */
 export function advanceSplit(

@@ -37,10 +37,10 @@ function markMotionEdge(recording: Recording): Recording {
 /** Completes a PM5's interval at the reset that follows it. */
 function applyTail(recording: Recording, change: CounterChange): Recording {
   const { previous, isReset, wallSeconds } = change;
-  if (!isReset || !previous.isIntervalWorkout || wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
-    return recording;
+  if (!isReset || !previous.isIntervalWorkout) return recording;
+  if (!previous.isRising || wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
+    return addMotion(recording, { seconds: 0, distanceM: change.tailM });
   }
-  if (!previous.isRising) return addMotion(recording, { seconds: 0, distanceM: change.tailM });
   return addMotion({ ...recording, countedAtMs: recording.nowMs }, getTailStep(change));
 }
 

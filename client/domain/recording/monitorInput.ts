@@ -29,6 +29,9 @@ function applyStrokes(recording: Recording, sample: MonitorSample): Recording {
   const { counter, newStrokes } = readStrokes(recording.strokeCounter, sample, recording.nowMs);
   const read = { ...recording, strokeCounter: counter };
   if (newStrokes === 0 && !isSkiingUncounted(read)) return read;
+  // After a piece has ended, only the late count of its last stroke still belongs to it.
+  const isPieceEnded = read.distanceCounter?.phase === "ended";
+  if (isPieceEnded && sample.strokeCount === undefined) return read;
   if (read.state === "paused") return applyStrokesWhilePaused(read, Math.max(1, newStrokes));
 
   const counted = {
@@ -36,8 +39,7 @@ function applyStrokes(recording: Recording, sample: MonitorSample): Recording {
     strokes: read.strokes + newStrokes,
     strokeValues: noteStrokes(read.strokeValues, newStrokes, read.nowMs),
   };
-  // The packet of a piece's last stroke can arrive after the piece has ended.
-  return read.distanceCounter?.phase === "ended" ? counted : noteActivity(counted);
+  return isPieceEnded ? counted : noteActivity(counted);
 }
 
 export function applyMonitorSample(recording: Recording, sample: MonitorSample): Recording {

@@ -16,7 +16,7 @@ export const strokeCounterSchema = z.object({
   hasStatusStrokes: z.boolean(),
 });
 
-export type StrokeCounter = z.infer<typeof strokeCounterSchema>;
+type StrokeCounter = z.infer<typeof strokeCounterSchema>;
 
 interface StrokeChange {
   counter: StrokeCounter;

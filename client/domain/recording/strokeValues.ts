@@ -28,7 +28,7 @@ export const strokeValuesSchema = z.object({
 });
 
 /** The latest values that describe a stroke. A monitor repeats them after the athlete stops. */
-export type StrokeValues = z.infer<typeof strokeValuesSchema>;
+type StrokeValues = z.infer<typeof strokeValuesSchema>;
 
 export type CurrentValues = Pick<
   StrokeValues,

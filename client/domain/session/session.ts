@@ -19,6 +19,8 @@ export interface RaceGhost {
   /** The friend's nickname, or null for the other kinds. */
   nickname: string | null;
   seconds: number;
+  /** The times at equally spaced marks between start and finish. Absent for an even pace. */
+  markSeconds?: number[];
 }
 
 /** The summary of a session: everything that lists, totals and personal bests need. */

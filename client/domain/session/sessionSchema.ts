@@ -20,6 +20,7 @@ export const sessionSchema = z.object({
       kind: z.enum(["personalBest", "defaultPace", "friend"]),
       nickname: z.string().nullable(),
       seconds: amountSchema,
+      markSeconds: z.array(amountSchema).optional(),
     })
     .nullable(),
   state: z.enum(SESSION_STATES),

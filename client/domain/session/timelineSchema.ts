@@ -12,7 +12,7 @@ export const plannedSegmentSchema = z.object({
   targetSpm: z.number().positive().nullable(),
 }) satisfies z.ZodType<PlannedSegment>;
 
-export const sampleColumnsSchema = z
+const sampleColumnsSchema = z
   .object({
     distanceM: z.array(amountSchema),
     spm: z.array(amountSchema),

@@ -62,6 +62,14 @@ describe("the distance counter", () => {
     expect(driver.getLive().distanceM).toBe(32);
   });
 
+  it("recognises a reset after a short distance from the restarted clock", () => {
+    const driver = createRecorderDriver();
+    driver.ski(20, 0.5);
+    driver.resetCounters();
+    driver.move(4, 2);
+    expect(driver.getLive().distanceM).toBe(18);
+  });
+
   it("adds nothing for a split of a free workout", () => {
     const driver = createRecorderDriver();
     driver.ski(10);
@@ -147,6 +155,12 @@ describe("the stroke counter", () => {
     driver.hasStrokePackets = false;
     driver.ski(20);
     expect(driver.getLive()).toMatchObject({ state: "running", strokes: 10, movingSeconds: 20 });
+  });
+
+  it("counts no drive after the monitor's piece has ended", () => {
+    const driver = createRecorderDriver({}, { workoutPhase: "ended" });
+    driver.sendStatus(true);
+    expect(driver.getLive().strokes).toBe(0);
   });
 
   it("counts a drive that fell between status packets from the change in speed", () => {
