@@ -32,7 +32,7 @@ export async function capturePm5Packets(script: CaptureScript): Promise<Captured
   const ergometer = createSimulatedErgometer(clock, athlete);
   ergometer.programWorkout(script.program ?? null);
   const packets: CapturedPacket[] = [];
-  const advertisement = { deviceId: "pm5", name: "PM5", rssi: -50 };
+  const advertisement = { deviceId: "pm5", name: "PM5", rssiDbm: -50 };
   createSimulatedPm5(clock, ergometer, advertisement, {
     machineType: SKI_ERG_MACHINE_TYPE,
   }).acceptConnection({
