@@ -22,6 +22,7 @@ const RINGS = [
 interface GoalRingsCardProps {
   progress: DailyGoalProgress;
   isDistanceEstimated?: boolean;
+  isAnimated?: boolean;
 }
 
 const RING_DIAMETER = 42;
@@ -33,6 +34,7 @@ const COMPACT_DISTANCE_M = 20_000;
 export function GoalRingsCard({
   progress,
   isDistanceEstimated = false,
+  isAnimated,
 }: GoalRingsCardProps): ReactElement {
   const { t } = useTranslation();
   const isCompact =
@@ -56,7 +58,13 @@ export function GoalRingsCard({
             aria-label={t("rings.summary", { value: valueText, goal: formatInteger(goal), unit })}
             style={styles.goal}
           >
-            <ProgressRing progress={fraction} color={color} icon={icon} diameter={diameter} />
+            <ProgressRing
+              progress={fraction}
+              color={color}
+              icon={icon}
+              diameter={diameter}
+              isAnimated={isAnimated}
+            />
             <View>
               <AppText variant="numberTiny">{valueText}</AppText>
               <AppText variant="caption" color="textMuted">

@@ -14,21 +14,28 @@ interface ProgressRingProps {
   color: ColorToken;
   icon: IconName;
   diameter: number;
+  /** The animation runs on the JavaScript thread, where it would delay live numbers. */
+  isAnimated?: boolean;
 }
 
 const STROKE_TO_DIAMETER_RATIO = 0.14;
 
-export function ProgressRing({ progress, color, icon, diameter }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  progress,
+  color,
+  icon,
+  diameter,
+  isAnimated = true,
+}: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  // Whole percents limit a live session to 100 animations per ring.
   const percent = Math.min(Math.floor(progress * 100), 100);
   return (
     <AnimatedCircularProgress
       size={diameter}
       width={diameter * STROKE_TO_DIAMETER_RATIO}
       fill={percent}
-      duration={isMotionReduced ? 0 : durationsMs.long}
+      duration={isAnimated && !isMotionReduced ? durationsMs.long : 0}
       rotation={0}
       lineCap="round"
       tintColor={colors[color]}

@@ -5,11 +5,12 @@ import { getUnitVariant, ValueWithUnit, type ValueWithUnitProps } from "@/compon
 import { MISSING_VALUE } from "@/format/numbers";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useLiveValue, type LiveSelector } from "@/hooks/useLiveValue";
-import { getTypeStyle, NUMBER_GLYPH_WIDTH_EM } from "@/theme/typography";
+import { getTypeStyle, NUMBER_GLYPH_WIDTH_EM, type NumberVariant } from "@/theme/typography";
 
 interface FillingNumberProps extends Omit<ValueWithUnitProps, "value" | "variant" | "style"> {
   selectText: LiveSelector;
-  variant: "numberLarge" | "numberHero";
+  /** Applies until the space has been measured, and sets the size of the unit. */
+  variant: NumberVariant;
   /** The font is sized for at least this many characters, so shorter values do not resize it. */
   reservedLength: number;
   maxHeight: number;

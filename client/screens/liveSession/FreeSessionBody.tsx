@@ -20,13 +20,13 @@ import { MetricCell, MetricRow } from "./MetricGrid";
 import { SecondaryMetrics } from "./SecondaryMetrics";
 import { SplitProgress } from "./SplitProgress";
 
-/** At the default text size. Below it the rings give their space to the main numbers. */
-const MIN_HEIGHT_WITH_RINGS = 400;
+/** In a shorter body the rings give their space to the main numbers. */
+const MIN_HEIGHT_WITH_RINGS = { defaultText: 400, enlargedText: 460 };
 
 export function FreeSessionBody(): ReactElement {
   const { t } = useTranslation(["live", "common"]);
   const [height, setHeight] = useState(Infinity);
-  const hasSpaceForRings = height >= MIN_HEIGHT_WITH_RINGS * Math.sqrt(useFontScale());
+  const textSize = useFontScale() > 1 ? "enlargedText" : "defaultText";
 
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
@@ -72,7 +72,7 @@ export function FreeSessionBody(): ReactElement {
         <Divider />
         <SecondaryMetrics />
       </Card>
-      {hasSpaceForRings && <LiveGoalRings />}
+      {height >= MIN_HEIGHT_WITH_RINGS[textSize] && <LiveGoalRings />}
     </View>
   );
 }

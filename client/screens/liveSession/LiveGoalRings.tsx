@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 
 import { GoalRingsCard } from "@/components/GoalRingsCard";
+import { getDayTotals } from "@/domain/history/totals";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useDailyGoalProgress } from "@/hooks/useDailyGoalProgress";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { useToday } from "@/hooks/useToday";
 
 // Coarse steps keep the three rings from rendering with every packet.
 const DISTANCE_STEP_M = 10;
@@ -19,5 +22,18 @@ export function LiveGoalRings(): ReactElement {
     movingSeconds: useLiveValue((live) => roundDown(live.movingSeconds, TIME_STEP_SECONDS)) ?? 0,
     kcal: useLiveValue((live) => Math.round(live.kcal)) ?? 0,
   });
-  return <GoalRingsCard progress={progress} />;
+  const today = useToday();
+  const hasSavedEstimate = useAppStore(
+    "history",
+    ({ sessions }) => getDayTotals(sessions, today).distanceEstimated,
+  );
+  const isWatchSession = useLiveValue((_live, options) => options.source === "watch") ?? false;
+
+  return (
+    <GoalRingsCard
+      progress={progress}
+      isDistanceEstimated={hasSavedEstimate || isWatchSession}
+      isAnimated={false}
+    />
+  );
 }

@@ -4,11 +4,15 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Divider } from "@/components/Divider";
-import { LiveNumber } from "@/components/session/LiveNumber";
 import { formatInteger } from "@/format/numbers";
 import { useFormatters } from "@/format/useFormatters";
 import { useLiveValue, type LiveSelector } from "@/hooks/useLiveValue";
 import { spacing } from "@/theme/metrics";
+
+import { FillingNumber } from "./FillingNumber";
+
+const MAX_NUMBER_HEIGHT = 34;
+const MIN_ROW_HEIGHT = 60;
 
 function LiveStat({
   label,
@@ -19,7 +23,13 @@ function LiveStat({
 }): ReactElement {
   return (
     <View accessible style={styles.stat}>
-      <LiveNumber selectText={selectText} variant="numberMedium" />
+      <FillingNumber
+        selectText={selectText}
+        variant="numberMedium"
+        align="center"
+        reservedLength={6}
+        maxHeight={MAX_NUMBER_HEIGHT}
+      />
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -52,6 +62,6 @@ export function SecondaryMetrics(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingVertical: spacing.sm },
-  stat: { flex: 1, alignItems: "center" },
+  row: { flex: 0.65, minHeight: MIN_ROW_HEIGHT, flexDirection: "row", paddingVertical: spacing.sm },
+  stat: { flex: 1, alignItems: "center", justifyContent: "center" },
 });

@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
 import { LiveNumber } from "@/components/session/LiveNumber";
 import { formatPrecisePace } from "@/format/durations";
 import { useFontScale } from "@/hooks/useFontScale";
-import { useLiveValue } from "@/hooks/useLiveValue";
+import { useLiveValue, type LiveSelector } from "@/hooks/useLiveValue";
 import { spacing } from "@/theme/metrics";
 
 function SplitProgressBar(): ReactElement {
@@ -15,25 +16,34 @@ function SplitProgressBar(): ReactElement {
   return <ProgressBar progress={percent / 100} label={t("metrics.splitProgress")} />;
 }
 
+function LabelledPace(props: {
+  label: string;
+  selectPace: LiveSelector<number | null>;
+}): ReactElement {
+  // With enlarged text, two paces fit one line only in the smaller variant.
+  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  return (
+    <View accessible style={styles.pace}>
+      <LiveNumber
+        selectText={(live, options) => formatPrecisePace(props.selectPace(live, options))}
+        variant={variant}
+      />
+      <AppText variant="caption" color="textMuted">
+        {props.label}
+      </AppText>
+    </View>
+  );
+}
+
 /** The position in the current 500 m, above the average pace and the last split. */
 export function SplitProgress(): ReactElement {
   const { t } = useTranslation("live");
-  // With enlarged text, the two values fit one line only in the smaller variant.
-  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
   return (
     <View style={styles.container}>
       <SplitProgressBar />
       <View style={styles.paces}>
-        <LiveNumber
-          selectText={(live) => formatPrecisePace(live.avgPaceSeconds)}
-          unit={t("metrics.average")}
-          variant={variant}
-        />
-        <LiveNumber
-          selectText={(live) => formatPrecisePace(live.lastSplitSeconds)}
-          unit={t("metrics.lastSplit")}
-          variant={variant}
-        />
+        <LabelledPace label={t("metrics.average")} selectPace={(live) => live.avgPaceSeconds} />
+        <LabelledPace label={t("metrics.lastSplit")} selectPace={(live) => live.lastSplitSeconds} />
       </View>
     </View>
   );
@@ -41,5 +51,6 @@ export function SplitProgress(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  paces: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+  paces: { flexDirection: "row", justifyContent: "space-between" },
+  pace: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
 });

@@ -81,7 +81,7 @@ it("warns when a checkpoint fails", async () => {
 it("stops asking for the monitor once it is back", async () => {
   const phone = await renderLiveSession(10);
   phone.athlete.stopSkiing();
-  phone.monitor.setFault("outOfRange");
+  act(() => phone.monitor.setFault("outOfRange"));
   await advanceTime(phone, 40_000);
   screen.unmount();
 
