@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Logo } from "@/components/art/Logo";
 import { GoalRingsCard } from "@/components/GoalRingsCard";
+import { HealthBanner } from "@/components/health/HealthBanner";
 import { Screen } from "@/components/Screen";
 import { getDayTotals } from "@/domain/history/totals";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
       <StorageProblemBanner />
       <PendingReviewCard />
       <StartCard />
+      <HealthBanner />
       <GoalRingsCard progress={goalProgress} isDistanceEstimated={distanceEstimated} />
       <RecentTraining />
     </Screen>

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
+import { HealthBanner } from "@/components/health/HealthBanner";
 import { NewRecordsCard } from "@/components/records/NewRecordsCard";
 import { Screen } from "@/components/Screen";
 import { SessionTotals } from "@/components/session/SessionTotals";
@@ -36,6 +37,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       )}
       <SessionTotals session={session} />
       {canSave && <NewRecordsCard session={session} />}
+      {canSave && <HealthBanner offersConnection />}
       <SplitTable timeline={timeline} />
     </Screen>
   );
