@@ -15,6 +15,7 @@ import { nativeSystemLinks } from "@/services/links/nativeSystemLinks";
 import { createMonitorService } from "@/services/monitor/monitorService";
 import { nativeRandomSource } from "@/services/random/nativeRandomSource";
 import type { Services } from "@/services/services";
+import { nativeSharing } from "@/services/sharing/nativeSharing";
 import { nativeSpeechEngine } from "@/services/voice/nativeSpeechEngine";
 import { createVoice } from "@/services/voice/voice";
 
@@ -32,6 +33,7 @@ const services: Services = {
   random: nativeRandomSource,
   storage: AsyncStorage,
   voice: createVoice(nativeSpeechEngine, systemClock),
+  sharing: nativeSharing,
 };
 
 void SplashScreen.preventAutoHideAsync();

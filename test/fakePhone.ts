@@ -10,6 +10,7 @@ import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
 import { createFakeHealthService, type FakeHealthService } from "./fakes/fakeHealthService";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
+import { createFakeSharing, type FakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
 import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
 import {
@@ -41,6 +42,7 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  sharing: FakeSharing;
   /** Terminates the running app, if any, and returns the services of a new process. */
   startProcess(): Services;
   /** Ends the app without warning, as a crash does. */
@@ -72,6 +74,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    sharing: createFakeSharing(),
     startProcess() {
       phone.terminateProcess();
       currentProcess = createFakeProcess(clock);
@@ -97,6 +100,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random: createFakeRandomSource(),
     storage: bindService(phone.storage),
+    sharing: bindService(phone.sharing),
     voice: createVoice(bindService(phone.speech), clock),
   };
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { RaceDistanceM } from "@/domain/session/session";
+import type { RaceDistanceM, RaceGhost, SessionSource } from "@/domain/session/session";
 
 export type TabParamList = {
   Home: undefined;
@@ -19,7 +19,8 @@ export type RootStackParamList = {
   Summary: undefined;
   SessionDetail: { sessionId: string };
   EditSession: { sessionId: string; field: "title" | "note" };
-  RaceSetup: { distanceM?: RaceDistanceM } | undefined;
+  RaceSetup:
+    { distanceM?: RaceDistanceM; source?: SessionSource; friendGhost?: RaceGhost } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -7,6 +7,7 @@ import type { AppLifecycle } from "./lifecycle/appLifecycle";
 import type { SystemLinks } from "./links/systemLinks";
 import type { MonitorService } from "./monitor/monitorService";
 import type { RandomSource } from "./random/randomSource";
+import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 import type { Voice } from "./voice/voice";
 
@@ -23,4 +24,5 @@ export interface Services {
   random: RandomSource;
   storage: KeyValueStorage;
   voice: Voice;
+  sharing: Sharing;
 }

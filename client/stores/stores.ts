@@ -7,6 +7,7 @@ import { createHealthStore, type HealthStore } from "./healthStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
 import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
 import { createMonitorStore, type MonitorStore } from "./monitorStore";
+import { createRaceStore, type RaceStore } from "./raceStore";
 import { createMonitorSource } from "./recording/monitorSource";
 import { createRecordingStore, type RecordingStore } from "./recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
@@ -23,6 +24,7 @@ export interface Stores {
   settings: SettingsStore;
   storageProblem: StorageProblemStore;
   toast: ToastStore;
+  race: RaceStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -68,8 +70,10 @@ export function createStores(services: Services): Stores {
     recording,
   });
   subscribeBackgroundSession({ recording, background, lifecycle });
+  const race = createRaceStore({ recording, history, settings, toast, haptics, voice });
 
   return {
+    race,
     coaching,
     health,
     history,

@@ -6,6 +6,7 @@ import { HealthControls } from "./HealthControls";
 import { MonitorControls } from "./MonitorControls";
 import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
+import { SharingControls } from "./SharingControls";
 import { StorageControls } from "./StorageControls";
 import type { Simulation } from "../simulationStore";
 import { VoiceControls } from "./VoiceControls";
@@ -26,6 +27,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <PhoneControls simulation={simulation} />
       <MonitorControls phone={phone} />
       <HealthControls phone={phone} />
+      <SharingControls phone={phone} />
       <StorageControls phone={phone} />
       <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />

@@ -1,3 +1,4 @@
+import analysis from "./analysis.json";
 import challenges from "./challenges.json";
 import coaching from "./coaching.json";
 import common from "./common.json";
@@ -8,6 +9,7 @@ import leaderboards from "./leaderboards.json";
 import live from "./live.json";
 import monitor from "./monitor.json";
 import onboarding from "./onboarding.json";
+import pro from "./pro.json";
 import race from "./race.json";
 import recording from "./recording.json";
 import records from "./records.json";
@@ -19,6 +21,7 @@ import watch from "./watch.json";
 
 /** One namespace per feature. */
 export const englishResources = {
+  analysis,
   challenges,
   coaching,
   common,
@@ -29,6 +32,7 @@ export const englishResources = {
   live,
   monitor,
   onboarding,
+  pro,
   race,
   recording,
   records,
