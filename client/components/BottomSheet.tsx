@@ -12,6 +12,8 @@ import { AppText } from "./AppText";
 interface BottomSheetProps {
   visible: boolean;
   title?: string;
+  /** Names a sheet without a title for screen readers. */
+  label?: string;
   /** Called for a tap on the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   /** Includes a button that closes the sheet, since screen readers skip the backdrop. */
@@ -21,7 +23,13 @@ interface BottomSheetProps {
 const SLIDE_DISTANCE = 80;
 
 /** Stays above the keyboard, and scrolls when its content is taller than the screen. */
-export function BottomSheet({ visible, title, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  visible,
+  title,
+  label = title,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
@@ -34,7 +42,7 @@ export function BottomSheet({ visible, title, onClose, children }: BottomSheetPr
   return (
     <Modal
       visible={visible}
-      aria-label={title}
+      aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

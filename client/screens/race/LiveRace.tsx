@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ValueWithUnit } from "@/components/ValueWithUnit";
+import type { Race } from "@/domain/race/ghost";
+import { FINAL_STRETCH_M, getPosition, type RacePosition } from "@/domain/race/standing";
+import { getPaceSeconds } from "@/domain/session/pace";
+import { formatPace, formatPreciseDuration } from "@/format/durations";
+import { MISSING_VALUE } from "@/format/numbers";
+import { formatMeters } from "@/format/quantities";
+import { formatGap } from "@/format/race";
+import { useFontScale } from "@/hooks/useFontScale";
+import { useLiveValue } from "@/hooks/useLiveValue";
+import { HeroMetric } from "@/screens/liveSession/HeroMetric";
+import { LiveSessionFrame } from "@/screens/liveSession/LiveSessionFrame";
+import { spacing } from "@/theme/metrics";
+import type { ColorToken } from "@/theme/palettes";
+
+import { RaceMetricGrid, RaceMetricRow } from "./RaceMetrics";
+import { RaceTrackCard } from "./RaceTrackCard";
+import { useStanding } from "./useStanding";
+
+/** Below it the metrics shrink to one row, which leaves the track its space. */
+const MIN_HEIGHT_WITH_GRID = 500;
+
+const POSITION_COLORS: Record<RacePosition, ColorToken> = {
+  ahead: "success",
+  level: "textPrimary",
+  behind: "danger",
+};
+
+function GapMetric({ race }: { race: Race }): ReactElement {
+  const { t } = useTranslation(["race", "common"]);
+  const position = useStanding(({ gapM }) => getPosition(gapM)) ?? "level";
+  const gapText = useStanding(({ gapM }) => formatGap(gapM)) ?? MISSING_VALUE;
+  const isAwaitingFirstStroke = useLiveValue((live) => live.isAwaitingFirstStroke);
+  const opponent = t(`live.opponent.${race.ghost.kind}`);
+  return (
+    <HeroMetric
+      label={isAwaitingFirstStroke ? t("live.ready") : t(`live.${position}`, { opponent })}
+      selectText={() => gapText}
+      unit={t("common:units.m")}
+      color={POSITION_COLORS[position]}
+    />
+  );
+}
+
+function FinishTimes({ race }: { race: Race }): ReactElement {
+  const { t } = useTranslation("race");
+  const projected = useStanding(({ projectedSeconds }) => formatPace(projectedSeconds));
+  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  const toBeat = formatPreciseDuration(race.ghost.seconds);
+  return (
+    <View style={styles.finishTimes}>
+      <ValueWithUnit
+        value={projected ?? MISSING_VALUE}
+        unit={t("live.projected")}
+        variant={variant}
+      />
+      <ValueWithUnit value={toBeat} unit={t("live.toBeat")} variant={variant} />
+    </View>
+  );
+}
+
+function RaceBody({ race }: { race: Race }): ReactElement {
+  const [height, setHeight] = useState(Infinity);
+  return (
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
+      <View style={styles.gap}>
+        <GapMetric race={race} />
+      </View>
+      <FinishTimes race={race} />
+      <RaceTrackCard race={race} style={styles.track} />
+      {height >= MIN_HEIGHT_WITH_GRID ? <RaceMetricGrid /> : <RaceMetricRow />}
+    </View>
+  );
+}
+
+/** Live Session for a race. */
+export function LiveRace({ race }: { race: Race }): ReactElement {
+  const { t } = useTranslation(["race", "common"]);
+  const isFinalStretch = useStanding(({ remainingM }) => remainingM <= FINAL_STRETCH_M);
+  const feedbackName = isFinalStretch ? "finalStretch" : "racing";
+  const pace = formatPace(getPaceSeconds(race.ghost.seconds, race.distanceM));
+  return (
+    <LiveSessionFrame
+      runningLabel={t("common:session.titles.race", { distance: formatMeters(race.distanceM) })}
+      runningFeedback={{
+        text: t(`live.feedback.${feedbackName}`, { pace }),
+        icon: "flag",
+        color: "accentText",
+        isUrgent: isFinalStretch === true,
+      }}
+    >
+      <RaceBody race={race} />
+    </LiveSessionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.sm },
+  gap: { flex: 2.4, marginBottom: -spacing.sm },
+  finishTimes: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+  track: { flex: 4.8 },
+});

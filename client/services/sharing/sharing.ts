@@ -1,0 +1,9 @@
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
+/** The system share sheet. Cancelling it resolves; a failure to capture or to open it rejects. */
+export interface Sharing {
+  /** Shares a PNG of a mounted view. `title` names the image where the system shows a name. */
+  shareImage(viewRef: RefObject<View | null>, title: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
