@@ -49,8 +49,8 @@ export function BottomSheet({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { marginTop: insets.top + spacing.lg }, slideStyle]}
@@ -79,7 +79,6 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "flex-end",
-    pointerEvents: "box-none",
   },
   sheet: {
     flexShrink: 1,
