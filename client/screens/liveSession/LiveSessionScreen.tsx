@@ -1,9 +1,17 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
+
+import { getRace } from "@/domain/race/ghost";
+import { useAppStore } from "@/hooks/useAppStore";
+import { LiveRace } from "@/screens/race/LiveRace";
 
 import { FreeSessionBody } from "./FreeSessionBody";
 import { LiveSessionFrame } from "./LiveSessionFrame";
 
 export function LiveSessionScreen(): ReactElement {
+  const options = useAppStore("recording", (state) => state.options);
+  const race = useMemo(() => options && getRace(options), [options]);
+
+  if (race) return <LiveRace race={race} />;
   return (
     <LiveSessionFrame>
       <FreeSessionBody />

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmationSheet } from "@/components/ConfirmationSheet";
+import { ShareSessionButton } from "@/components/share/ShareSessionButton";
 import { canSaveSession } from "@/domain/session/minimumLength";
 import type { Session } from "@/domain/session/session";
 import { formatDurationInWords } from "@/format/durations";
@@ -11,8 +13,9 @@ import { formatMeters } from "@/format/quantities";
 import { formatSessionTitle } from "@/format/sessions";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useHaptics } from "@/hooks/useHaptics";
+import { spacing } from "@/theme/metrics";
 
-function SaveButton(): ReactElement {
+function SaveRow({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation(["summary", "common"]);
   const haptics = useHaptics();
   const save = useAppStore("recording", (state) => state.save);
@@ -30,12 +33,16 @@ function SaveButton(): ReactElement {
   return (
     <>
       {hasFailed && <Banner tone="error" message={t("saveFailed")} />}
-      <Button
-        label={t(hasFailed ? "common:actions.retry" : "common:actions.save")}
-        size="large"
-        loading={isClosing}
-        onPress={() => void saveSession()}
-      />
+      <View style={styles.row}>
+        <ShareSessionButton session={session} variant="outline" size="large" />
+        <Button
+          label={t(hasFailed ? "common:actions.retry" : "common:actions.save")}
+          size="large"
+          loading={isClosing}
+          onPress={() => void saveSession()}
+          style={styles.saveButton}
+        />
+      </View>
     </>
   );
 }
@@ -81,8 +88,13 @@ export function SummaryActions({ session }: { session: Session }): ReactElement 
   const canSave = canSaveSession(session);
   return (
     <>
-      {canSave && <SaveButton />}
+      {canSave && <SaveRow session={session} />}
       <DiscardButton session={session} isMain={!canSave} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  saveButton: { flex: 1 },
+});

@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { HealthBanner } from "@/components/health/HealthBanner";
+import { RaceAgainButton } from "@/components/race/RaceAgainButton";
+import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { NewRecordsCard } from "@/components/records/NewRecordsCard";
 import { Screen } from "@/components/Screen";
 import { SessionTotals } from "@/components/session/SessionTotals";
 import { SplitTable } from "@/components/session/SplitTable";
+import { getRaceResult } from "@/domain/race/result";
 import { canSaveSession } from "@/domain/session/minimumLength";
 import { useAppStore } from "@/hooks/useAppStore";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -29,12 +32,25 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
   if (!lastFinished) return null;
   const { session, timeline } = lastFinished;
   const canSave = canSaveSession(session);
+  const raceResult = getRaceResult(session, timeline);
   return (
     <Screen footer={<SummaryActions session={session} />} testID="summary">
-      <SummaryHeading session={session} onClose={() => navigation.goBack()} />
+      <SummaryHeading
+        session={session}
+        raceResult={raceResult}
+        onClose={() => navigation.goBack()}
+      />
       {!canSave && (
         <Banner tone="warning" title={t("tooShort.title")} message={t("tooShort.message")} />
       )}
+      {raceResult && (
+        <RaceResultCard
+          result={raceResult}
+          isEstimated={session.distanceEstimated}
+          hasHeading={false}
+        />
+      )}
+      {raceResult && <RaceAgainButton session={session} race={raceResult} />}
       <SessionTotals session={session} />
       {canSave && <NewRecordsCard session={session} />}
       {canSave && <HealthBanner offersConnection />}
