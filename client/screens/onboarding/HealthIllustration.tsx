@@ -3,47 +3,26 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { useTheme } from "@/theme/useTheme";
 
-const CENTER = { cx: 150, cy: 140 };
-const RINGS = [
-  { radius: 104, fraction: 0.8, color: "accent" },
-  { radius: 86, fraction: 0.62, color: "heartRate" },
-  { radius: 68, fraction: 0.42, color: "strokeRate" },
-] as const;
 const HEART_PATH =
-  "M150 174C128 158 114 145 114 129C114 117 123 109 133 109C140 109 146 113 150 119" +
-  "C154 113 160 109 167 109C177 109 186 117 186 129C186 145 172 158 150 174Z";
-const PULSE_PATH = "M124 139H137L143 127L153 151L160 135L164 139H176";
+  "M0 58C-37 31 -61 9 -61 -18C-61 -38 -46 -52 -29 -52C-17 -52 -7 -45 0 -35" +
+  "C7 -45 17 -52 29 -52C46 -52 61 -38 61 -18C61 9 37 31 0 58Z";
+const INNER_PULSE_PATH = "M-56 0H-24L-13 -20L5 22L17 -8L24 0H56";
+const OUTER_PULSE_PATH = "M-140 0H-116L-108 -12L-97 14L-89 0H-56M56 0H89L97 -12L108 14L116 0H140";
 
-/** A heart with a pulse, inside the three daily rings. */
+/** A heart with a pulse line that runs through it. */
 export function HealthIllustration(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 300 280">
-      <Circle {...CENTER} r={122} fill={colors.cardBottom} stroke={colors.divider} />
-      {RINGS.map(({ radius, fraction, color }) => {
-        const circumference = 2 * Math.PI * radius;
-        return (
-          <G key={color} fill="none" strokeWidth={12} strokeLinecap="round">
-            <Circle {...CENTER} r={radius} stroke={colors.controlFill} />
-            <Circle
-              {...CENTER}
-              r={radius}
-              stroke={colors[color]}
-              strokeDasharray={[circumference * fraction, circumference]}
-              transform={`rotate(-90 ${CENTER.cx} ${CENTER.cy})`}
-            />
-          </G>
-        );
-      })}
-      <Path d={HEART_PATH} fill={colors.textPrimary} />
-      <Path
-        d={PULSE_PATH}
-        fill="none"
-        stroke={colors.cardBottom}
-        strokeWidth={4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+    <Svg width="100%" height="100%" viewBox="-150 -135 300 270">
+      <G fill={colors.accent}>
+        <Circle r={118} opacity={0.08} />
+        <Circle r={88} opacity={0.16} />
+        <Path d={HEART_PATH} />
+      </G>
+      <G fill="none" strokeWidth={4} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={INNER_PULSE_PATH} stroke={colors.textOnAccent} />
+        <Path d={OUTER_PULSE_PATH} stroke={colors.accent} />
+      </G>
     </Svg>
   );
 }

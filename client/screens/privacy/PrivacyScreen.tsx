@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { useHealthStatus } from "@/components/health/useHealthStatus";
 import { IconTile } from "@/components/IconTile";
@@ -23,7 +24,7 @@ const TOPICS = [
 ] as const;
 
 export function PrivacyScreen({ navigation }: RootScreenProps<"Privacy">): ReactElement {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "common"]);
   const provider = useAppStore("health", (state) => state.provider);
   const healthValues = { name: useHealthStatus().name, data: t(`privacy.healthData.${provider}`) };
 
@@ -53,6 +54,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<"Privacy">): React
           <AppText color="textMuted">{t(`privacy.topics.${name}.text`, healthValues)}</AppText>
         </Card>
       ))}
+      <Button label={t("common:actions.done")} variant="outline" onPress={leaveScreen} />
     </Screen>
   );
 }

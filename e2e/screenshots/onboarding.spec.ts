@@ -1,0 +1,15 @@
+import { test } from "../support/fixtures";
+
+test("onboarding", async ({ app, page, captureScreen }) => {
+  await app.openApp(["firstLaunch"]);
+  await captureScreen("onboarding-welcome");
+  await app.getButton("Get started").click();
+  await captureScreen("onboarding-health");
+  await app.controlPhone((phone) => phone.health.setState({ requestResult: "denied" }));
+  await app.getButton("Connect Apple Health").click();
+  await captureScreen("onboarding-health-denied");
+  await app.getButton("Continue").click();
+  await captureScreen("onboarding-wrist");
+  await page.getByRole("radio", { name: "Right" }).click();
+  await captureScreen("onboarding-wrist-right");
+});
