@@ -10,9 +10,12 @@ import { systemClock } from "@/services/clock/systemClock";
 import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
 import { nativeHaptics } from "@/services/haptics/nativeHaptics";
 import { createNativeHealthService } from "@/services/health/nativeHealthService";
+import { createLeaderboardService } from "@/services/leaderboard/leaderboardService";
+import { nativeTokenStorage } from "@/services/leaderboard/nativeTokenStorage";
 import { nativeAppLifecycle } from "@/services/lifecycle/nativeAppLifecycle";
 import { nativeSystemLinks } from "@/services/links/nativeSystemLinks";
 import { createMonitorService } from "@/services/monitor/monitorService";
+import { createNativeNetwork } from "@/services/network/nativeNetwork";
 import { nativeRandomSource } from "@/services/random/nativeRandomSource";
 import type { Services } from "@/services/services";
 import { nativeSharing } from "@/services/sharing/nativeSharing";
@@ -34,6 +37,14 @@ const services: Services = {
   storage: AsyncStorage,
   voice: createVoice(nativeSpeechEngine, systemClock),
   sharing: nativeSharing,
+  network: createNativeNetwork(),
+  leaderboard: createLeaderboardService({
+    baseUrl: process.env.EXPO_PUBLIC_API_URL,
+    fetch,
+    clock: systemClock,
+    random: nativeRandomSource,
+    tokenStorage: nativeTokenStorage,
+  }),
 };
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
+import { STAND_IN_PORT } from "./dev/server/controls";
 import { findChromiumPath } from "./e2e/support/chromium";
 
 const APP_PORT = 8091;
@@ -25,7 +26,8 @@ export default defineConfig({
     screenshot: "only-on-failure",
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testIgnore: "**/screenshots/**" },
+    { name: "e2e", testDir: "e2e", testIgnore: ["**/screenshots/**", "**/database/**"] },
+    { name: "database", testDir: "e2e/database" },
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 1.5 } },
     { name: "bench", testDir: "bench/browser", workers: 1 },
   ],
@@ -39,5 +41,6 @@ export default defineConfig({
           env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
           timeout: 600_000,
         },
+        { command: "npx tsx dev/server/index.ts", port: STAND_IN_PORT, reuseExistingServer: true },
       ],
 });

@@ -4,6 +4,7 @@ import type { Services } from "@/services/services";
 import { createFakePhone, type FakePhone } from "@test/fakePhone";
 
 import { startClockDriver, type ClockDriver } from "./clockDriver";
+import { connectStandIn, persistentTokenStorage } from "./connectStandIn";
 import { followSession } from "./followSession";
 import type { LaunchOptions } from "./launchOptions";
 import { loadPersistentStorage } from "./persistentStorage";
@@ -33,8 +34,12 @@ export interface SimulationState {
 let nextProcessId = 1;
 
 async function createPhone(options: LaunchOptions): Promise<FakePhone> {
-  const storage = options.scenarioNames.length === 0 ? await loadPersistentStorage() : undefined;
-  const phone = createFakePhone({ epochMs: options.epochMs, storage });
+  const hasScenario = options.scenarioNames.length > 0;
+  const persistence = hasScenario
+    ? {}
+    : { storage: await loadPersistentStorage(), tokenStorage: persistentTokenStorage };
+  const phone = createFakePhone({ epochMs: options.epochMs, ...persistence });
+  connectStandIn(phone, { isIsolated: hasScenario });
   phone.clock.setUtcOffsetMinutes(-new Date(options.epochMs).getTimezoneOffset());
   await applyScenarios(phone, options.scenarioNames);
   return phone;

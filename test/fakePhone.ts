@@ -1,3 +1,5 @@
+import { createLeaderboardService } from "@/services/leaderboard/leaderboardService";
+import type { TokenStorage } from "@/services/leaderboard/tokenStorage";
 import { createMonitorService } from "@/services/monitor/monitorService";
 import type { Services } from "@/services/services";
 import { createVoice } from "@/services/voice/voice";
@@ -9,7 +11,9 @@ import {
 import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
 import { createFakeHealthService, type FakeHealthService } from "./fakes/fakeHealthService";
+import { createFakeNetwork, type FakeNetwork } from "./fakes/fakeNetwork";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
+import { createFakeServerLink, type FakeServerLink } from "./fakes/fakeServerLink";
 import { createFakeSharing, type FakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
 import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
@@ -24,6 +28,7 @@ import {
   type FakeLifecycle,
   type FakeLinks,
 } from "./fakes/fakeSystem";
+import { createFakeTokenStorage } from "./fakes/fakeTokenStorage";
 import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
 import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";
 
@@ -42,6 +47,9 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  tokenStorage: TokenStorage;
+  server: FakeServerLink;
+  network: FakeNetwork;
   sharing: FakeSharing;
   /** Terminates the running app, if any, and returns the services of a new process. */
   startProcess(): Services;
@@ -52,6 +60,7 @@ export interface FakePhone {
 export interface FakePhoneOptions {
   epochMs?: number;
   storage?: FakeStorage;
+  tokenStorage?: TokenStorage;
 }
 
 export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
@@ -59,6 +68,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
   const lifecycle = createFakeLifecycle();
   const bluetooth = createFakeBluetooth(clock);
   const athlete = createSimulatedAthlete(clock);
+  const network = createFakeNetwork();
   let currentProcess: FakeProcess | null = null;
 
   const phone: FakePhone = {
@@ -74,6 +84,9 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    tokenStorage: options.tokenStorage ?? createFakeTokenStorage(),
+    server: createFakeServerLink(network),
+    network,
     sharing: createFakeSharing(),
     startProcess() {
       phone.terminateProcess();
@@ -89,6 +102,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
 }
 
 function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): Services {
+  const random = createFakeRandomSource();
   return {
     background: bindService(phone.background),
     clock,
@@ -98,8 +112,17 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     lifecycle: bindService(phone.lifecycle),
     links: bindService(phone.links),
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
-    random: createFakeRandomSource(),
+    random,
     storage: bindService(phone.storage),
+
+    leaderboard: createLeaderboardService({
+      baseUrl: phone.server.getBaseUrl(),
+      fetch: bindService(phone.server).fetch,
+      clock,
+      random,
+      tokenStorage: bindService(phone.tokenStorage),
+    }),
+    network: bindService(phone.network),
     sharing: bindService(phone.sharing),
     voice: createVoice(bindService(phone.speech), clock),
   };

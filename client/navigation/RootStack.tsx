@@ -6,6 +6,7 @@ import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
 import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
+import { RaceSetupScreen } from "@/screens/raceSetup/RaceSetupScreen";
 import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen";
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
 
@@ -35,6 +36,7 @@ export function RootStack(): ReactElement {
         />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
+        <Stack.Screen name="RaceSetup" component={RaceSetupScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -17,6 +17,10 @@ export type RootStackParamList = {
   PairMonitor: undefined;
   LiveSession: undefined;
   Summary: undefined;
+  Leaderboards: { source?: SessionSource } | undefined;
+  Challenges: undefined;
+  Challenge: { code: string };
+  JoinChallenge: { code?: string } | undefined;
   SessionDetail: { sessionId: string };
   EditSession: { sessionId: string; field: "title" | "note" };
   RaceSetup:

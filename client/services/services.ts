@@ -3,9 +3,11 @@ import type { Clock } from "./clock/clock";
 import type { DevicePreferences } from "./device/devicePreferences";
 import type { Haptics } from "./haptics/haptics";
 import type { HealthService } from "./health/healthService";
+import type { LeaderboardService } from "./leaderboard/leaderboardService";
 import type { AppLifecycle } from "./lifecycle/appLifecycle";
 import type { SystemLinks } from "./links/systemLinks";
 import type { MonitorService } from "./monitor/monitorService";
+import type { Network } from "./network/network";
 import type { RandomSource } from "./random/randomSource";
 import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
@@ -25,4 +27,7 @@ export interface Services {
   storage: KeyValueStorage;
   voice: Voice;
   sharing: Sharing;
+  network: Network;
+  /** Null in a build without a server address. */
+  leaderboard: LeaderboardService | null;
 }

@@ -5,6 +5,7 @@ import { subscribeBackgroundSession } from "./backgroundSession";
 import { createCoachingStore, type CoachingStore } from "./coachingStore";
 import { createHealthStore, type HealthStore } from "./healthStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
+import { createLeaderboardStore, type LeaderboardStore } from "./leaderboardStore";
 import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
 import { createMonitorStore, type MonitorStore } from "./monitorStore";
 import { createRaceStore, type RaceStore } from "./raceStore";
@@ -25,6 +26,7 @@ export interface Stores {
   storageProblem: StorageProblemStore;
   toast: ToastStore;
   race: RaceStore;
+  leaderboard: LeaderboardStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -71,8 +73,19 @@ export function createStores(services: Services): Stores {
   });
   subscribeBackgroundSession({ recording, background, lifecycle });
   const race = createRaceStore({ recording, history, settings, toast, haptics, voice });
+  const leaderboard = createLeaderboardStore({
+    leaderboard: services.leaderboard,
+    network: services.network,
+    storage,
+    clock,
+    random,
+    lifecycle,
+    toast,
+    history,
+  });
 
   return {
+    leaderboard,
     race,
     coaching,
     health,
@@ -89,6 +102,7 @@ export function createStores(services: Services): Stores {
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
+    stores.leaderboard.getState().load(),
     stores.settings.getState().load(),
     stores.history.getState().load(),
     stores.health.getState().load(),
@@ -96,4 +110,5 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.monitor.getState().load(),
   ]);
   void stores.health.getState().synchronize();
+  void stores.leaderboard.getState().synchronize();
 }

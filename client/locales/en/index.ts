@@ -18,6 +18,7 @@ import share from "./share.json";
 import storage from "./storage.json";
 import summary from "./summary.json";
 import watch from "./watch.json";
+import workouts from "./workouts.json";
 
 /** One namespace per feature. */
 export const englishResources = {
@@ -41,4 +42,5 @@ export const englishResources = {
   storage,
   summary,
   watch,
+  workouts,
 };
