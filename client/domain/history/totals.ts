@@ -3,7 +3,7 @@ import { memoizeByReference } from "../memoizeByReference";
 import { sortOldestFirst } from "./sessionOrder";
 import type { Session } from "../session/session";
 
-const ROLLING_PERIOD_DAYS = 14;
+export const ROLLING_PERIOD_DAYS = 14;
 
 export interface Totals {
   sessionCount: number;

@@ -17,6 +17,8 @@ import { formatBestValue, formatImprovement } from "@/format/records";
 import { joinDetails } from "@/format/sessions";
 import { spacing } from "@/theme/metrics";
 
+import { ShareRecordButton } from "./ShareRecordButton";
+
 interface NewestRecordCardProps {
   record: NewRecord;
   today: CalendarDay;
@@ -39,7 +41,7 @@ export function NewestRecordCard({
 
   return (
     <Card highlighted style={styles.card} testID="newest-record">
-      <AppText variant="label" color="personalBest">
+      <AppText variant="label" color="personalBest" style={styles.label}>
         {joinDetails(t("newest"), formatRelativeDay(best.day, today, "dayMonth"))}
       </AppText>
       <View style={styles.row}>
@@ -68,6 +70,9 @@ export function NewestRecordCard({
           {details}
         </AppText>
       )}
+      <View style={styles.share}>
+        <ShareRecordButton best={best} />
+      </View>
     </Card>
   );
 }
@@ -75,6 +80,8 @@ export function NewestRecordCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
+  label: { marginRight: spacing.xxl },
+  share: { position: "absolute", top: spacing.xxs, right: spacing.xxs },
   record: { flex: 1 },
   raceButton: { paddingHorizontal: spacing.lg },
 });

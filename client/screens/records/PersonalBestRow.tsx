@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
@@ -16,7 +15,8 @@ import { MISSING_VALUE } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { formatBestDate, formatBestValue } from "@/format/records";
 import { joinDetails } from "@/format/sessions";
-import { spacing } from "@/theme/metrics";
+
+import { RowWithAction } from "./RowWithAction";
 
 interface PersonalBestRowProps {
   kind: PersonalBestKind;
@@ -48,20 +48,17 @@ export function PersonalBestRow({ kind, best, today }: PersonalBestRowProps): Re
 
   const distanceM = TIME_KIND_DISTANCES_M[kind];
   return (
-    <View style={styles.container}>
-      <View style={styles.row}>{row}</View>
-      <IconButton
-        icon="flag"
-        color="accentText"
-        label={t("raceDistance", { distance: formatMeters(distanceM) })}
-        onPress={() => navigation.navigate("RaceSetup", { distanceM })}
-      />
-    </View>
+    <RowWithAction
+      action={
+        <IconButton
+          icon="flag"
+          color="accentText"
+          label={t("raceDistance", { distance: formatMeters(distanceM) })}
+          onPress={() => navigation.navigate("RaceSetup", { distanceM })}
+        />
+      }
+    >
+      {row}
+    </RowWithAction>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xxs },
-  // The button replaces the row's own padding, which aligns the values of all rows.
-  row: { flex: 1, marginRight: -spacing.lg },
-});

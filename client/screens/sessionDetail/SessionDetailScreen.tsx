@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
 import { SessionTotals } from "@/components/session/SessionTotals";
+import { ShareSessionButton } from "@/components/share/ShareSessionButton";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useSavedSession } from "@/hooks/useSavedSession";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -36,7 +37,12 @@ export function SessionDetailScreen({
   }
 
   return (
-    <Screen title={t("detail.title")} onBack={navigation.goBack} testID="session-detail">
+    <Screen
+      title={t("detail.title")}
+      onBack={navigation.goBack}
+      headerRight={<ShareSessionButton session={session} />}
+      testID="session-detail"
+    >
       <HeadingSection session={session} />
       <SessionTotals session={session} />
       {session.distanceEstimated && (

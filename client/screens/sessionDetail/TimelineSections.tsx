@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
+import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { SplitTable } from "@/components/session/SplitTable";
+import { getRaceResult } from "@/domain/race/result";
 import type { Session } from "@/domain/session/session";
 import { useTimeline } from "@/hooks/useTimeline";
 
@@ -10,15 +12,17 @@ import { MissingTimelineNotice } from "./MissingTimelineNotice";
 /** The sections that need the session's samples, which load after the screen opens. */
 export function TimelineSections({ session }: { session: Session }): ReactElement {
   const result = useTimeline(session);
-  if (result.status !== "loaded") {
-    return <MissingTimelineNotice session={session} result={result} />;
-  }
+  const timeline = result.status === "loaded" ? result.timeline : null;
+  const raceResult = getRaceResult(session, timeline);
 
-  const { timeline } = result;
   return (
     <>
-      <SplitTable timeline={timeline} />
-      <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />
+      {raceResult && (
+        <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
+      )}
+      {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
+      {timeline && <SplitTable timeline={timeline} />}
+      {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
     </>
   );
 }
