@@ -21,6 +21,8 @@ import type { Services } from "@/services/services";
 import { nativeSharing } from "@/services/sharing/nativeSharing";
 import { nativeSpeechEngine } from "@/services/voice/nativeSpeechEngine";
 import { createVoice } from "@/services/voice/voice";
+import { createNativeWatchTransport } from "@/services/watch/nativeWatchTransport";
+import { createWatchLink } from "@/services/watch/transportWatchLink";
 
 const bluetoothTransport = createNativeBluetoothTransport();
 
@@ -45,6 +47,7 @@ const services: Services = {
     random: nativeRandomSource,
     tokenStorage: nativeTokenStorage,
   }),
+  watch: createWatchLink(createNativeWatchTransport(systemClock), systemClock),
 };
 
 void SplashScreen.preventAutoHideAsync();

@@ -3,6 +3,7 @@ import type { TokenStorage } from "@/services/leaderboard/tokenStorage";
 import { createMonitorService } from "@/services/monitor/monitorService";
 import type { Services } from "@/services/services";
 import { createVoice } from "@/services/voice/voice";
+import { createWatchLink } from "@/services/watch/transportWatchLink";
 
 import {
   createFakeBackgroundService,
@@ -31,6 +32,7 @@ import {
 import { createFakeTokenStorage } from "./fakes/fakeTokenStorage";
 import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
 import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";
+import { createSimulatedWatch, type SimulatedWatch } from "./fakes/simulatedWatch";
 
 /** A phone and the devices around it. They keep their state when the app restarts. */
 export interface FakePhone {
@@ -47,6 +49,7 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  watch: SimulatedWatch;
   tokenStorage: TokenStorage;
   server: FakeServerLink;
   network: FakeNetwork;
@@ -84,6 +87,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    watch: createSimulatedWatch(clock, athlete),
     tokenStorage: options.tokenStorage ?? createFakeTokenStorage(),
     server: createFakeServerLink(network),
     network,
@@ -114,6 +118,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random,
     storage: bindService(phone.storage),
+    watch: createWatchLink(bindService(phone.watch.transport), clock),
 
     leaderboard: createLeaderboardService({
       baseUrl: phone.server.getBaseUrl(),

@@ -12,6 +12,7 @@ import type { RandomSource } from "./random/randomSource";
 import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 import type { Voice } from "./voice/voice";
+import type { WatchLink } from "./watch/watchLink";
 
 /** Everything outside the app. An entry point builds it once and passes it to `<App>`. */
 export interface Services {
@@ -30,4 +31,5 @@ export interface Services {
   network: Network;
   /** Null in a build without a server address. */
   leaderboard: LeaderboardService | null;
+  watch: WatchLink;
 }

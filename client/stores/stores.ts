@@ -14,6 +14,8 @@ import { createRecordingStore, type RecordingStore } from "./recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
 import { createToastStore, type ToastStore } from "./toastStore";
+import { createWatchSource } from "./watch/watchSource";
+import { createWatchStore, type WatchStore } from "./watchStore";
 
 export interface Stores {
   coaching: CoachingStore;
@@ -27,6 +29,7 @@ export interface Stores {
   toast: ToastStore;
   race: RaceStore;
   leaderboard: LeaderboardStore;
+  watch: WatchStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -59,7 +62,10 @@ export function createStores(services: Services): Stores {
     toast,
     settings,
     history,
-    sources: { monitor: createMonitorSource({ monitorService: services.monitor, monitor }) },
+    sources: {
+      watch: createWatchSource({ link: services.watch, clock, toast }),
+      monitor: createMonitorSource({ monitorService: services.monitor, monitor }),
+    },
   });
   const coaching = createCoachingStore({ recording, settings, clock, haptics, voice });
   const health = createHealthStore({
@@ -83,8 +89,20 @@ export function createStores(services: Services): Stores {
     toast,
     history,
   });
+  const watch = createWatchStore({
+    link: services.watch,
+    storage,
+    clock,
+    lifecycle,
+    history,
+    monitor,
+    recording,
+    settings,
+    toast,
+  });
 
   return {
+    watch,
     leaderboard,
     race,
     coaching,
@@ -102,6 +120,7 @@ export function createStores(services: Services): Stores {
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
+    stores.watch.getState().load(),
     stores.leaderboard.getState().load(),
     stores.settings.getState().load(),
     stores.history.getState().load(),
@@ -109,6 +128,7 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.recording.getState().load(),
     stores.monitor.getState().load(),
   ]);
+  await stores.watch.getState().connect();
   void stores.health.getState().synchronize();
   void stores.leaderboard.getState().synchronize();
 }

@@ -10,6 +10,7 @@ import { SharingControls } from "./SharingControls";
 import { StorageControls } from "./StorageControls";
 import type { Simulation } from "../simulationStore";
 import { VoiceControls } from "./VoiceControls";
+import { WatchControls } from "./WatchControls";
 
 const REFRESH_INTERVAL_MS = 250;
 
@@ -26,6 +27,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <AthleteControls phone={phone} />
       <PhoneControls simulation={simulation} />
       <MonitorControls phone={phone} />
+      <WatchControls phone={phone} />
       <HealthControls phone={phone} />
       <SharingControls phone={phone} />
       <StorageControls phone={phone} />

@@ -6,6 +6,7 @@ import { HISTORY_SCENARIOS } from "./history";
 import { homeScenarios } from "./home";
 import { monitorScenarios } from "./monitor";
 import type { ScenarioMap } from "./scenario";
+import { watchScenarios } from "./watch";
 
 export const SCENARIOS: ScenarioMap = {
   empty: { description: "No sessions and no source", setUpPhone() {} },
@@ -14,6 +15,7 @@ export const SCENARIOS: ScenarioMap = {
   ...healthScenarios,
   ...HISTORY_SCENARIOS,
   ...homeScenarios,
+  ...watchScenarios,
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
