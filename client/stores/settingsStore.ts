@@ -40,7 +40,10 @@ export function createSettingsStore(dependencies: {
   return createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
     async load() {
+      // Unreadable or damaged data is no first launch, and onboarding would hide Home's banner.
+      const unsubscribe = storage.onProblem(() => (changesSinceLaunch.onboarded = true));
       set({ settings: applyChanges(await storedSettings.readOrDefault()) });
+      unsubscribe();
     },
     async updateSettings(changes) {
       set({ settings: settingsSchema.parse({ ...get().settings, ...changes }) });
