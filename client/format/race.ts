@@ -24,20 +24,25 @@ export function formatResultTitle({ outcome, ghost: { nickname } }: RaceResult):
     : i18n.t(`race:result.title.${outcome}`);
 }
 
+/** With a no-break space, so that a line never starts with the unit. */
+function formatUnbrokenMeters(distanceM: number, isEstimated = false): string {
+  return formatMeters(distanceM, isEstimated).replace(" ", "\u00a0");
+}
+
 /** "6.5 s and 27 m ahead over 2,000 m." */
 export function formatResultMargin(result: RaceResult, isEstimated: boolean): string {
   const { outcome, athleteM, ghostM } = result;
-  const distance = formatMeters(result.distanceM);
+  const distance = formatUnbrokenMeters(result.distanceM);
   const gapM = Math.abs(athleteM - ghostM);
   if (outcome === "stopped") {
     return i18n.t(`race:result.stopped.${getPosition(athleteM - ghostM)}`, {
-      position: formatMeters(Math.floor(athleteM), isEstimated),
-      gap: formatMeters(gapM, isEstimated),
+      position: formatUnbrokenMeters(Math.floor(athleteM), isEstimated),
+      gap: formatUnbrokenMeters(gapM, isEstimated),
       distance,
     });
   }
   // A margin of 0.1 s is less than half a meter, and must not read as 0 m.
-  const gap = formatMeters(Math.max(1, gapM), isEstimated);
+  const gap = formatUnbrokenMeters(Math.max(1, gapM), isEstimated);
   const seconds = formatTenths(result.marginSeconds);
   return i18n.t(`race:result.${outcome}`, { seconds, gap, distance });
 }

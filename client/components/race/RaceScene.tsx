@@ -50,7 +50,7 @@ function SizedScene(
     transform: [{ translateX: (ghostM.get() - athleteM.get()) * pointsPerM }],
   }));
 
-  const skierHeight = Math.min(0.6 * height, 0.32 * width);
+  const skierHeight = Math.min(0.56 * height, 0.32 * width);
   const tipX = width / 2 + (SKI_TIP_OFFSET * skierHeight) / 2;
   const markerPositionsM = [-1, 0, 1]
     .map((offset) => nearestMarkerM + offset * MARKER_INTERVAL_M)

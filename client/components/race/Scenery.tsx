@@ -6,7 +6,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 import { useTheme } from "@/theme/useTheme";
 
 /** Fractions of the scene's height, from its top. */
-export const SCENE_LEVELS = { horizon: 0.64, ghostLane: 0.76, athleteLane: 0.94 } as const;
+export const SCENE_LEVELS = { horizon: 0.64, ghostLane: 0.71, athleteLane: 0.95 } as const;
 
 interface Layer {
   /** One tile of 100 by 100, which is stretched over the scene. */
@@ -42,7 +42,7 @@ const NEAR_RIDGE_PATH = "M0 51 15 40 29 49 46 37 65 52 80 43 100 51V64H0Z";
 const SNOW_PATH = "M0 64H100V100H0Z";
 const LANES_PATH = buildLanePath(SCENE_LEVELS.ghostLane) + buildLanePath(SCENE_LEVELS.athleteLane);
 const DRIFTS_PATH =
-  "M4 69h7v.7H4ZM23 85h10v.8H23ZM38 70h4v.7H38ZM55 81h6v.8H55ZM69 68h8v.7H69ZM82 88h11v.8H82Z";
+  "M4 77h7v.7H4ZM23 86h10v.8H23ZM38 67h4v.7H38ZM55 81h6v.8H55ZM69 75h8v.7H69ZM82 88h11v.8H82Z";
 
 const LAYERS: readonly Layer[] = [
   { path: FAR_RIDGE_PATH, parallax: 0.05, topOpacity: 0.36, bottomOpacity: 0.02 },

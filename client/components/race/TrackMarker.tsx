@@ -22,7 +22,7 @@ interface TrackMarkerProps {
 const WIDTH = 80;
 const SQUARE_SIZE = 6;
 /** The post above the snow, as a fraction of the scene's height. */
-const POST_HEIGHT = 0.26;
+const POST_HEIGHT = 0.34;
 
 /** A sign with a line across the track: dashed for a distance, chequered for the finish. */
 export function TrackMarker(props: TrackMarkerProps): ReactElement {

@@ -1,7 +1,7 @@
 import { getSessionDay, type CalendarDay } from "@/domain/history/calendarDay";
 import type { Milestone } from "@/domain/history/milestones";
 import { sortOldestFirst } from "@/domain/history/sessionOrder";
-import { sumSessions } from "@/domain/history/totals";
+import { ROLLING_PERIOD_DAYS, sumSessions } from "@/domain/history/totals";
 import {
   isTimeKind,
   TIME_KIND_DISTANCES_M,
@@ -85,7 +85,7 @@ export function buildSessionCard(session: Session): ShareCardContent {
 function listRecordStats(best: PersonalBest, session: Session | undefined): CardStat[] {
   const { kind, value, distanceEstimated } = best;
   if (kind === "rolling14d") {
-    const dailyMean = getMetersQuantity(value / 14, distanceEstimated);
+    const dailyMean = getMetersQuantity(value / ROLLING_PERIOD_DAYS, distanceEstimated);
     return [{ value: dailyMean.value, label: i18n.t("share:card.perDay") }];
   }
   if (!isTimeKind(kind)) return session ? buildSessionCard(session).stats : [];

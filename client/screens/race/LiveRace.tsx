@@ -6,7 +6,7 @@ import { ValueWithUnit } from "@/components/ValueWithUnit";
 import type { Race } from "@/domain/race/ghost";
 import { FINAL_STRETCH_M, getPosition, type RacePosition } from "@/domain/race/standing";
 import { getPaceSeconds } from "@/domain/session/pace";
-import { formatPace, formatPreciseDuration } from "@/format/durations";
+import { formatPace, formatPreciseDuration, formatPrecisePace } from "@/format/durations";
 import { MISSING_VALUE } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { formatGap } from "@/format/race";
@@ -80,17 +80,20 @@ function RaceBody({ race }: { race: Race }): ReactElement {
 /** Live Session for a race. */
 export function LiveRace({ race }: { race: Race }): ReactElement {
   const { t } = useTranslation(["race", "common"]);
-  const isFinalStretch = useStanding(({ remainingM }) => remainingM <= FINAL_STRETCH_M);
-  const feedbackName = isFinalStretch ? "finalStretch" : "racing";
-  const pace = formatPace(getPaceSeconds(race.ghost.seconds, race.distanceM));
+  const phase =
+    useStanding(({ remainingM, ghostM }) => {
+      if (remainingM <= FINAL_STRETCH_M) return "finalStretch";
+      return ghostM === race.distanceM ? "ghostFinished" : "racing";
+    }) ?? "racing";
+  const pace = formatPrecisePace(getPaceSeconds(race.ghost.seconds, race.distanceM));
   return (
     <LiveSessionFrame
       runningLabel={t("common:session.titles.race", { distance: formatMeters(race.distanceM) })}
       runningFeedback={{
-        text: t(`live.feedback.${feedbackName}`, { pace }),
+        text: t(`live.feedback.${phase}`, { pace }),
         icon: "flag",
         color: "accentText",
-        isUrgent: isFinalStretch === true,
+        isUrgent: phase === "finalStretch",
       }}
     >
       <RaceBody race={race} />

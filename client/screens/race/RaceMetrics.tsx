@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
+import { LiveNumber } from "@/components/session/LiveNumber";
 import {
   selectPaceText,
   selectStrokeRateText,
   selectTimeText,
 } from "@/components/session/liveSelectors";
-import { Stat } from "@/components/StatRow";
-import { MISSING_VALUE } from "@/format/numbers";
 import { getMetersQuantity } from "@/format/quantities";
-import { useLiveValue, type LiveSelector } from "@/hooks/useLiveValue";
+import { useFontScale } from "@/hooks/useFontScale";
+import type { LiveSelector } from "@/hooks/useLiveValue";
 import { MetricCell, MetricRow } from "@/screens/liveSession/MetricGrid";
 import { spacing } from "@/theme/metrics";
 
@@ -63,7 +64,16 @@ export function RaceMetricGrid(): ReactElement {
 }
 
 function LiveColumn(props: { label: string; selectText: LiveSelector }): ReactElement {
-  return <Stat label={props.label} value={useLiveValue(props.selectText) ?? MISSING_VALUE} />;
+  // With enlarged text, four values fit the row only in the smaller variant.
+  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  return (
+    <View accessible style={styles.column}>
+      <LiveNumber selectText={props.selectText} variant={variant} />
+      <AppText variant="caption" color="textMuted">
+        {props.label}
+      </AppText>
+    </View>
+  );
 }
 
 /** The values of `RaceMetricGrid` in one row, for a short screen. */
@@ -84,5 +94,6 @@ export function RaceMetricRow(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flex: 3 },
+  column: { flex: 1, alignItems: "center" },
   row: { flexDirection: "row", paddingVertical: spacing.sm },
 });

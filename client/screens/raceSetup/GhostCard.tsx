@@ -67,7 +67,7 @@ export function GhostCard({ race, bestSession, isEstimated }: GhostCardProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: "space-between" },
   text: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 0 },
-  scene: { flexGrow: 1, minHeight: 120 },
+  scene: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
 });

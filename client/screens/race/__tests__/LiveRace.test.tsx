@@ -1,0 +1,76 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakePhone } from "@test/fakePhone";
+import { launchStores } from "@test/launchStores";
+import { pairMonitor } from "@test/pairMonitor";
+import { advanceTime, renderApp } from "@test/renderApp";
+import { pressButton, stopSession } from "@test/renderSession";
+
+/** A 500 m race against the default ghost, after `seconds` at `paceSeconds`. */
+async function renderRace(seconds, paceSeconds = 125) {
+  const phone = createFakePhone();
+  phone.athlete.setEffort({ paceSeconds, spm: 40, variation: 0 });
+  await pairMonitor(phone);
+  await renderApp(phone);
+  await advanceTime(phone, 1_000);
+  await pressButton(phone, "Arcade Race");
+  await pressButton(phone, "Race");
+  await advanceTime(phone, 1_000);
+  phone.athlete.startSkiing();
+  await advanceTime(phone, seconds * 1_000);
+  phone.athlete.stopSkiing();
+  return phone;
+}
+
+async function readSavedSessions(phone) {
+  screen.unmount();
+  return (await launchStores(phone)).history.getState().sessions;
+}
+
+it("check 11: ends at 500 m and shows the result on Summary", async () => {
+  await renderRace(130);
+
+  expect(screen.getByRole("heading", { name: "You beat your ghost" })).toBeOnTheScreen();
+  expect(screen.getByText(/^2[45]\.\d s and 8\d m ahead over 500 m\.$/)).toBeOnTheScreen();
+});
+
+it("shows the gap and the projected finish", async () => {
+  await renderRace(30);
+
+  expect(screen.getByText("Ahead of the ghost")).toBeOnTheScreen();
+  expect(screen.getByTestId("live-hero")).toHaveTextContent(/^\+(19|20) m$/);
+  expect(screen.getByText("2:05 projected")).toBeOnTheScreen();
+});
+
+it("points to a ghost that is out of view ahead", async () => {
+  await renderRace(40, 200);
+
+  expect(screen.getByTestId("ghost-off-right", { includeHiddenElements: true })).toBeTruthy();
+});
+
+it("saves the race before racing again", async () => {
+  const phone = await renderRace(130);
+
+  await pressButton(phone, "Race again");
+
+  expect(screen.getByText("On your marks")).toBeOnTheScreen();
+  expect(await readSavedSessions(phone)).toMatchObject([{ arcadeTarget: 500, distanceM: 500 }]);
+});
+
+it("stays on Summary when Race again cannot save", async () => {
+  const phone = await renderRace(130);
+  phone.storage.setFault("full");
+
+  await pressButton(phone, "Race again");
+
+  expect(screen.getByRole("heading", { name: "You beat your ghost" })).toBeOnTheScreen();
+});
+
+it("asks before Race again discards a race that is too short to save", async () => {
+  const phone = await renderRace(20);
+  await stopSession(phone);
+
+  await pressButton(phone, "Race again");
+
+  expect(screen.getByText("Discard and race again?")).toBeOnTheScreen();
+});
