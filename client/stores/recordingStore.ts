@@ -2,9 +2,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { getLiveValues } from "@/domain/recording/liveValues";
 import { buildRecordedSession } from "@/domain/recording/recordedSession";
-import { startRecording, type Recording } from "@/domain/recording/recording";
+import {
+  startRecording,
+  type Recording,
+  type RecordingOptions,
+} from "@/domain/recording/recording";
 import { canSaveSession } from "@/domain/session/minimumLength";
-import type { SessionSource } from "@/domain/session/session";
+import type { Session, SessionSource } from "@/domain/session/session";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
@@ -28,6 +32,7 @@ const IDLE_STATE = {
   options: null,
   live: null,
   finished: null,
+  isMirror: false,
   hasCheckpointFailed: false,
 } satisfies Partial<RecordingState>;
 
@@ -59,6 +64,12 @@ export function createRecordingStore(dependencies: {
     stop: () => runner?.runCommand("stop"),
     save: () => runExclusively("isClosing", saveSession),
     discard: () => runExclusively("isClosing", discardSession),
+    openMirror,
+    closeMirror,
+    openReview(finished) {
+      runner?.dispatch({ type: "stop" });
+      store.setState({ sessionState: "finished", finished, isMirror: false });
+    },
     reportHeartRate: (source, bpm) => runner?.dispatch({ type: "heartRate", source, bpm }),
     reportActiveEnergy: (kcal) => runner?.dispatch({ type: "activeEnergy", kcal }),
     reportHealthWeight(weightKg) {
@@ -97,8 +108,13 @@ export function createRecordingStore(dependencies: {
   }
 
   async function writeCheckpoint(recording: Recording): Promise<void> {
+    if (recording.options.source === "watch") return;
     const isWritten = await didResolve(checkpoints.writeRecording(recording));
     store.setState({ hasCheckpointFailed: !isWritten });
+  }
+
+  async function removeCheckpoint({ id, source }: Session): Promise<boolean> {
+    return source === "watch" || didResolve(checkpoints.removeRecording(id));
   }
 
   function runRecording(initialRecording: Recording): void {
@@ -111,6 +127,20 @@ export function createRecordingStore(dependencies: {
       onCheckpoint: (recording) => void writeCheckpoint(recording),
     });
     publishRecording(initialRecording);
+  }
+
+  function openMirror(options: RecordingOptions): void {
+    closeMirror(store.getState().options?.id);
+    if (store.getState().sessionState !== "idle") return;
+    store.setState({ isMirror: true });
+    runRecording(startRecording(options));
+  }
+
+  function closeMirror(sessionId: string | undefined): void {
+    const { isMirror, options } = store.getState();
+    if (!isMirror || options?.id !== sessionId) return;
+    runner?.dispatch({ type: "stop" });
+    store.setState(IDLE_STATE);
   }
 
   async function reopenStoredRecording(): Promise<void> {
@@ -130,14 +160,21 @@ export function createRecordingStore(dependencies: {
   async function startSession(options: StartOptions): Promise<boolean> {
     await loadCheckpoint();
     if (!isCheckpointLoaded) return reportFailure(i18n.t("recording:storageUnreadable"));
+    closeMirror(store.getState().finished?.session.id);
     const { sessionState } = store.getState();
     if (sessionState === "finished") return reportFailure(i18n.t("recording:reviewPending"));
     if (sessionState !== "idle") return false;
 
-    const failureMessage = await getSource(options.source ?? DEFAULT_SOURCE).connect();
-    if (failureMessage) return reportFailure(failureMessage);
-
+    const source = getSource(options.source ?? DEFAULT_SOURCE);
     const context = { clock, random, healthWeightKg, settings: settings.getState().settings };
+    const failureMessage = await (source.requestStart
+      ? source.requestStart(buildRecordingOptions(options, context))
+      : source.connect());
+    if (failureMessage) return reportFailure(failureMessage);
+    if (source.requestStart) return true;
+    // The watch can start a session while the monitor connects.
+    if (store.getState().sessionState !== "idle") return false;
+
     const recording = startRecording(buildRecordingOptions(options, context));
     void writeCheckpoint(recording);
     runRecording(recording);
@@ -156,19 +193,19 @@ export function createRecordingStore(dependencies: {
   }
 
   async function saveSession(): Promise<boolean> {
-    const { finished } = store.getState();
-    if (!finished || !canSaveSession(finished.session)) return false;
+    const { finished, isMirror } = store.getState();
+    if (!finished || isMirror || !canSaveSession(finished.session)) return false;
     if (!(await history.getState().saveSession(finished.session, finished.timeline))) return false;
     // If this fails, the next launch finds the session in the history and removes the checkpoint.
-    await didResolve(checkpoints.removeRecording(finished.session.id));
+    await removeCheckpoint(finished.session);
     store.setState(IDLE_STATE);
     return true;
   }
 
   async function discardSession(): Promise<boolean> {
-    const { finished } = store.getState();
-    if (!finished) return false;
-    const isRemoved = await didResolve(checkpoints.removeRecording(finished.session.id));
+    const { finished, isMirror } = store.getState();
+    if (!finished || isMirror) return false;
+    const isRemoved = await removeCheckpoint(finished.session);
     if (!isRemoved) return reportFailure(i18n.t("recording:discardFailed"));
     store.setState(IDLE_STATE);
     return true;

@@ -1,7 +1,7 @@
 import type { Session } from "./session";
 
 const MINIMUM_SESSION_SECONDS = 60;
-const MINIMUM_SESSION_DISTANCE_M = 50;
+export const MINIMUM_SESSION_DISTANCE_M = 50;
 
 /** A session below either minimum can only be discarded. */
 export function canSaveSession(session: Pick<Session, "movingSeconds" | "distanceM">): boolean {

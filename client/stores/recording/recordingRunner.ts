@@ -64,8 +64,8 @@ export function startRecordingRunner(dependencies: {
     dispatch,
     runCommand(command) {
       if (recording.state === "finished") return;
-      attachment.sendCommand?.(command);
-      dispatch({ type: command });
+      if (attachment.sendCommand) attachment.sendCommand(command);
+      else dispatch({ type: command });
     },
   };
 }

@@ -5,7 +5,7 @@ export type RecordingCommand = "pause" | "resume" | "stop";
 
 /** The link between one recording and its source. */
 interface SourceAttachment {
-  /** Passes on a command from the phone. Absent when the device takes none. */
+  /** For a device that owns the session: the recording changes only through `dispatch`. */
   sendCommand?(command: RecordingCommand): void;
   detach(): void;
 }
@@ -14,6 +14,11 @@ interface SourceAttachment {
 export interface RecordingSource {
   /** Resolves to null when connected, otherwise to a translated message that says what to do. */
   connect(): Promise<string | null>;
+  /**
+   * For a device that owns its sessions: asks it to start one, which then arrives through
+   * `openMirror`. Resolves like `connect`.
+   */
+  requestStart?(options: RecordingOptions): Promise<string | null>;
   /** Passes the device's readings and link changes to `dispatch` until `detach`, but not during this call. */
   attach(options: RecordingOptions, dispatch: (input: RecordingInput) => void): SourceAttachment;
 }

@@ -16,12 +16,17 @@ export type StartOptions = Partial<
 export interface RecordingState {
   /** Returns to "idle" after `save` or `discard`. */
   sessionState: SessionState;
-  /** Null when idle. Its identity is stable for the whole session. */
+  /** Null when idle, and for a watch's review after a restart. Its identity is stable for the whole session. */
   options: RecordingOptions | null;
-  /** Null when idle. It is replaced on each reading, so select single fields. */
+  /** Null with `options`. It is replaced on each reading, so select single fields. */
   live: LiveValues | null;
   /** Set while `sessionState` is "finished", also after a restart. */
   finished: RecordedSession | null;
+  /**
+   * The session is a live copy of one that the watch owns, and has no checkpoint. Once finished, it
+   * cannot be saved or discarded: it waits for `openReview` or `closeMirror`.
+   */
+  isMirror: boolean;
   /** `start` or `resume` is waiting for the source. */
   isConnecting: boolean;
   /** `save` or `discard` is writing. */
@@ -37,6 +42,12 @@ export interface RecordingState {
   /** Refuses a session below the minimum length. */
   save(): Promise<boolean>;
   discard(): Promise<boolean>;
+  /** Replaces another mirror, but no other session. */
+  openMirror(options: RecordingOptions): void;
+  /** Returns to "idle" if the session is the mirror of `sessionId`. */
+  closeMirror(sessionId: string): void;
+  /** Makes a watch's own recording the `finished` session. The caller keeps it durable. */
+  openReview(recorded: RecordedSession): void;
   reportHeartRate(source: HeartRateSource, bpm: number): void;
   /** Active energy that a watch has measured since the session's start. */
   reportActiveEnergy(kcal: number): void;

@@ -1,0 +1,116 @@
+import { canSaveSession } from "@/domain/session/minimumLength";
+import type { RecordedSession } from "@/domain/session/recordedSession";
+import { correctDistance } from "@/domain/watch/distanceCorrection";
+import { decodeMetadata } from "@/domain/watch/sessionMetadata";
+import { addReceipt, findReceipt, type WatchSync } from "@/domain/watch/watchSync";
+import { formatMeters } from "@/format/quantities";
+import { i18n } from "@/locales/i18n";
+import type { Clock } from "@/services/clock/clock";
+import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
+import type { StoredValue } from "@/services/storage/storedValue";
+import type { WatchLink } from "@/services/watch/watchLink";
+import { didResolve } from "@/utils/didResolve";
+import { createSerialExecutor } from "@/utils/serialExecutor";
+import type { RecordingDocument } from "@watch/recordingDocument";
+import { replayRecording } from "@watch/replayRecording";
+
+import type { HistoryStore } from "../historyStore";
+import type { RecordingStore } from "../recordingStore";
+import type { ToastStore } from "../toastStore";
+import { createOverlapResolver } from "./overlapResolver";
+
+type FileAction = "keepFile" | "deleteFile";
+
+function replayDocument(document: RecordingDocument, sync: WatchSync): RecordedSession {
+  const recorded = replayRecording(document, decodeMetadata(document.header.metadata));
+  const receipt = findReceipt(sync, document.header.sessionId);
+  return receipt?.correctedDistanceM
+    ? correctDistance(recorded, receipt.correctedDistanceM, receipt)
+    : recorded;
+}
+
+/**
+ * Returns a function that imports every received recording. The order is save, acknowledge, delete
+ * the file. Each step is idempotent, so a crash or a failure only leads to a repeat.
+ */
+export function createRecordingImporter(dependencies: {
+  link: WatchLink;
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  storedSync: Pick<StoredValue<WatchSync>, "read" | "update">;
+  history: HistoryStore;
+  recording: RecordingStore;
+  toast: ToastStore;
+}): () => Promise<void> {
+  const { link, lifecycle, storedSync, history, recording, toast } = dependencies;
+  const resolveOverlap = createOverlapResolver(dependencies);
+  const runSerially = createSerialExecutor();
+  /** The session that this process has passed to `openReview`. */
+  let openedSessionId: string | null = null;
+
+  async function clearReview(sessionId: string): Promise<FileAction> {
+    await storedSync.update((sync) =>
+      sync.reviewSessionId === sessionId ? { ...sync, reviewSessionId: null } : sync,
+    );
+    return "deleteFile";
+  }
+
+  function shouldReview(sessionId: string, sync: WatchSync): boolean {
+    const { sessionState, options } = recording.getState();
+    if (sync.reviewSessionId === sessionId) return sessionState === "idle";
+    return options?.id === sessionId && lifecycle.isForeground();
+  }
+
+  async function saveSession({ session, timeline }: RecordedSession): Promise<boolean> {
+    if (!(await history.getState().saveSession(session, timeline))) return false;
+    const distance = formatMeters(session.distanceM, true);
+    toast.getState().showToast("success", i18n.t("watch:sessionSaved", { distance }));
+    return true;
+  }
+
+  async function importDocument(received: RecordingDocument): Promise<FileAction> {
+    const { sessionId } = received.header;
+    const sync = await storedSync.read();
+    if (sessionId === openedSessionId) {
+      const isOpen = recording.getState().finished?.session.id === sessionId;
+      return isOpen ? "keepFile" : clearReview(sessionId);
+    }
+    if (findReceipt(sync, sessionId) && sync.reviewSessionId !== sessionId) return "deleteFile";
+
+    const document = await resolveOverlap(received);
+    if (!document) return "keepFile";
+    const recorded = replayDocument(document, sync);
+    const { session } = recorded;
+    const isSaved = await history.getState().hasSession(session);
+
+    if (!isSaved && shouldReview(sessionId, sync)) {
+      await storedSync.update((current) => ({
+        ...addReceipt(current, document, session),
+        reviewSessionId: sessionId,
+      }));
+      // The athlete can close the mirror or start another session during the write.
+      if (shouldReview(sessionId, sync)) {
+        openedSessionId = sessionId;
+        recording.getState().openReview(recorded);
+        return "keepFile";
+      }
+    }
+    if (!isSaved && canSaveSession(session) && !(await saveSession(recorded))) return "keepFile";
+    await storedSync.update((current) => addReceipt(current, document, session));
+    recording.getState().closeMirror(sessionId);
+    return clearReview(sessionId);
+  }
+
+  async function importAll(): Promise<void> {
+    const recordings = await link.readRecordings();
+    for (const { document, deleteFile } of recordings) {
+      const action = await importDocument(document).catch((): FileAction => "keepFile");
+      if (action === "deleteFile") await deleteFile();
+    }
+    // A repeated transfer means that the watch has missed the acknowledgement.
+    if (recordings.length > 0) link.sendContext();
+  }
+
+  // The storage layer reports its failures, and the next transfer or launch tries again.
+  return async () => void (await didResolve(runSerially(importAll)));
+}

@@ -1,0 +1,178 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Session } from "@/domain/session/session";
+import { correctDistance, getCorrectionRange } from "@/domain/watch/distanceCorrection";
+import {
+  addCorrection,
+  EMPTY_WATCH_SYNC,
+  findReceipt,
+  type WatchSync,
+  watchSyncSchema,
+} from "@/domain/watch/watchSync";
+import { i18n } from "@/locales/i18n";
+import type { Clock } from "@/services/clock/clock";
+import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
+import type { AppStorage } from "@/services/storage/appStorage";
+import { createStoredValue } from "@/services/storage/storedValue";
+import type { WatchLink } from "@/services/watch/watchLink";
+import type { WatchConnection } from "@/services/watch/watchTransport";
+import { didResolve } from "@/utils/didResolve";
+import type { PhoneContext } from "@watch/messages";
+import type { DecodeError } from "@watch/wireFormat";
+
+import type { HistoryStore } from "./historyStore";
+import type { MonitorStore } from "./monitorStore";
+import type { RecordingStore } from "./recordingStore";
+import type { SettingsStore } from "./settingsStore";
+import type { ToastStore } from "./toastStore";
+import { subscribeMonitorMirror } from "./watch/monitorMirror";
+import { buildPhoneContext } from "./watch/phoneContext";
+import { createRecordingImporter } from "./watch/recordingImporter";
+import { subscribeWatchSessions } from "./watch/watchSessions";
+
+export interface WatchState extends WatchConnection {
+  /** Null until it has been read from storage. */
+  sync: WatchSync | null;
+  /** The watch sent a message or a recording that this app cannot read. */
+  problem: DecodeError | null;
+  load(): Promise<void>;
+  /** Starts the link and imports received recordings. Call it once every store has loaded. */
+  connect(): Promise<void>;
+  /** Hides `problem`, and later errors of its kind until the next launch. */
+  dismissProblem(): void;
+  /** The next watch session calibrates a new baseline. Resolves to false when storage fails. */
+  resetBaseline(): Promise<boolean>;
+  /**
+   * Corrects a watch session that is saved or in review, and the baseline. Resolves to false when
+   * storage fails, and rejects when `distanceM` is outside `getCorrectionRange`.
+   */
+  correctSession(session: Session, distanceM: number): Promise<boolean>;
+}
+
+export type WatchStore = StoreApi<WatchState>;
+
+export function createWatchStore(dependencies: {
+  link: WatchLink;
+  storage: AppStorage;
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  history: HistoryStore;
+  monitor: MonitorStore;
+  recording: RecordingStore;
+  settings: SettingsStore;
+  toast: ToastStore;
+}): WatchStore {
+  const { link, storage, clock, lifecycle, history, recording, settings, toast } = dependencies;
+  const storedSync = createStoredValue(storage, {
+    key: "watch",
+    version: 1,
+    schema: watchSyncSchema,
+    defaultValue: EMPTY_WATCH_SYNC,
+  });
+  const dismissedProblems = new Set<DecodeError | null>();
+  const importRecordings = createRecordingImporter({
+    ...dependencies,
+    storedSync: { read: readSync, update: updateSync },
+  });
+
+  const store = createStore<WatchState>((set, get) => ({
+    ...link.getConnection(),
+    sync: null,
+    problem: null,
+    load: async () => void (await didResolve(readSync())),
+    connect() {
+      link.connect(getContext);
+      return importRecordings();
+    },
+    dismissProblem() {
+      dismissedProblems.add(get().problem);
+      set({ problem: null });
+    },
+    async resetBaseline() {
+      const isStored = await didResolve(updateSync((sync) => ({ ...sync, baseline: null })));
+      if (!isStored) toast.getState().showToast("error", i18n.t("storage:changeNotSaved"));
+      return isStored;
+    },
+    async correctSession(session, distanceM) {
+      const { min, max } = getCorrectionRange(session);
+      if (!(distanceM >= min && distanceM <= max)) {
+        throw new RangeError(`distanceM must be from ${min} to ${max}, but is ${distanceM}`);
+      }
+      return storeCorrection(session, distanceM).catch(() => false);
+    },
+  }));
+
+  async function readSync(): Promise<WatchSync> {
+    const sync = await storedSync.read();
+    store.setState({ sync });
+    return sync;
+  }
+
+  async function updateSync(getNextSync: (sync: WatchSync) => WatchSync): Promise<WatchSync> {
+    await storedSync.update(getNextSync);
+    return readSync();
+  }
+
+  function getContext(): PhoneContext | null {
+    const { sync } = store.getState();
+    if (!sync) return null;
+    const { finished, isMirror } = recording.getState();
+    return buildPhoneContext({
+      clock,
+      sync,
+      settings: settings.getState().settings,
+      sessions: history.getState().sessions,
+      reviewSession: isMirror ? undefined : finished?.session,
+    });
+  }
+
+  async function storeCorrection(session: Session, distanceM: number): Promise<boolean> {
+    const { finished } = recording.getState();
+    const isInReview = finished?.session.id === session.id;
+    const timeline = isInReview
+      ? finished.timeline
+      : await history.getState().loadTimeline(session);
+    if (!timeline) return false;
+    const isEnergyEstimated = findReceipt(await readSync(), session.id)?.isEnergyEstimated ?? false;
+    const corrected = correctDistance({ session, timeline }, distanceM, { isEnergyEstimated });
+    if (!isInReview) {
+      const { replaceSession } = history.getState();
+      if (!(await replaceSession(corrected.session, corrected.timeline))) return false;
+    }
+    await updateSync((sync) => addCorrection(sync, session, distanceM));
+    if (recording.getState().finished?.session.id === session.id) {
+      recording.getState().openReview(corrected);
+    }
+    return true;
+  }
+
+  function isAcknowledged(sessionId: string): boolean {
+    return findReceipt(store.getState().sync ?? EMPTY_WATCH_SYNC, sessionId) !== undefined;
+  }
+
+  subscribeWatchSessions({ ...dependencies, isAcknowledged });
+  subscribeMonitorMirror(dependencies);
+  link.onConnectionChange((connection) => store.setState(connection));
+  link.onDecodeError((problem) => {
+    if (!dismissedProblems.has(problem)) store.setState({ problem });
+  });
+  link.onRecordingReceived(importRecordings);
+  lifecycle.onForegroundChange((isForeground) => {
+    if (isForeground) void importRecordings();
+  });
+  settings.subscribe(link.sendContext);
+  history.subscribe((state, previousState) => {
+    if (state.sessions !== previousState.sessions) link.sendContext();
+  });
+  store.subscribe((state, previousState) => {
+    if (state.sync !== previousState.sync) link.sendContext();
+  });
+  recording.subscribe((state, previousState) => {
+    if (state.finished === previousState.finished) return;
+    link.sendContext();
+    // Save or Discard releases the file under review, and any import that awaited this session.
+    if (!state.finished) void importRecordings();
+  });
+
+  return store;
+}
