@@ -3,6 +3,7 @@ import challenges from "./challenges.json";
 import coaching from "./coaching.json";
 import common from "./common.json";
 import health from "./health.json";
+import heartRate from "./heartRate.json";
 import history from "./history.json";
 import home from "./home.json";
 import leaderboards from "./leaderboards.json";
@@ -17,6 +18,7 @@ import settings from "./settings.json";
 import share from "./share.json";
 import storage from "./storage.json";
 import summary from "./summary.json";
+import technique from "./technique.json";
 import watch from "./watch.json";
 import workouts from "./workouts.json";
 
@@ -27,6 +29,7 @@ export const englishResources = {
   coaching,
   common,
   health,
+  heartRate,
   history,
   home,
   leaderboards,
@@ -41,6 +44,7 @@ export const englishResources = {
   share,
   storage,
   summary,
+  technique,
   watch,
   workouts,
 };
