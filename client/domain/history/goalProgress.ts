@@ -1,6 +1,6 @@
 import type { Totals } from "./totals";
 
-export interface GoalProgress {
+interface GoalProgress {
   value: number;
   goal: number;
   /** `value` over `goal`, capped at 1. */

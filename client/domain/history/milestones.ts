@@ -46,7 +46,7 @@ export const getReachedMilestones = memoizeByReference(
   },
 );
 
-export interface NextMilestone {
+interface NextMilestone {
   distanceM: number;
   remainingM: number;
   /** The lifetime distance over `distanceM`. */

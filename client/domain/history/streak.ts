@@ -3,7 +3,7 @@ import { listTrainingDays } from "./totals";
 import type { Session } from "../session/session";
 
 /** Consecutive weeks with at least one session. */
-export interface Streak {
+interface Streak {
   /** The current week does not end the streak until it is over. */
   currentWeekCount: number;
   longestWeekCount: number;

@@ -12,7 +12,7 @@ export interface Pacing {
   evenPaceSeconds: number;
 }
 
-export interface SplitInsights {
+interface SplitInsights {
   fastest: Split;
   slowest: Split;
   pacing: Pacing;
