@@ -2,7 +2,11 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useAppStore } from "@/hooks/useAppStore";
+import { ChallengeScreen } from "@/screens/challenge/ChallengeScreen";
+import { ChallengesScreen } from "@/screens/challenges/ChallengesScreen";
 import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
+import { JoinChallengeScreen } from "@/screens/joinChallenge/JoinChallengeScreen";
+import { LeaderboardsScreen } from "@/screens/leaderboards/LeaderboardsScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
 import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
@@ -27,6 +31,10 @@ export function RootStack(): ReactElement {
       )}
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="Leaderboards" component={LeaderboardsScreen} />
+      <Stack.Screen name="Challenges" component={ChallengesScreen} />
+      <Stack.Screen name="Challenge" component={ChallengeScreen} />
+      <Stack.Screen name="JoinChallenge" component={JoinChallengeScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
         <Stack.Screen
