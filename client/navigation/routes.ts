@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { RaceDistanceM, RaceGhost, SessionSource } from "@/domain/session/session";
+import type { PresetId } from "@/domain/workouts/presets";
+import type { WorkoutDefinition } from "@/domain/workouts/workout";
 
 export type TabParamList = {
   Home: undefined;
@@ -21,6 +23,9 @@ export type RootStackParamList = {
   Challenges: undefined;
   Challenge: { code: string };
   JoinChallenge: { code?: string } | undefined;
+  Workouts: undefined;
+  Workout: { workoutId: string } | { presetId: PresetId } | { definition: WorkoutDefinition };
+  EditWorkout: { workoutId?: string; definition?: WorkoutDefinition } | undefined;
   SessionDetail: { sessionId: string };
   EditSession: { sessionId: string; field: "title" | "note" };
   RaceSetup:

@@ -16,6 +16,7 @@ import { createStorageProblemStore, type StorageProblemStore } from "./storagePr
 import { createToastStore, type ToastStore } from "./toastStore";
 import { createWatchSource } from "./watch/watchSource";
 import { createWatchStore, type WatchStore } from "./watchStore";
+import { createWorkoutStore, type WorkoutStore } from "./workoutStore";
 
 export interface Stores {
   coaching: CoachingStore;
@@ -30,6 +31,7 @@ export interface Stores {
   race: RaceStore;
   leaderboard: LeaderboardStore;
   watch: WatchStore;
+  workout: WorkoutStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -100,8 +102,10 @@ export function createStores(services: Services): Stores {
     settings,
     toast,
   });
+  const workout = createWorkoutStore({ storage, random, toast });
 
   return {
+    workout,
     watch,
     leaderboard,
     race,

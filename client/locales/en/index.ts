@@ -2,6 +2,7 @@ import analysis from "./analysis.json";
 import challenges from "./challenges.json";
 import coaching from "./coaching.json";
 import common from "./common.json";
+import data from "./data.json";
 import health from "./health.json";
 import heartRate from "./heartRate.json";
 import history from "./history.json";
@@ -28,6 +29,7 @@ export const englishResources = {
   challenges,
   coaching,
   common,
+  data,
   health,
   heartRate,
   history,
