@@ -23,10 +23,21 @@ const LINK_TONES = {
 } satisfies Record<string, StatusTone>;
 
 export function useInputSource(): InputSource {
-  const { t } = useTranslation(["home", "common", "monitor"]);
+  const { t } = useTranslation(["home", "common", "monitor", "watch"]);
   const monitorName = useAppStore("monitor", (state) => state.pairedMonitor?.name);
   const linkStatus = useAppStore("monitor", (state) => state.linkStatus);
+  const hasWatch = useAppStore("watch", (state) => state.isAvailable);
+  const isWatchReachable = useAppStore("watch", (state) => state.isReachable);
 
+  // On watchOS an idle watch is unreachable until Start opens its app.
+  if (monitorName === undefined && hasWatch) {
+    return {
+      kind: "watch",
+      label: t("common:sources.watch"),
+      tone: isWatchReachable ? "success" : "neutral",
+      description: t(`watch:source.${isWatchReachable ? "reachable" : "unreachable"}`),
+    };
+  }
   if (monitorName === undefined) {
     return { kind: null, label: t("source.none"), tone: "neutral", description: t("source.hint") };
   }

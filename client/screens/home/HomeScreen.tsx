@@ -4,6 +4,7 @@ import { Logo } from "@/components/art/Logo";
 import { GoalRingsCard } from "@/components/GoalRingsCard";
 import { HealthBanner } from "@/components/health/HealthBanner";
 import { Screen } from "@/components/Screen";
+import { WatchProblemBanner } from "@/components/watch/WatchProblemBanner";
 import { getDayTotals } from "@/domain/history/totals";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useDailyGoalProgress } from "@/hooks/useDailyGoalProgress";
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen headerCenter={<Logo />} testID="home-screen">
       <StorageProblemBanner />
+      <WatchProblemBanner />
       <PendingReviewCard />
       <StartCard />
       <HealthBanner />

@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { useWatchOffer } from "@/components/watch/useWatchOffer";
+import { WatchOfferSheet } from "@/components/watch/WatchOfferSheet";
 import { useAppStore } from "@/hooks/useAppStore";
 import type { InputSource } from "@/hooks/useInputSource";
 import { spacing } from "@/theme/metrics";
@@ -18,12 +20,14 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   const start = useAppStore("recording", (state) => state.start);
-  const isConnecting = useAppStore("recording", (state) => state.isConnecting);
+  // `useSessionRouting` opens Live Session, and the store reports a failure.
+  const offer = useWatchOffer((kind) => void start({ source: kind }));
+  const isConnecting =
+    useAppStore("recording", (state) => state.isConnecting) || offer.isConnecting;
   const hasSource = source.kind !== null;
 
-  // `useSessionRouting` opens Live Session, and the store reports a failure.
   function startSession(): void {
-    if (source.kind !== null) void start({ source: source.kind });
+    if (source.kind !== null) void offer.requestStart(source.kind);
   }
 
   return (
@@ -68,6 +72,7 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
           />
         </View>
       )}
+      <WatchOfferSheet offer={offer} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { IconName } from "@/components/Icon";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useLiveStatus, useLiveValue } from "@/hooks/useLiveValue";
 import type { ColorToken } from "@/theme/palettes";
+import { CALIBRATION_STROKE_COUNT } from "@watch/strokeLength";
 
 export interface Feedback {
   text: string;
@@ -21,6 +22,7 @@ const ERROR = { color: "danger", isUrgent: true } as const;
 const MESSAGES = {
   awaitingStroke: { textKey: "live:feedback.awaitingStroke", icon: "play-circle", ...NOTE },
   neutral: { textKey: "live:feedback.neutral", icon: "activity", ...NOTE },
+  calibrating: { textKey: "watch:calibrating", icon: "target", ...NOTE },
   steady: { textKey: "live:feedback.steady", icon: "activity", ...NOTE },
   autoPaused: { textKey: "live:feedback.autoPaused", icon: "pause-circle", ...NOTE },
   paused: { textKey: "live:feedback.paused", icon: "pause-circle", ...NOTE },
@@ -51,16 +53,22 @@ function useMessageName(): keyof typeof MESSAGES {
   const isLinkLost = useLiveValue((live) => live.isLinkLost);
   const hasCheckpointFailed = useAppStore("recording", (state) => state.hasCheckpointFailed);
   const isConnecting = useAppStore("recording", (state) => state.isConnecting);
+  const hasBaseline = useAppStore("watch", (state) => Boolean(state.sync?.baseline));
+  const isCalibrating = useLiveValue(
+    (live, { source }) =>
+      source === "watch" && !hasBaseline && live.strokes <= CALIBRATION_STROKE_COUNT,
+  );
 
   if (isConnecting && isLinkLost) return "connecting";
   if (isSkiingWhilePaused) return "skiingWhilePaused";
+  if (isCalibrating && status === "running") return "calibrating";
   const name = status === "running" ? technique : status;
   return hasCheckpointFailed && !MESSAGES[name].isUrgent ? "checkpointFailed" : name;
 }
 
 /** `runningFeedback` replaces the technique messages that ask for no change. */
 export function useFeedback(runningFeedback?: Feedback): Feedback {
-  const { t } = useTranslation(["live", "coaching"]);
+  const { t } = useTranslation(["live", "coaching", "watch"]);
   const name = useMessageName();
   if (runningFeedback && (name === "neutral" || name === "steady")) return runningFeedback;
   const { textKey, ...appearance } = MESSAGES[name];

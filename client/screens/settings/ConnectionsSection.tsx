@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { HealthRow } from "./HealthRow";
 import { MonitorRow } from "./MonitorRow";
 import { SettingsSection } from "./SettingsSection";
+import { WatchRows } from "./WatchRows";
 
 export function ConnectionsSection(): ReactElement {
   const { t } = useTranslation("settings");
   return (
     <SettingsSection title={t("sections.connections")}>
       <MonitorRow />
+      <WatchRows />
       <HealthRow />
     </SettingsSection>
   );

@@ -9,8 +9,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import { NumberField } from "@/components/NumberField";
-
-import { createNumberSchema, type NumberSetting } from "./numberSettingSchema";
+import { createNumberSchema, type NumberInput } from "@/format/numberInput";
 
 interface NumberSettingRowProps<Name extends string> extends Pick<
   ListRowProps,
@@ -18,7 +17,7 @@ interface NumberSettingRowProps<Name extends string> extends Pick<
 > {
   /** Shown in the editor, above the fields. */
   description: string;
-  fields: Record<Name, NumberSetting>;
+  fields: Record<Name, NumberInput>;
   /** A rule across fields. Its `message` appears beneath the field `name`. */
   rule?: { name: NoInfer<Name>; message: string; isMet(values: Record<Name, number>): boolean };
   onSave: (values: Record<Name, number>) => void;
@@ -34,7 +33,7 @@ export function NumberSettingRow<Name extends string>({
 }: NumberSettingRowProps<Name>): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const entries = Object.entries<NumberSetting>(fields);
+  const entries = Object.entries<NumberInput>(fields);
   const schema = z
     .object(Object.fromEntries(entries.map(([name, field]) => [name, createNumberSchema(field)])))
     .refine((values) => rule?.isMet(values as Record<Name, number>) ?? true, {

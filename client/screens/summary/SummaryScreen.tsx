@@ -9,6 +9,7 @@ import { NewRecordsCard } from "@/components/records/NewRecordsCard";
 import { Screen } from "@/components/Screen";
 import { SessionTotals } from "@/components/session/SessionTotals";
 import { SplitTable } from "@/components/session/SplitTable";
+import { DistanceCorrectionCard } from "@/components/watch/DistanceCorrectionCard";
 import { getRaceResult } from "@/domain/race/result";
 import { canSaveSession } from "@/domain/session/minimumLength";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -16,21 +17,24 @@ import type { RootScreenProps } from "@/navigation/routes";
 
 import { SummaryActions } from "./SummaryActions";
 import { SummaryHeading } from "./SummaryHeading";
+import { WatchTransfer } from "./WatchTransfer";
 
 /** Reviews the finished session. Leaving without Save or Discard keeps it for later. */
 export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): ReactElement | null {
   const { t } = useTranslation("summary");
   const finished = useAppStore("recording", (state) => state.finished);
+  const isMirror = useAppStore("recording", (state) => state.isMirror);
   // Save and Discard clear the store, while the screen is still visible as it slides away.
-  const [lastFinished, setLastFinished] = useState(finished);
-  if (finished && finished !== lastFinished) setLastFinished(finished);
+  const [displayed, setDisplayed] = useState({ finished, isMirror });
+  if (finished && finished !== displayed.finished) setDisplayed({ finished, isMirror });
 
   useEffect(() => {
     if (!finished && navigation.isFocused()) navigation.popToTop();
   }, [finished, navigation]);
 
-  if (!lastFinished) return null;
-  const { session, timeline } = lastFinished;
+  if (!displayed.finished) return null;
+  const { session, timeline } = displayed.finished;
+  if (displayed.isMirror) return <WatchTransfer session={session} />;
   const canSave = canSaveSession(session);
   const raceResult = getRaceResult(session, timeline);
   return (
@@ -52,6 +56,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       )}
       {raceResult && <RaceAgainButton session={session} race={raceResult} />}
       <SessionTotals session={session} />
+      <DistanceCorrectionCard session={session} />
       {canSave && <NewRecordsCard session={session} />}
       {canSave && <HealthBanner offersConnection />}
       <SplitTable timeline={timeline} />

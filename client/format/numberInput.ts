@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import { roundTo } from "@/domain/session/arithmetic";
 import type { NumberRange } from "@/domain/settings/settings";
-import { formatInteger, formatTenths } from "@/format/numbers";
 import { i18n } from "@/locales/i18n";
 
-export interface NumberSetting {
+import { formatInteger, formatTenths } from "./numbers";
+
+export interface NumberInput {
   label: string;
   unit: string;
   value: number;
@@ -30,8 +31,8 @@ function formatLimit(value: number): string {
 }
 
 /** Converts typed text to a number. Every refusal names the allowed range. */
-export function createNumberSchema(setting: NumberSetting): z.ZodType<number, string> {
-  const { range, unit, hasTenths = false } = setting;
+export function createNumberSchema(input: NumberInput): z.ZodType<number, string> {
+  const { range, unit, hasTenths = false } = input;
   const error = i18n.t(hasTenths ? "settings:editor.range" : "settings:editor.integerRange", {
     min: formatLimit(range.min),
     max: formatLimit(range.max),

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createNumberSchema } from "../numberSettingSchema";
+import { createNumberSchema } from "../numberInput";
 
 const weightSchema = createNumberSchema({
   unit: "kg",

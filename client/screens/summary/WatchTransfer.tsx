@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { SectionLabel } from "@/components/SectionLabel";
+import { StatRow } from "@/components/StatRow";
+import { WatchProblemBanner } from "@/components/watch/WatchProblemBanner";
+import type { Session } from "@/domain/session/session";
+import { formatDuration } from "@/format/durations";
+import { formatInteger } from "@/format/numbers";
+import { getMetersQuantity } from "@/format/quantities";
+import { useAppStore } from "@/hooks/useAppStore";
+import { spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/useTheme";
+
+/** Replaces Summary until the watch's recording arrives. `session` is the phone's live copy. */
+export function WatchTransfer({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation(["watch", "summary"]);
+  const { colors } = useTheme();
+  const isReachable = useAppStore("watch", (state) => state.isReachable);
+  const closeMirror = useAppStore("recording", (state) => state.closeMirror);
+  const status = isReachable ? "receiving" : "disconnected";
+  const stats = [
+    { value: getMetersQuantity(session.distanceM, true).value, label: t("summary:totals.meters") },
+    { value: formatDuration(session.movingSeconds), label: t("summary:totals.time") },
+    { value: formatInteger(session.strokes), label: t("summary:totals.strokes") },
+  ];
+
+  return (
+    <Screen
+      title={t("transfer.title")}
+      testID="watch-transfer"
+      footer={
+        <>
+          <AppText variant="small" color="textMuted" align="center">
+            {t("transfer.closeHint")}
+          </AppText>
+          <Button
+            label={t("transfer.close")}
+            variant="outline"
+            size="large"
+            onPress={() => closeMirror(session.id)}
+          />
+        </>
+      }
+    >
+      <WatchProblemBanner />
+      <EmptyState
+        icon="watch"
+        title={t(`transfer.${status}.title`)}
+        message={t(`transfer.${status}.message`)}
+      >
+        {isReachable && (
+          <ActivityIndicator aria-hidden color={colors.accent} style={styles.indicator} />
+        )}
+      </EmptyState>
+      <SectionLabel label={t("transfer.soFar")} />
+      <Card padded={false}>
+        <StatRow stats={stats} />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { marginTop: spacing.sm },
+});
