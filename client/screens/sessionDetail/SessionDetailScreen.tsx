@@ -7,6 +7,7 @@ import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
 import { SessionTotals } from "@/components/session/SessionTotals";
 import { ShareSessionButton } from "@/components/share/ShareSessionButton";
+import { DistanceCorrectionCard } from "@/components/watch/DistanceCorrectionCard";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useSavedSession } from "@/hooks/useSavedSession";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -48,6 +49,7 @@ export function SessionDetailScreen({
       {session.distanceEstimated && (
         <Banner tone="info" icon="watch" message={t("detail.estimatedNotice")} />
       )}
+      <DistanceCorrectionCard session={session} />
       <TimelineSections session={session} />
       <NoteSection session={session} />
       <DeleteSection session={session} />
