@@ -4,7 +4,7 @@ export const MAX_STROKE_LENGTH_M = 12;
 export const DEFAULT_USUAL_STROKE_LENGTH_M = 5.5;
 
 const BASELINE_STROKE_LENGTH_M = 3;
-const CALIBRATION_STROKE_COUNT = 20;
+export const CALIBRATION_STROKE_COUNT = 20;
 
 /** A stroke that cannot be compared with a baseline has the usual length. */
 export function estimateStrokeLengthM(
