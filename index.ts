@@ -5,6 +5,7 @@ import { createElement } from "react";
 
 import { App } from "@/App";
 import { createNativeBackgroundService } from "@/services/background/nativeBackgroundService";
+import { createNativeBillingService } from "@/services/billing/nativeBillingService";
 import { createNativeBluetoothTransport } from "@/services/bluetooth/nativeBluetoothTransport";
 import { systemClock } from "@/services/clock/systemClock";
 import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
@@ -48,6 +49,7 @@ const services: Services = {
     tokenStorage: nativeTokenStorage,
   }),
   watch: createWatchLink(createNativeWatchTransport(systemClock), systemClock),
+  billing: createNativeBillingService(systemClock),
 };
 
 void SplashScreen.preventAutoHideAsync();

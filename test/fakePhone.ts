@@ -33,6 +33,10 @@ import { createFakeTokenStorage } from "./fakes/fakeTokenStorage";
 import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
 import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";
 import { createSimulatedWatch, type SimulatedWatch } from "./fakes/simulatedWatch";
+import {
+  createFakeBillingService,
+  type FakeBillingService,
+} from "../dev/billing/fakeBillingService";
 
 /** A phone and the devices around it. They keep their state when the app restarts. */
 export interface FakePhone {
@@ -49,6 +53,7 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  billing: FakeBillingService;
   watch: SimulatedWatch;
   tokenStorage: TokenStorage;
   server: FakeServerLink;
@@ -87,6 +92,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    billing: createFakeBillingService(clock),
     watch: createSimulatedWatch(clock, athlete),
     tokenStorage: options.tokenStorage ?? createFakeTokenStorage(),
     server: createFakeServerLink(network),
@@ -118,6 +124,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random,
     storage: bindService(phone.storage),
+    billing: bindService(phone.billing),
     watch: createWatchLink(bindService(phone.watch.transport), clock),
 
     leaderboard: createLeaderboardService({

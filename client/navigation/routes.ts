@@ -26,6 +26,10 @@ export type RootStackParamList = {
   Workouts: undefined;
   Workout: { workoutId: string } | { presetId: PresetId } | { definition: WorkoutDefinition };
   EditWorkout: { workoutId?: string; definition?: WorkoutDefinition } | undefined;
+  Paywall: undefined;
+  Compare: { sessionIds?: string[] } | undefined;
+  CompareSessionPicker: { sessionIds: string[] };
+  Progress: { source: SessionSource };
   SessionDetail: { sessionId: string };
   EditSession: { sessionId: string; field: "title" | "note" };
   RaceSetup:

@@ -1,4 +1,5 @@
 import type { BackgroundService } from "./background/backgroundService";
+import type { BillingService } from "./billing/billingService";
 import type { Clock } from "./clock/clock";
 import type { DevicePreferences } from "./device/devicePreferences";
 import type { Haptics } from "./haptics/haptics";
@@ -32,4 +33,5 @@ export interface Services {
   /** Null in a build without a server address. */
   leaderboard: LeaderboardService | null;
   watch: WatchLink;
+  billing: BillingService;
 }

@@ -3,11 +3,13 @@ import { createAppStorage } from "@/services/storage/appStorage";
 
 import { subscribeBackgroundSession } from "./backgroundSession";
 import { createCoachingStore, type CoachingStore } from "./coachingStore";
+import { createEntitlementStore, type EntitlementStore } from "./entitlementStore";
 import { createHealthStore, type HealthStore } from "./healthStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
 import { createLeaderboardStore, type LeaderboardStore } from "./leaderboardStore";
 import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
 import { createMonitorStore, type MonitorStore } from "./monitorStore";
+import { createPaywallStore, type PaywallStore } from "./paywallStore";
 import { createRaceStore, type RaceStore } from "./raceStore";
 import { createMonitorSource } from "./recording/monitorSource";
 import { createRecordingStore, type RecordingStore } from "./recordingStore";
@@ -32,10 +34,13 @@ export interface Stores {
   leaderboard: LeaderboardStore;
   watch: WatchStore;
   workout: WorkoutStore;
+  entitlement: EntitlementStore;
+  paywall: PaywallStore;
 }
 
 export function createStores(services: Services): Stores {
-  const { background, clock, haptics, lifecycle, random, voice } = services;
+  const { background, billing, links, network, clock, haptics, lifecycle, random, voice } =
+    services;
   const storage = createAppStorage(services);
 
   const toast = createToastStore();
@@ -83,7 +88,7 @@ export function createStores(services: Services): Stores {
   const race = createRaceStore({ recording, history, settings, toast, haptics, voice });
   const leaderboard = createLeaderboardStore({
     leaderboard: services.leaderboard,
-    network: services.network,
+    network,
     storage,
     clock,
     random,
@@ -103,8 +108,12 @@ export function createStores(services: Services): Stores {
     toast,
   });
   const workout = createWorkoutStore({ storage, random, toast });
+  const entitlement = createEntitlementStore({ billing, network, storage, clock, lifecycle });
+  const paywall = createPaywallStore({ billing, network, links, clock, entitlement, toast });
 
   return {
+    paywall,
+    entitlement,
     workout,
     watch,
     leaderboard,
@@ -124,6 +133,7 @@ export function createStores(services: Services): Stores {
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
+    stores.entitlement.getState().load(),
     stores.watch.getState().load(),
     stores.leaderboard.getState().load(),
     stores.settings.getState().load(),

@@ -2,7 +2,9 @@ import { useEffect, useReducer, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AthleteControls } from "./AthleteControls";
+import { BillingControls } from "./BillingControls";
 import { HealthControls } from "./HealthControls";
+import { LeaderboardControls } from "./LeaderboardControls";
 import { MonitorControls } from "./MonitorControls";
 import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
@@ -30,6 +32,8 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <WatchControls phone={phone} />
       <HealthControls phone={phone} />
       <SharingControls phone={phone} />
+      <BillingControls phone={phone} />
+      <LeaderboardControls phone={phone} />
       <StorageControls phone={phone} />
       <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />

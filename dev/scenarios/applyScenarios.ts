@@ -4,7 +4,9 @@ import { skipOnboarding } from "@test/launchStores";
 import { healthScenarios } from "./health";
 import { HISTORY_SCENARIOS } from "./history";
 import { homeScenarios } from "./home";
+import { leaderboardScenarios } from "./leaderboards";
 import { monitorScenarios } from "./monitor";
+import { proScenarios } from "./pro";
 import type { ScenarioMap } from "./scenario";
 import { watchScenarios } from "./watch";
 
@@ -16,6 +18,8 @@ export const SCENARIOS: ScenarioMap = {
   ...HISTORY_SCENARIOS,
   ...homeScenarios,
   ...watchScenarios,
+  ...proScenarios,
+  ...leaderboardScenarios,
 };
 
 export async function applyScenarios(phone: FakePhone, scenarioNames: string[]): Promise<void> {
