@@ -22,7 +22,9 @@ export interface RaceResult extends Race {
 export function getRaceResult(session: Session, timeline: Timeline | null): RaceResult | null {
   const race = getRace(session);
   if (!race) return null;
-  const { workSeconds: seconds, workDistanceM } = session;
+  const { workSeconds, workDistanceM } = session;
+  // A watch distance that was corrected afterwards can exceed the race distance.
+  const seconds = workSeconds * Math.min(1, race.distanceM / workDistanceM);
   const pauses = timeline?.pauses ?? [];
   const result = {
     ...race,

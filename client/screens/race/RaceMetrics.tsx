@@ -93,7 +93,7 @@ export function RaceMetricRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 3 },
+  grid: { flex: 3.2 },
   column: { flex: 1, alignItems: "center" },
   row: { flexDirection: "row", paddingVertical: spacing.sm },
 });

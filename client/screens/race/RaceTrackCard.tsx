@@ -41,6 +41,7 @@ function HeartRateBadge(): ReactElement | null {
     <View style={[styles.badge, styles.left]}>
       <Pill
         label={joinQuantity({ value: formatInteger(hr), unit: t("units.bpm") })}
+        fill="cardBottom"
         leading={<Icon name="heart" size="small" color="heartRate" />}
       />
     </View>

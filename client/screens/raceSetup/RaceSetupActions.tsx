@@ -12,6 +12,8 @@ import { useInputSource } from "@/hooks/useInputSource";
 interface RaceSetupActionsProps {
   /** The source that a challenge demands. */
   requiredSource: SessionSource | undefined;
+  /** The monitor is being reached before the race starts. */
+  isConnecting: boolean;
   onStart: () => void;
 }
 
@@ -27,13 +29,19 @@ function HintedAction({ hint, children }: { hint: string; children: ReactNode })
 }
 
 /** The Race button, or the step that has to come before it. */
-export function RaceSetupActions({ requiredSource, onStart }: RaceSetupActionsProps): ReactElement {
+export function RaceSetupActions({
+  requiredSource,
+  isConnecting,
+  onStart,
+}: RaceSetupActionsProps): ReactElement {
   const { t } = useTranslation(["race", "home"]);
   const navigation = useNavigation();
   const source = useInputSource().kind;
   const sessionState = useAppStore("recording", (state) => state.sessionState);
-  const isStarting = useAppStore("race", (state) => state.isStarting);
-  const hasSource = source !== null && source === (requiredSource ?? source);
+  const isStarting = useAppStore("race", (state) => state.isStarting) || isConnecting;
+  const hasWatch = useAppStore("watch", (state) => state.isAvailable);
+  const availability = { any: source !== null, monitor: source === "monitor", watch: hasWatch };
+  const hasSource = availability[requiredSource ?? "any"];
 
   if (sessionState !== "idle" && !isStarting) {
     const isRecording = isInProgress(sessionState);

@@ -5,8 +5,10 @@ import { AppText } from "@/components/AppText";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useWatchOffer } from "@/components/watch/useWatchOffer";
+import { WatchOfferSheet } from "@/components/watch/WatchOfferSheet";
 import { createEvenGhost, findBestEffort } from "@/domain/race/ghost";
-import { RACE_DISTANCES_M, type RaceDistanceM } from "@/domain/session/session";
+import { RACE_DISTANCES_M, type RaceDistanceM, type SessionSource } from "@/domain/session/session";
 import { formatMeters } from "@/format/quantities";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -33,6 +35,11 @@ export function RaceSetupScreen({ navigation, route }: RootScreenProps<"RaceSetu
   const best = sessions && !friendGhost ? findBestEffort(sessions, distanceM, source) : null;
   const ghost = friendGhost ?? createEvenGhost(distanceM, best);
 
+  function startRaceWith(chosenSource: SessionSource): void {
+    void startRace({ distanceM, source: chosenSource, friendGhost });
+  }
+  const offer = useWatchOffer(startRaceWith);
+
   return (
     <Screen
       title={t("setup.title")}
@@ -40,7 +47,8 @@ export function RaceSetupScreen({ navigation, route }: RootScreenProps<"RaceSetu
       footer={
         <RaceSetupActions
           requiredSource={requiredSource}
-          onStart={() => void startRace({ distanceM, source, friendGhost })}
+          isConnecting={offer.isConnecting}
+          onStart={() => (requiredSource ? startRaceWith(source) : void offer.requestStart(source))}
         />
       }
       testID="race-setup"
@@ -66,6 +74,7 @@ export function RaceSetupScreen({ navigation, route }: RootScreenProps<"RaceSetu
       ) : (
         <HistoryLoadingState />
       )}
+      <WatchOfferSheet offer={offer} />
     </Screen>
   );
 }

@@ -64,6 +64,12 @@ it("leaves a pause out of the time, and reports it", () => {
   });
 });
 
+it("takes the time at the line from a distance that was corrected upwards", () => {
+  const session = { ...recordRace(125).session, workDistanceM: 625 };
+
+  expect(getRaceResult(session, null).seconds).toBe(80);
+});
+
 it("gives no result for a free session", () => {
   const { session, timeline } = recordSession({ distanceM: 500 });
 

@@ -5,6 +5,7 @@ import { launchStores } from "@test/launchStores";
 import { pairMonitor } from "@test/pairMonitor";
 import { advanceTime, renderApp } from "@test/renderApp";
 import { pressButton, stopSession } from "@test/renderSession";
+import { createWatchPhone } from "@test/watchActions";
 
 /** A 500 m race against the default ghost, after `seconds` at `paceSeconds`. */
 async function renderRace(seconds, paceSeconds = 125) {
@@ -73,4 +74,18 @@ it("asks before Race again discards a race that is too short to save", async () 
   await pressButton(phone, "Race again");
 
   expect(screen.getByText("Discard and race again?")).toBeOnTheScreen();
+});
+
+it("races with a watch, and marks the margin as an estimate", async () => {
+  const phone = createWatchPhone();
+  await renderApp(phone);
+  await advanceTime(phone, 1_000);
+  await pressButton(phone, "Arcade Race");
+  await pressButton(phone, "Race");
+  await advanceTime(phone, 1_000);
+
+  phone.athlete.startSkiing();
+  await advanceTime(phone, 150_000);
+
+  expect(screen.getByText(/ s and ≈\d+ m ahead over 500 m\.$/)).toBeOnTheScreen();
 });
