@@ -7,6 +7,8 @@ test.beforeEach(async ({ app }) => {
 
 test("finished onboarding does not return after a restart", async ({ app, page }) => {
   await app.getButton("Connect Apple Health").click();
+  await expect(app.getButton("Join leaderboards")).toBeVisible();
+  await app.getButton("Skip").click();
   await page.getByRole("radio", { name: "Right" }).click();
   await app.getButton("Continue").click();
   await expect(page.getByTestId("home-screen")).toBeVisible();

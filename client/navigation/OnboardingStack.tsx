@@ -3,12 +3,13 @@ import type { ComponentType, ReactElement } from "react";
 
 import { useSettings } from "@/hooks/useSettings";
 import { HealthStep } from "@/screens/onboarding/HealthStep";
+import { LeaderboardStep } from "@/screens/onboarding/LeaderboardStep";
 import type { StepProps } from "@/screens/onboarding/StepLayout";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { WristStep } from "@/screens/onboarding/WristStep";
 
 /** The questions that follow the welcome, in order. */
-const ONBOARDING_STEPS: ComponentType<StepProps>[] = [HealthStep, WristStep];
+const ONBOARDING_STEPS: ComponentType<StepProps>[] = [HealthStep, LeaderboardStep, WristStep];
 
 const Stack = createNativeStackNavigator<Record<string, undefined>>();
 

@@ -60,6 +60,7 @@ export function createRival(context: ServiceContext): Rival {
         const dueAt = addMilliseconds(challenge.startsAt, RIVAL_RESPONSE_DELAY_MS);
         if (getCurrentDate() < dueAt) continue;
         pendingChallenges.delete(challenge);
+        if (getCurrentDate() >= challenge.endsAt) continue;
         await repository.setOpponent(challenge.code, RIVAL_DEVICE_ID);
         await submitTime(challenge, paceSeconds);
       }

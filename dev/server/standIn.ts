@@ -8,6 +8,7 @@ import { z } from "zod";
 
 import { STAND_IN_PORT } from "./controls";
 import { createNamespace } from "./namespace";
+import { createProxy } from "./proxy";
 import { createErrorHandler } from "../../server/middleware/errorHandler";
 
 const MAXIMUM_NAMESPACE_COUNT = 100;
@@ -52,10 +53,15 @@ export function createStandIn(): Express {
     .use(createErrorHandler(pino({ level: "silent" })));
 }
 
-/** Listens on all interfaces, as Metro does, so that a phone on the same network can connect. */
+/**
+ * Listens on all interfaces, as Metro does, so that a phone on the same network can connect. With
+ * SERVER_URL set, it forwards to that server instead.
+ */
 export async function startStandIn(port = STAND_IN_PORT): Promise<Server> {
-  const server = createStandIn().listen(port);
+  const { SERVER_URL } = process.env;
+  const server = (SERVER_URL ? createProxy(SERVER_URL) : createStandIn()).listen(port);
   await once(server, "listening");
-  console.log(`The stand-in server is listening on http://localhost:${port}`);
+  const role = SERVER_URL ? `A proxy for ${SERVER_URL}` : "The stand-in server";
+  console.log(`${role} is listening on http://localhost:${port}`);
   return server;
 }

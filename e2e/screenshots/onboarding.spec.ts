@@ -9,6 +9,8 @@ test("onboarding", async ({ app, page, captureScreen }) => {
   await app.getButton("Connect Apple Health").click();
   await captureScreen("onboarding-health-denied");
   await app.getButton("Continue").click();
+  await captureScreen("onboarding-leaderboards");
+  await app.getButton("Skip").click();
   await captureScreen("onboarding-wrist");
   await page.getByRole("radio", { name: "Right" }).click();
   await captureScreen("onboarding-wrist-right");

@@ -9,6 +9,7 @@ import { PERSONAL_BEST_KINDS } from "@/domain/personalBests/personalBest";
 import { SESSION_SOURCES, type Session, type SessionSource } from "@/domain/session/session";
 import { useToday } from "@/hooks/useToday";
 
+import { CompetitionSection } from "./CompetitionSection";
 import { NewestRecordCard } from "./NewestRecordCard";
 import { PersonalBestRow } from "./PersonalBestRow";
 
@@ -45,6 +46,7 @@ export function PersonalBestsSection({ sessions }: { sessions: readonly Session[
           {t("watchNotice")}
         </AppText>
       )}
+      <CompetitionSection source={source} />
     </>
   );
 }

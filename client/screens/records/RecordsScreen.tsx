@@ -7,6 +7,7 @@ import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
 import { useAllSessions } from "@/hooks/useAllSessions";
 
+import { CompetitionSection } from "./CompetitionSection";
 import { LifetimeSection } from "./LifetimeSection";
 import { MilestonesSection } from "./MilestonesSection";
 import { PersonalBestsSection } from "./PersonalBestsSection";
@@ -30,6 +31,7 @@ export function RecordsScreen(): ReactElement {
           }}
         />
       )}
+      {sessions?.length === 0 && <CompetitionSection source="monitor" />}
       {hasSessions && <PersonalBestsSection sessions={sessions} />}
       {hasSessions && <LifetimeSection sessions={sessions} />}
       {hasSessions && <MilestonesSection sessions={sessions} />}

@@ -7,6 +7,7 @@ import { AppSection } from "./AppSection";
 import { AthleteSection } from "./AthleteSection";
 import { ConnectionsSection } from "./ConnectionsSection";
 import { GoalsSection } from "./GoalsSection";
+import { LeaderboardSection } from "./LeaderboardSection";
 import { SessionSection } from "./SessionSection";
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <SessionSection />
       <ConnectionsSection />
       <GoalsSection />
+      <LeaderboardSection />
       <AppSection />
     </Screen>
   );

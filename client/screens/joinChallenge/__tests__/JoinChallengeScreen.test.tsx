@@ -1,0 +1,47 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { pressControl } from "@test/historyActions";
+import { createLeaderboardServer, createMemberPhone, WAIT_OPTIONS } from "@test/leaderboardServer";
+import { launchApp, renderApp } from "@test/renderApp";
+
+async function createInvitation() {
+  const server = createLeaderboardServer();
+  const friendPhone = await createMemberPhone(server, "Lynx", 400);
+  const { code } = await friendPhone
+    .startProcess()
+    .leaderboard.createChallenge({ requestId: "a", distanceM: 2000, source: "monitor" });
+  return { server, friendPhone, link: `staka://challenge/${code}` };
+}
+
+it("joins a challenge from the link that launched the app", async () => {
+  const { server, link } = await createInvitation();
+  const phone = await createMemberPhone(server, "Otter", 472.4);
+  phone.links.setInitialUrl(link);
+  await renderApp(phone);
+  await screen.findByText("Lynx challenges you", {}, WAIT_OPTIONS);
+
+  await pressControl(phone, "button", "Accept challenge");
+
+  expect(await screen.findByText("You’re behind by 72.4 s", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+it("opens the challenge itself from the creator's own link", async () => {
+  const { friendPhone, link } = await createInvitation();
+  await renderApp(friendPhone);
+
+  await act(async () => friendPhone.links.receiveUrl(link));
+
+  expect(await screen.findByText("Waiting for a friend", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+it("holds a link until onboarding has ended", async () => {
+  const { server, link } = await createInvitation();
+  const phone = server.createPhone();
+  phone.links.setInitialUrl(link);
+  await launchApp(phone);
+
+  await pressControl(phone, "button", "Get started");
+  while (screen.queryByText("Skip")) await pressControl(phone, "button", "Skip");
+
+  expect(screen.getByRole("heading", { name: "Join a challenge" })).toBeOnTheScreen();
+});

@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { pressControl } from "@test/historyActions";
+import { createLeaderboardServer, createMemberPhone, WAIT_OPTIONS } from "@test/leaderboardServer";
+import { launchApp, renderApp } from "@test/renderApp";
+
+async function openLeaderboards(phone) {
+  await pressControl(phone, "tab", "Records");
+  await pressControl(phone, "button", /^Leaderboards/);
+}
+
+async function openRankedBoard() {
+  const server = createLeaderboardServer();
+  await createMemberPhone(server, "Lynx", 400);
+  const phone = await createMemberPhone(server, "Otter", 472.4);
+  await renderApp(phone);
+  await openLeaderboards(phone);
+  await screen.findByTestId("own-entry", {}, WAIT_OPTIONS);
+  return { server, phone };
+}
+
+it("shows the podium and pins the athlete's own row", async () => {
+  await openRankedBoard();
+
+  expect(screen.getByLabelText("Rank 1, Lynx, 6:40.0")).toBeOnTheScreen();
+  expect(screen.getByTestId("own-entry")).toHaveTextContent("2You2 of 27:52.4");
+});
+
+it("shows the last result offline after a restart", async () => {
+  const { phone } = await openRankedBoard();
+  screen.unmount();
+  phone.network.setAirplaneMode(true);
+
+  await launchApp(phone);
+  await openLeaderboards(phone);
+
+  expect(await screen.findByText("Last updated: Today, 07:00", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(screen.getByTestId("own-entry")).toHaveTextContent(/7:52\.4/);
+});
+
+it("loads a board again after an error", async () => {
+  const { server, phone } = await openRankedBoard();
+  server.setFailureStatus(503);
+  await pressControl(phone, "radio", "500 m");
+  await screen.findByText("Couldn’t reach the server", {}, WAIT_OPTIONS);
+
+  server.setFailureStatus(null);
+  await pressControl(phone, "button", "Try again");
+
+  expect(await screen.findByText("No scores yet", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+it("shows why a nickname is refused beside the field", async () => {
+  const phone = createLeaderboardServer().createPhone();
+  await renderApp(phone);
+  await openLeaderboards(phone);
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Nickname"), "Fuck you"));
+  await pressControl(phone, "button", "Join leaderboards");
+
+  expect(await screen.findByText(/nickname isn’t allowed/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+it("says that leaderboards are unavailable in a build without a server address", async () => {
+  const phone = createLeaderboardServer().createPhone();
+  phone.server.setBaseUrl(undefined);
+  await renderApp(phone);
+
+  await openLeaderboards(phone);
+
+  expect(screen.getByText(/has no leaderboards or challenges/)).toBeOnTheScreen();
+});

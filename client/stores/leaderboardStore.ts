@@ -1,0 +1,215 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { getNicknameErrorCode, isRefusal, RequestError } from "@/domain/leaderboard/requestError";
+import { i18n } from "@/locales/i18n";
+import type { Clock } from "@/services/clock/clock";
+import type { LeaderboardService } from "@/services/leaderboard/leaderboardService";
+import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
+import type { Network } from "@/services/network/network";
+import type { RandomSource } from "@/services/random/randomSource";
+import type { AppStorage } from "@/services/storage/appStorage";
+import { didResolve } from "@/utils/didResolve";
+import { createSerialExecutor } from "@/utils/serialExecutor";
+import { generateNickname, normalizeNickname } from "@shared/nickname";
+
+import type { HistoryStore } from "./historyStore";
+import type { LeaderboardState } from "./leaderboard/leaderboardState";
+import {
+  createStoredMembership,
+  NO_MEMBERSHIP,
+  type Membership,
+  type Refusal,
+} from "./leaderboard/membership";
+import { createRetryScheduler } from "./leaderboard/retryScheduler";
+import { createScoreQueue } from "./leaderboard/scoreQueue";
+import { createServerQueries } from "./leaderboard/serverQueries";
+import type { ToastStore } from "./toastStore";
+
+export type LeaderboardStore = StoreApi<LeaderboardState>;
+
+export function createLeaderboardStore(dependencies: {
+  leaderboard: LeaderboardService | null;
+  network: Network;
+  storage: AppStorage;
+  clock: Clock;
+  random: RandomSource;
+  lifecycle: AppLifecycle;
+  toast: ToastStore;
+  history: HistoryStore;
+}): LeaderboardStore {
+  const { leaderboard, network, storage, clock, random, lifecycle, toast, history } = dependencies;
+  const storedMembership = createStoredMembership(storage);
+  const queries = createServerQueries({ storage, clock, prepareService });
+  const queue = createScoreQueue({
+    storage,
+    history,
+    getService,
+    onSent: () => (hasServerDataChanged = true),
+    onRefusal: reportRefusal,
+  });
+  const retries = createRetryScheduler(clock, () => void synchronize());
+  // Joining, leaving and queueing each write several keys, and must not interleave.
+  const runLocalChange = createSerialExecutor();
+  const runSynchronization = createSerialExecutor();
+  let hasServerDataChanged = false;
+
+  const store = createStore<LeaderboardState>((set) => ({
+    ...NO_MEMBERSHIP,
+    isAvailable: leaderboard !== null,
+    isOnline: network.isOnline(),
+    pendingSubmissionCount: 0,
+    pendingWithdrawalCount: 0,
+    queries,
+    async load() {
+      const [membership] = await Promise.all([storedMembership.readOrDefault(), queue.load()]);
+      set(membership);
+    },
+    synchronize,
+    suggestNickname: () => generateNickname(random.createBytes),
+    createRequestId: random.createUuid,
+    async saveNickname(input) {
+      const nickname = normalizeNickname(input);
+      const changes: Partial<Membership> = { nickname };
+      try {
+        // Sent first, so that the form can show a refusal.
+        await getConnectedService().setNickname(nickname);
+        changes.acceptedNickname = nickname;
+        hasServerDataChanged = true;
+      } catch (error) {
+        const errorCode = getNicknameErrorCode(error);
+        if (errorCode) return errorCode;
+      }
+      const isStored = await applyLocalChange(async (membership) => {
+        // A crash while leaving can have left queued scores behind.
+        if (membership.nickname === null) await clearLocalData();
+        await updateMembership(changes);
+      });
+      return isStored ? "saved" : "storageFailed";
+    },
+    leave: () =>
+      applyLocalChange(async ({ nickname }) => {
+        if (nickname === null) return;
+        await updateMembership({ ...NO_MEMBERSHIP, isDeletionPending: true });
+        await didResolve(clearLocalData());
+      }),
+    dismissRefusal: async () => void (await didResolve(updateMembership({ refusal: null }))),
+  }));
+
+  async function updateMembership(changes: Partial<Membership>): Promise<void> {
+    store.setState(await storedMembership.update((current) => ({ ...current, ...changes })));
+  }
+
+  async function clearLocalData(): Promise<void> {
+    await Promise.all([queue.clear(), queries.clearResults()]);
+  }
+
+  async function applyLocalChange(
+    change: (membership: Membership) => Promise<void>,
+  ): Promise<boolean> {
+    const result = runLocalChange(async () => change(await storedMembership.read()));
+    if (!(await didResolve(result))) {
+      toast.getState().showToast("error", i18n.t("storage:changeNotSaved"));
+      return false;
+    }
+    void synchronize();
+    return true;
+  }
+
+  async function reportRefusal(refusal: Refusal): Promise<void> {
+    toast.getState().showToast("error", i18n.t(`leaderboards:refusals.${refusal}`));
+    await didResolve(updateMembership({ refusal }));
+  }
+
+  function getConnectedService(): LeaderboardService {
+    const isBlocked = !network.isOnline() || store.getState().isDeletionPending;
+    if (leaderboard === null || isBlocked) throw new RequestError("unreachable");
+    return leaderboard;
+  }
+
+  function getService(): LeaderboardService {
+    if (store.getState().nickname === null) throw new Error("A request requires a membership");
+    return getConnectedService();
+  }
+
+  async function prepareService(): Promise<LeaderboardService> {
+    const { nickname, acceptedNickname } = store.getState();
+    if (nickname !== acceptedNickname) await runSynchronization(sendMembership);
+    return getService();
+  }
+
+  async function sendNickname(nickname: string): Promise<void> {
+    try {
+      await getService().setNickname(nickname);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      if (getNicknameErrorCode(error) && store.getState().nickname === nickname) {
+        const { acceptedNickname, suggestNickname } = store.getState();
+        await updateMembership({ nickname: acceptedNickname ?? suggestNickname() });
+        await reportRefusal("nickname");
+      }
+      return;
+    }
+    hasServerDataChanged = true;
+    if (store.getState().nickname === nickname)
+      await updateMembership({ acceptedNickname: nickname });
+  }
+
+  async function sendMembership(): Promise<void> {
+    if (!network.isOnline()) throw new RequestError("unreachable");
+    if (store.getState().isDeletionPending) {
+      await leaderboard?.deleteDevice();
+      await updateMembership({ isDeletionPending: false, acceptedNickname: null });
+    }
+    const { nickname, acceptedNickname } = store.getState();
+    if (nickname !== null && nickname !== acceptedNickname) await sendNickname(nickname);
+  }
+
+  function hasPendingWork(): boolean {
+    const state = store.getState();
+    const pendingCount = state.pendingSubmissionCount + state.pendingWithdrawalCount;
+    if (state.nickname === null) return state.isDeletionPending;
+    return state.nickname !== state.acceptedNickname || pendingCount > 0;
+  }
+
+  function synchronize(): Promise<void> {
+    return runSynchronization(async () => {
+      if (leaderboard === null) return;
+      const isMembershipSent = await didResolve(sendMembership());
+      if (isMembershipSent && store.getState().nickname !== null) await queue.drain();
+
+      if (hasPendingWork() && network.isOnline()) retries.scheduleRetry();
+      else retries.resetRetry();
+      if (hasServerDataChanged) void queries.refreshResults();
+      hasServerDataChanged = false;
+    });
+  }
+
+  function synchronizeAndRefresh(): void {
+    hasServerDataChanged = true;
+    void synchronize();
+  }
+
+  history.getState().addFollowUpListener((followUp) =>
+    runLocalChange(async () => {
+      if ((await storedMembership.read()).nickname === null) return;
+      await queue.enqueueFollowUp(followUp);
+      void synchronize();
+    }),
+  );
+  queue.onItemsChange((changes) => {
+    const submittedIds = changes.flatMap(({ submission }) => submission?.sessionId ?? []);
+    store.setState({
+      pendingSubmissionCount: new Set(submittedIds).size,
+      pendingWithdrawalCount: changes.length - submittedIds.length,
+    });
+  });
+  network.onOnlineChange((isOnline) => {
+    store.setState({ isOnline });
+    if (isOnline) synchronizeAndRefresh();
+  });
+  lifecycle.onForegroundChange((isForeground) => {
+    if (isForeground) synchronizeAndRefresh();
+  });
+
+  return store;
+}
