@@ -6,7 +6,7 @@ export const WORKOUT_START_MS = Date.parse("2027-01-14T07:00:00.000Z");
 export function buildWorkout(overrides: Partial<HealthWorkout> = {}): HealthWorkout {
   return {
     sessionId: "session-1",
-    source: "monitor",
+    isMeasuredByWatch: false,
     title: "",
     startMs: WORKOUT_START_MS,
     endMs: WORKOUT_START_MS + 120_000,

@@ -22,7 +22,7 @@ function formatTotalTime({ movingSeconds, workSeconds }: Session): string {
 
 /** Two cards, as direct children of a `Screen`: distance, time and pace, then the averages. */
 export function SessionTotals({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(["summary", "common"]);
+  const { t } = useTranslation(["summary", "common", "technique"]);
   const distance = getMetersQuantity(session.distanceM, session.distanceEstimated);
   const totals = [
     { value: distance.value, label: t("totals.meters") },
@@ -40,6 +40,9 @@ export function SessionTotals({ session }: { session: Session }): ReactElement {
     { value: formatInteger(session.avgHr), label: t("common:units.bpm") },
     { value: formatInteger(session.kcal), label: t("common:units.kcal") },
   ];
+  if (session.dragFactor !== null) {
+    averages.push({ value: formatInteger(session.dragFactor), label: t("technique:drag") });
+  }
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
-import type { Session, SessionSource } from "@/domain/session/session";
+import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
 
 export interface TimeRange {
@@ -16,7 +16,8 @@ export interface TimedValue {
 /** A session on the wall clock, as the health store takes it. */
 export interface HealthWorkout extends TimeRange {
   sessionId: string;
-  source: SessionSource;
+  /** The watch app recorded the session, or measured heart rate beside the monitor. */
+  isMeasuredByWatch: boolean;
   title: string;
   distanceM: number;
   kcal: number;
@@ -49,7 +50,7 @@ export function buildHealthWorkout(session: Session, timeline: Timeline | null):
   return {
     ...range,
     sessionId: session.id,
-    source: session.source,
+    isMeasuredByWatch: session.source === "watch" || session.hasWatchHeartRate === true,
     title: session.title,
     distanceM: session.distanceM,
     kcal: session.kcal,

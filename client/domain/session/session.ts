@@ -51,6 +51,8 @@ export interface Session {
   kcal: number;
   avgHr: number | null;
   maxHr: number | null;
+  /** A linked watch sent heart rate, whether or not another source had priority. */
+  hasWatchHeartRate?: boolean;
   dragFactor: number | null;
   fastestWindows: Partial<Record<RaceDistanceM, FastestWindow>>;
   /** Empty until the athlete or a workout names the session. */

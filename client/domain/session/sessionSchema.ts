@@ -35,6 +35,7 @@ export const sessionSchema = z.object({
   kcal: amountSchema,
   avgHr: amountSchema.nullable(),
   maxHr: amountSchema.nullable(),
+  hasWatchHeartRate: z.boolean().optional(),
   dragFactor: amountSchema.nullable(),
   fastestWindows: z.object({
     500: fastestWindowSchema.optional(),

@@ -6,28 +6,24 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { RidgeLine } from "@/components/art/RidgeLine";
 import { Card } from "@/components/Card";
-import { FittedNumber } from "@/components/FittedNumber";
 import { PressableOpacity } from "@/components/PressableOpacity";
 import { StatusPill } from "@/components/StatusPill";
-import { getDayTotals } from "@/domain/history/totals";
 import { isInProgress } from "@/domain/session/sessionState";
 import { formatDay } from "@/format/dates";
-import { useFormatters } from "@/format/useFormatters";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useInputSource } from "@/hooks/useInputSource";
 import { useToday } from "@/hooks/useToday";
 import { sizes, spacing } from "@/theme/metrics";
 
 import { StartActions } from "./StartActions";
+import { TodayDistance } from "./TodayDistance";
 
 /** Today's distance, the input source and the ways to start. */
 export function StartCard(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const { getTotalQuantity } = useFormatters();
   const today = useToday();
   const source = useInputSource();
-  const sessions = useAppStore("history", (state) => state.sessions);
   const isRecording = useAppStore("recording", (state) => isInProgress(state.sessionState));
   const hasSource = source.kind !== null;
 
@@ -48,12 +44,7 @@ export function StartCard(): ReactElement {
           <StatusPill label={source.label} tone={source.tone} />
         </PressableOpacity>
       </View>
-      <FittedNumber
-        {...getTotalQuantity(getDayTotals(sessions, today))}
-        variant="numberXLarge"
-        style={styles.distance}
-        testID="today-distance"
-      />
+      <TodayDistance />
       <StartActions source={source} isRecording={isRecording} />
     </Card>
   );
@@ -72,5 +63,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   date: { flex: 1 },
   source: { minHeight: sizes.touchTarget, justifyContent: "center" },
-  distance: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

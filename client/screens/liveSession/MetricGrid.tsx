@@ -14,6 +14,7 @@ interface MetricCellProps {
   selectText: LiveSelector;
   unit?: string;
   labelColor?: ColorToken;
+  color?: ColorToken;
   testID?: string;
 }
 

@@ -14,20 +14,22 @@ import { FillingNumber } from "./FillingNumber";
 const MAX_NUMBER_HEIGHT = 34;
 const MIN_ROW_HEIGHT = 60;
 
-function LiveStat({
-  label,
-  selectText,
-}: {
+interface LiveStatProps {
   label: string;
   selectText: LiveSelector;
-}): ReactElement {
+  /** See `FillingNumber`. */
+  reservedLength?: number;
+}
+
+/** One column of a row of small numbers. */
+export function LiveStat({ label, selectText, reservedLength = 6 }: LiveStatProps): ReactElement {
   return (
     <View accessible style={styles.stat}>
       <FillingNumber
         selectText={selectText}
         variant="numberMedium"
         align="center"
-        reservedLength={6}
+        reservedLength={reservedLength}
         maxHeight={MAX_NUMBER_HEIGHT}
       />
       <AppText variant="caption" color="textMuted">

@@ -5,6 +5,7 @@ import { settingsSchema } from "@/domain/settings/settings";
 import { useSettings } from "@/hooks/useSettings";
 
 import { ChoiceRow } from "./ChoiceRow";
+import { MaxHeartRateRow } from "./MaxHeartRateRow";
 import { SettingsSection } from "./SettingsSection";
 import { WeightRow } from "./WeightRow";
 
@@ -23,6 +24,7 @@ export function AthleteSection(): ReactElement {
         onChange={(value) => updateSettings({ wrist: value })}
       />
       <WeightRow />
+      <MaxHeartRateRow />
       <ChoiceRow
         icon="globe"
         title={t("units.title")}

@@ -78,7 +78,7 @@ async function buildSamples(workout: HealthWorkout): Promise<QuantitySampleForSa
     { ...dates, quantityType: DISTANCE_TYPE, unit: "m", quantity: workout.distanceM },
   ];
   // An Apple Watch stores its own heart rate and energy, which can reach the phone after Save.
-  if (workout.source === "watch") return samples;
+  if (workout.isMeasuredByWatch) return samples;
 
   if ((await readWatchEnergy(workout)).length === 0) {
     samples.push({ ...dates, quantityType: ENERGY_TYPE, unit: "kcal", quantity: workout.kcal });

@@ -1,3 +1,4 @@
+import type { ForceCurve } from "@/domain/technique/forceCurve";
 import {
   toStandardUuid,
   type BluetoothConnection,
@@ -7,7 +8,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { Unsubscribe } from "@/utils/emitter";
 
 import { decodeMonitorPacket } from "./decoders/decodeMonitorPacket";
-import { createForceCurveAssembler, type ForceCurve } from "./decoders/forceCurveAssembler";
+import { createForceCurveAssembler } from "./decoders/forceCurveAssembler";
 import { FTMS_CHARACTERISTIC } from "./decoders/ftmsDecoder";
 import type { DecodedPacket } from "./decoders/packetFields";
 import { PM5_CHARACTERISTIC, unwrapPm5Packet } from "./decoders/pm5Decoder";

@@ -8,7 +8,7 @@ import { scanNearbyDevices, type ScanListener } from "@/services/bluetooth/scanN
 import type { Clock } from "@/services/clock/clock";
 import { createEmitter, type Unsubscribe } from "@/utils/emitter";
 
-import type { ForceCurve } from "./decoders/forceCurveAssembler";
+import type { ForceCurve } from "@/domain/technique/forceCurve";
 import type { DecodedPacket, MachineKind } from "./decoders/packetFields";
 import { openMonitorConnection, type CloseReason } from "./monitorConnection";
 import {

@@ -13,6 +13,11 @@ const TEXT_TOKENS = [
   "strokeRate",
   "power",
   "heartRate",
+  "zone1",
+  "zone2",
+  "zone3",
+  "zone4",
+  "zone5",
 ];
 const BACKGROUND_TOKENS = [
   "backgroundTop",

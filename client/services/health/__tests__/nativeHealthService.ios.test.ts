@@ -113,8 +113,8 @@ test("a denied type is omitted", async () => {
   expect(listSavedSamples().map(([type]) => type)).toEqual([DISTANCE, ENERGY]);
 });
 
-test("a watch session has only a distance sample", async () => {
-  await service.saveWorkout(buildWorkout({ source: "watch" }));
+test("a session that a watch measured has only a distance sample", async () => {
+  await service.saveWorkout(buildWorkout({ isMeasuredByWatch: true }));
   expect(listSavedSamples()).toEqual([[DISTANCE, 500, "m"]]);
 });
 

@@ -1,7 +1,6 @@
-import { readUnsigned } from "./packetFields";
+import type { ForceCurve } from "@/domain/technique/forceCurve";
 
-/** The handle force through one drive, in pounds-force. */
-export type ForceCurve = readonly number[];
+import { readUnsigned } from "./packetFields";
 
 const OFFSET = { counts: 0, sequenceNumber: 1, points: 2 };
 const BYTES_PER_POINT = 2;
