@@ -5,6 +5,7 @@ import { useAppStore } from "@/hooks/useAppStore";
 import { ChallengeScreen } from "@/screens/challenge/ChallengeScreen";
 import { ChallengesScreen } from "@/screens/challenges/ChallengesScreen";
 import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
+import { EditWorkoutScreen } from "@/screens/editWorkout/EditWorkoutScreen";
 import { JoinChallengeScreen } from "@/screens/joinChallenge/JoinChallengeScreen";
 import { LeaderboardsScreen } from "@/screens/leaderboards/LeaderboardsScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
@@ -13,6 +14,8 @@ import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
 import { RaceSetupScreen } from "@/screens/raceSetup/RaceSetupScreen";
 import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen";
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
+import { WorkoutScreen } from "@/screens/workout/WorkoutScreen";
+import { WorkoutsScreen } from "@/screens/workouts/WorkoutsScreen";
 
 import { OnboardingStack } from "./OnboardingStack";
 import type { RootStackParamList } from "./routes";
@@ -35,6 +38,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Challenges" component={ChallengesScreen} />
       <Stack.Screen name="Challenge" component={ChallengeScreen} />
       <Stack.Screen name="JoinChallenge" component={JoinChallengeScreen} />
+      <Stack.Screen name="Workouts" component={WorkoutsScreen} />
+      <Stack.Screen name="Workout" component={WorkoutScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
         <Stack.Screen
@@ -45,6 +50,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
         <Stack.Screen name="RaceSetup" component={RaceSetupScreen} />
+        <Stack.Screen name="EditWorkout" component={EditWorkoutScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -15,6 +15,7 @@ import { createMonitorSource } from "./recording/monitorSource";
 import { createRecordingStore, type RecordingStore } from "./recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
+import { createTechniqueStore, type TechniqueStore } from "./techniqueStore";
 import { createToastStore, type ToastStore } from "./toastStore";
 import { createWatchSource } from "./watch/watchSource";
 import { createWatchStore, type WatchStore } from "./watchStore";
@@ -36,6 +37,7 @@ export interface Stores {
   workout: WorkoutStore;
   entitlement: EntitlementStore;
   paywall: PaywallStore;
+  technique: TechniqueStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -110,8 +112,10 @@ export function createStores(services: Services): Stores {
   const workout = createWorkoutStore({ storage, random, toast });
   const entitlement = createEntitlementStore({ billing, network, storage, clock, lifecycle });
   const paywall = createPaywallStore({ billing, network, links, clock, entitlement, toast });
+  const technique = createTechniqueStore({ monitor: services.monitor, recording });
 
   return {
+    technique,
     paywall,
     entitlement,
     workout,

@@ -18,6 +18,7 @@ import records from "./records.json";
 import settings from "./settings.json";
 import share from "./share.json";
 import storage from "./storage.json";
+import strap from "./strap.json";
 import summary from "./summary.json";
 import technique from "./technique.json";
 import watch from "./watch.json";
@@ -45,6 +46,7 @@ export const englishResources = {
   settings,
   share,
   storage,
+  strap,
   summary,
   technique,
   watch,
