@@ -1,10 +1,11 @@
 import { expect, test } from "./support/fixtures";
 import {
   controlStandIn,
-  getServerUrl,
   listRequests,
   openChallengeSheet,
   openLeaderboards,
+  readStoredNickname,
+  readToken,
   saveShortSession,
   selectOption,
   setAirplaneMode,
@@ -56,12 +57,7 @@ test("the app makes no request before the athlete opts in", async ({ app, page, 
 
 test("leaving while offline deletes the device's data once it is online", async ({ app, page }) => {
   await app.openApp(["challenges"]);
-  const token = await app.controlPhone((phone) => phone.tokenStorage.readToken());
-  async function readStoredNickname() {
-    const headers = { Authorization: `Bearer ${token}` };
-    const response = await page.request.get(`${await getServerUrl(app)}/device`, { headers });
-    return (await response.json()).nickname;
-  }
+  const token = await readToken(app);
 
   await setAirplaneMode(app, true);
   await app.openTab("Settings");
@@ -69,12 +65,12 @@ test("leaving while offline deletes the device's data once it is online", async 
   await app.getButton("Leave and erase").click();
   await expect(app.getText(/will be erased as soon as/)).toBeVisible();
   await app.restartApp();
-  expect(await readStoredNickname()).toBe("Nordic Otter 12");
+  expect(await readStoredNickname(app, page, token)).toBe("Nordic Otter 12");
 
   await setAirplaneMode(app, false);
 
-  await expect.poll(readStoredNickname).toBeNull();
-  await expect.poll(() => app.controlPhone((phone) => phone.tokenStorage.readToken())).toBeNull();
+  await expect.poll(() => readStoredNickname(app, page, token)).toBeNull();
+  await expect.poll(() => readToken(app)).toBeNull();
 });
 
 test("a shared challenge gets an opponent, whose time can be raced and beaten", async ({
@@ -132,4 +128,29 @@ test("a score that times out is sent again", async ({ app, page }) => {
   await openLeaderboards(app);
   await selectOption(page, "500 m");
   await expect(page.getByTestId("own-entry")).toBeVisible();
+});
+
+test("a cancelled challenge leaves the list", async ({ app }) => {
+  await app.openApp(["joined"], { speed: 0 });
+  await openChallengeSheet(app);
+  await app.getButton("Your challenges").click();
+  await app.getButton("Challenge a friend").click();
+  await app.getButton("Create challenge").click();
+
+  await app.getButton("Cancel challenge").click();
+  await app.getButton("Yes, cancel it").click();
+
+  await expect(app.getText("No challenges yet")).toBeVisible();
+});
+
+test("a changed nickname reaches the server", async ({ app, page }) => {
+  await app.openApp(["joined"]);
+  await app.openTab("Settings");
+  await app.getButton(/^Nickname/).click();
+  await page.getByLabel("Nickname", { exact: true }).fill("Glacier  Goat ");
+
+  await app.getButton("Save").click();
+
+  await expect(app.getButton(/^Nickname\s*Glacier Goat$/)).toBeVisible();
+  expect(await readStoredNickname(app, page, await readToken(app))).toBe("Glacier Goat");
 });

@@ -23,16 +23,20 @@ export function formatChallengePeriod(endsAt: string, clock: Clock): string {
     : i18n.t("challenges:period.days", { count: Math.round(remainingMs / millisecondsInDay) });
 }
 
-/** "You lead by 2.5 s", or only the standing without two different times. */
+/** "You lead" */
 export function formatStanding(challenge: Challenge): string {
-  const standing = i18n.t(`challenges:standings.${getStanding(challenge)}`);
+  return i18n.t(`challenges:standings.${getStanding(challenge)}`);
+}
+
+/** "by 2.5 s", or null without two different times. */
+export function formatMargin(challenge: Challenge): string | null {
   const ownSeconds = challenge.self.bestSeconds;
   const opponentSeconds = challenge.opponent?.bestSeconds ?? null;
   if (ownSeconds === null || opponentSeconds === null || ownSeconds === opponentSeconds) {
-    return standing;
+    return null;
   }
   const seconds = formatTenths(Math.abs(ownSeconds - opponentSeconds));
-  return i18n.t("challenges:margin", { standing, seconds });
+  return i18n.t("challenges:margin", { seconds });
 }
 
 export function formatChallengeError(error: unknown): string {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { getNicknameErrorCode, isRefusal, RequestError } from "@/domain/leaderboard/requestError";
+import { getNicknameErrorCode } from "@/domain/leaderboard/requestError";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { LeaderboardService } from "@/services/leaderboard/leaderboardService";
@@ -22,6 +22,7 @@ import {
 } from "./leaderboard/membership";
 import { createRetryScheduler } from "./leaderboard/retryScheduler";
 import { createScoreQueue } from "./leaderboard/scoreQueue";
+import { createServerAccess } from "./leaderboard/serverAccess";
 import { createServerQueries } from "./leaderboard/serverQueries";
 import type { ToastStore } from "./toastStore";
 
@@ -39,19 +40,27 @@ export function createLeaderboardStore(dependencies: {
 }): LeaderboardStore {
   const { leaderboard, network, storage, clock, random, lifecycle, toast, history } = dependencies;
   const storedMembership = createStoredMembership(storage);
-  const queries = createServerQueries({ storage, clock, prepareService });
+  const callbacks = { onSent: () => (areResultsStale = true), onRefusal: reportRefusal };
+  const access = createServerAccess({
+    ...callbacks,
+    leaderboard,
+    network,
+    getMembership: () => store.getState(),
+    updateMembership,
+    suggestNickname,
+  });
   const queue = createScoreQueue({
+    ...callbacks,
     storage,
     history,
-    getService,
-    onSent: () => (hasServerDataChanged = true),
-    onRefusal: reportRefusal,
+    getService: access.getMemberService,
   });
+  const queries = createServerQueries({ storage, clock, prepareService });
   const retries = createRetryScheduler(clock, () => void synchronize());
   // Joining, leaving and queueing each write several keys, and must not interleave.
   const runLocalChange = createSerialExecutor();
   const runSynchronization = createSerialExecutor();
-  let hasServerDataChanged = false;
+  let areResultsStale = false;
 
   const store = createStore<LeaderboardState>((set) => ({
     ...NO_MEMBERSHIP,
@@ -65,16 +74,16 @@ export function createLeaderboardStore(dependencies: {
       set(membership);
     },
     synchronize,
-    suggestNickname: () => generateNickname(random.createBytes),
+    suggestNickname,
     createRequestId: random.createUuid,
     async saveNickname(input) {
       const nickname = normalizeNickname(input);
       const changes: Partial<Membership> = { nickname };
       try {
-        // Sent first, so that the form can show a refusal.
-        await getConnectedService().setNickname(nickname);
+        // Sent first, so that the form can show a refusal. After any other error it is sent later.
+        await access.getConnectedService().setNickname(nickname);
         changes.acceptedNickname = nickname;
-        hasServerDataChanged = true;
+        areResultsStale = true;
       } catch (error) {
         const errorCode = getNicknameErrorCode(error);
         if (errorCode) return errorCode;
@@ -88,8 +97,8 @@ export function createLeaderboardStore(dependencies: {
     },
     leave: () =>
       applyLocalChange(async ({ nickname }) => {
-        if (nickname === null) return;
-        await updateMembership({ ...NO_MEMBERSHIP, isDeletionPending: true });
+        if (nickname !== null)
+          await updateMembership({ ...NO_MEMBERSHIP, isDeletionPending: true });
         await didResolve(clearLocalData());
       }),
     dismissRefusal: async () => void (await didResolve(updateMembership({ refusal: null }))),
@@ -120,48 +129,15 @@ export function createLeaderboardStore(dependencies: {
     await didResolve(updateMembership({ refusal }));
   }
 
-  function getConnectedService(): LeaderboardService {
-    const isBlocked = !network.isOnline() || store.getState().isDeletionPending;
-    if (leaderboard === null || isBlocked) throw new RequestError("unreachable");
-    return leaderboard;
-  }
-
-  function getService(): LeaderboardService {
-    if (store.getState().nickname === null) throw new Error("A request requires a membership");
-    return getConnectedService();
-  }
-
+  /** Sends a pending nickname first, since a challenge shows it to the friend. */
   async function prepareService(): Promise<LeaderboardService> {
     const { nickname, acceptedNickname } = store.getState();
-    if (nickname !== acceptedNickname) await runSynchronization(sendMembership);
-    return getService();
+    if (nickname !== acceptedNickname) await runSynchronization(access.sendMembership);
+    return access.getMemberService();
   }
 
-  async function sendNickname(nickname: string): Promise<void> {
-    try {
-      await getService().setNickname(nickname);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      if (getNicknameErrorCode(error) && store.getState().nickname === nickname) {
-        const { acceptedNickname, suggestNickname } = store.getState();
-        await updateMembership({ nickname: acceptedNickname ?? suggestNickname() });
-        await reportRefusal("nickname");
-      }
-      return;
-    }
-    hasServerDataChanged = true;
-    if (store.getState().nickname === nickname)
-      await updateMembership({ acceptedNickname: nickname });
-  }
-
-  async function sendMembership(): Promise<void> {
-    if (!network.isOnline()) throw new RequestError("unreachable");
-    if (store.getState().isDeletionPending) {
-      await leaderboard?.deleteDevice();
-      await updateMembership({ isDeletionPending: false, acceptedNickname: null });
-    }
-    const { nickname, acceptedNickname } = store.getState();
-    if (nickname !== null && nickname !== acceptedNickname) await sendNickname(nickname);
+  function suggestNickname(): string {
+    return generateNickname(random.createBytes);
   }
 
   function hasPendingWork(): boolean {
@@ -173,19 +149,18 @@ export function createLeaderboardStore(dependencies: {
 
   function synchronize(): Promise<void> {
     return runSynchronization(async () => {
-      if (leaderboard === null) return;
-      const isMembershipSent = await didResolve(sendMembership());
+      const isMembershipSent = await didResolve(access.sendMembership());
       if (isMembershipSent && store.getState().nickname !== null) await queue.drain();
 
-      if (hasPendingWork() && network.isOnline()) retries.scheduleRetry();
+      if (leaderboard !== null && network.isOnline() && hasPendingWork()) retries.scheduleRetry();
       else retries.resetRetry();
-      if (hasServerDataChanged) void queries.refreshResults();
-      hasServerDataChanged = false;
+      if (areResultsStale) void queries.refreshResults();
+      areResultsStale = false;
     });
   }
 
   function synchronizeAndRefresh(): void {
-    hasServerDataChanged = true;
+    areResultsStale = true;
     void synchronize();
   }
 

@@ -14,6 +14,8 @@ export const DARK_PALETTE = {
   accentText: "#FF8F62",
   textOnAccent: "#1A0B04",
   personalBest: "#F2C14E",
+  /** A fill beneath `textOnAccent`. The light `personalBest` is too dark for one. */
+  podiumGold: "#F2C14E",
   success: "#4CC38A",
   danger: "#FF8078",
   strokeRate: "#5EB8F0",
@@ -51,6 +53,7 @@ export const LIGHT_PALETTE: Palette = {
   accentText: "#AE3C0A",
   textOnAccent: "#1A0B04",
   personalBest: "#825E00",
+  podiumGold: "#F2C14E",
   success: "#17714A",
   danger: "#B92B22",
   strokeRate: "#14689F",

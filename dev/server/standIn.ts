@@ -58,10 +58,10 @@ export function createStandIn(): Express {
  * SERVER_URL set, it forwards to that server instead.
  */
 export async function startStandIn(port = STAND_IN_PORT): Promise<Server> {
-  const { SERVER_URL } = process.env;
-  const server = (SERVER_URL ? createProxy(SERVER_URL) : createStandIn()).listen(port);
+  const serverUrl = process.env.SERVER_URL;
+  const server = (serverUrl ? createProxy(serverUrl) : createStandIn()).listen(port);
   await once(server, "listening");
-  const role = SERVER_URL ? `A proxy for ${SERVER_URL}` : "The stand-in server";
+  const role = serverUrl ? `A proxy for ${serverUrl}` : "The stand-in server";
   console.log(`${role} is listening on http://localhost:${port}`);
   return server;
 }

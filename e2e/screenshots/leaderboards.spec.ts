@@ -60,6 +60,8 @@ test.describe("with a failing server", () => {
     await app.openTab("Home");
     await setAirplaneMode(app, true);
     await saveShortSession(app, page);
+    await expect(app.getText("Session saved")).toBeVisible();
+    await app.advanceTime(10_000);
     await openLeaderboards(app);
     await captureScreen("leaderboards-offline-pending");
     await selectOption(page, "500 m");

@@ -41,3 +41,14 @@ export async function openChallengeSheet(app: AppDriver): Promise<void> {
 export async function selectOption(page: Page, name: string): Promise<void> {
   await page.getByRole("radio", { name, exact: true }).last().click();
 }
+
+export function readToken(app: AppDriver): Promise<string | null> {
+  return app.controlPhone((phone) => phone.tokenStorage.readToken());
+}
+
+/** The nickname that the server holds for `token`, or null for an unknown device. */
+export async function readStoredNickname(app: AppDriver, page: Page, token: string | null) {
+  const headers = { Authorization: `Bearer ${token}` };
+  const response = await page.request.get(`${await getServerUrl(app)}/device`, { headers });
+  return (await response.json()).nickname;
+}

@@ -8,19 +8,22 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { FittedNumber } from "@/components/FittedNumber";
 import { ChallengeOverline } from "@/components/leaderboard/ChallengeTerms";
+import { PodiumIllustration } from "@/components/leaderboard/PodiumIllustration";
 import { STANDING_COLORS } from "@/components/leaderboard/standingColors";
 import { getStanding } from "@/domain/leaderboard/challenges";
 import { getPaceSeconds } from "@/domain/session/pace";
-import { formatStanding } from "@/format/challenges";
+import { formatMargin, formatStanding } from "@/format/challenges";
 import { formatPreciseDuration, formatPrecisePace } from "@/format/durations";
 import { joinQuantity, markEstimate } from "@/format/quantities";
 import { spacing } from "@/theme/metrics";
 import type { Challenge } from "@shared/challenges";
 
-const RIDGE_HEIGHT = 72;
+const MIN_ILLUSTRATION_HEIGHT = 72;
 
 export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["challenges", "leaderboards"]);
+  const expiredReason = t(`expiredReasons.${challenge.opponent ? "noTimes" : "noOpponent"}`);
+  const detail = challenge.status === "expired" ? expiredReason : formatMargin(challenge);
   return (
     <Card highlighted style={styles.card} testID="challenge-scores">
       <View>
@@ -33,10 +36,22 @@ export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement
         >
           {formatStanding(challenge)}
         </AppText>
+        {detail !== null && (
+          <AppText color="textMuted" align="center">
+            {detail}
+          </AppText>
+        )}
       </View>
-      <RidgeLine fade="both" style={styles.ridge} />
+      <View style={styles.illustration}>
+        <RidgeLine fade="both" style={StyleSheet.absoluteFill} />
+        {challenge.status === "won" && (
+          <View style={StyleSheet.absoluteFill}>
+            <PodiumIllustration />
+          </View>
+        )}
+      </View>
       <View style={styles.sides}>
-        <Side challenge={challenge} side="self" name={t("you", { ns: "leaderboards" })} />
+        <Side challenge={challenge} side="self" name={t("leaderboards:you")} />
         <Divider variant="vertical" />
         <Side challenge={challenge} side="opponent" name={challenge.opponent?.nickname} />
       </View>
@@ -83,8 +98,8 @@ function Side(props: {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.xl },
-  ridge: { height: RIDGE_HEIGHT, marginHorizontal: -spacing.lg },
+  card: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.xl },
+  illustration: { flexGrow: 1, minHeight: MIN_ILLUSTRATION_HEIGHT, marginHorizontal: -spacing.lg },
   sides: { flexDirection: "row", gap: spacing.lg },
   side: { flex: 1, justifyContent: "flex-end" },
 });

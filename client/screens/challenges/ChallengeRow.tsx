@@ -7,7 +7,7 @@ import { IconTile } from "@/components/IconTile";
 import { STANDING_COLORS } from "@/components/leaderboard/standingColors";
 import { ListRow } from "@/components/ListRow";
 import { getStanding, type ChallengeStanding } from "@/domain/leaderboard/challenges";
-import { formatChallengePeriod, formatStanding } from "@/format/challenges";
+import { formatChallengePeriod, formatMargin, formatStanding } from "@/format/challenges";
 import { formatMeters } from "@/format/quantities";
 import { joinDetails } from "@/format/sessions";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -32,13 +32,14 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElem
   const { code, opponent, endsAt } = challenge;
   const standing = getStanding(challenge);
   const distance = formatMeters(challenge.distanceM);
+  const result = [formatStanding(challenge), formatMargin(challenge)].filter(Boolean).join(" ");
   return (
     <ListRow
       leading={<IconTile icon={STANDING_ICONS[standing]} color={STANDING_COLORS[standing]} />}
       title={
         opponent ? t("versus", { distance, nickname: opponent.nickname }) : t("name", { distance })
       }
-      subtitle={joinDetails(formatStanding(challenge), formatChallengePeriod(endsAt, clock))}
+      subtitle={joinDetails(result, formatChallengePeriod(endsAt, clock))}
       onPress={() => navigation.navigate("Challenge", { code })}
     />
   );

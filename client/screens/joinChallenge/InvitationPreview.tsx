@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { RidgeLine } from "@/components/art/RidgeLine";
+import { SkiTrackScene } from "@/components/art/SkiTrackScene";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -19,7 +19,7 @@ import { getMetersQuantity } from "@/format/quantities";
 import { useInvitation, useServerMutation } from "@/hooks/useServerQueries";
 import { spacing } from "@/theme/metrics";
 
-const RIDGE_HEIGHT = 120;
+const MIN_ILLUSTRATION_HEIGHT = 120;
 
 export function InvitationPreview(props: {
   header: ScreenHeaderProps;
@@ -72,7 +72,9 @@ export function InvitationPreview(props: {
         <AppText role="heading" variant="title" align="center">
           {t("join.invitation", { nickname: invitation.creatorNickname })}
         </AppText>
-        <RidgeLine fade="both" style={styles.ridge} />
+        <View style={styles.illustration}>
+          <SkiTrackScene style={StyleSheet.absoluteFill} />
+        </View>
         <FittedNumber
           {...getMetersQuantity(invitation.distanceM)}
           variant="numberXLarge"
@@ -86,6 +88,6 @@ export function InvitationPreview(props: {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.xl },
-  ridge: { height: RIDGE_HEIGHT, marginHorizontal: -spacing.lg },
+  card: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.xl },
+  illustration: { flexGrow: 1, minHeight: MIN_ILLUSTRATION_HEIGHT, marginHorizontal: -spacing.lg },
 });

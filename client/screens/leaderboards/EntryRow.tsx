@@ -35,7 +35,7 @@ export function EntryRow(props: EntryProps & { isFirst: boolean; isLast: boolean
         <AppText
           variant="bodyStrong"
           color={entry.isOwn ? "accentText" : "textPrimary"}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.nickname}
         >
           {text.nickname}

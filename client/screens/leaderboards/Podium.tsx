@@ -53,7 +53,7 @@ function PodiumStep(props: EntryProps): ReactElement {
       <View
         style={[styles.step, rank === 1 && styles.topStep, { height: STEP_HEIGHT_BY_RANK[rank] }]}
       >
-        <AppText variant="heading" color={rank === 1 ? "textInverse" : "textPrimary"}>
+        <AppText variant="heading" color={rank === 1 ? "textOnAccent" : "textPrimary"}>
           {text.rank}
         </AppText>
       </View>
@@ -72,5 +72,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.tile,
     backgroundColor: colors.controlFill,
   },
-  topStep: { backgroundColor: colors.personalBest },
+  topStep: { backgroundColor: colors.podiumGold },
 }));

@@ -22,7 +22,9 @@ it("joins a challenge from the link that launched the app", async () => {
 
   await pressControl(phone, "button", "Accept challenge");
 
-  expect(await screen.findByText("You’re behind by 72.4 s", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByTestId("challenge-scores", {}, WAIT_OPTIONS)).toHaveTextContent(
+    /You’re behind.*7:52\.4.*Lynx6:40\.0/,
+  );
 });
 
 it("opens the challenge itself from the creator's own link", async () => {
