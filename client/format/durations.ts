@@ -25,8 +25,9 @@ export function formatPreciseDuration(seconds: number | null): string {
 
 /** "45 s", "23 min" or "1 h 5 min", for use beside a time of day. */
 export function formatDurationInWords(seconds: number): string {
-  if (seconds < secondsInMinute)
+  if (seconds < secondsInMinute) {
     return i18n.t("duration.seconds", { seconds: Math.floor(seconds) });
+  }
   const totalMinutes = Math.round(seconds / secondsInMinute);
   const minutes = totalMinutes % minutesInHour;
   if (totalMinutes < minutesInHour) return i18n.t("duration.minutes", { minutes });
@@ -34,6 +35,19 @@ export function formatDurationInWords(seconds: number): string {
   return minutes === 0
     ? i18n.t("duration.hours", { hours })
     : i18n.t("duration.hoursAndMinutes", { hours, minutes });
+}
+
+/** Speech engines read "2:08" as a time of day, so the units are spelled out. */
+export function formatSpokenDuration(durationSeconds: number): string {
+  const totalSeconds = Math.round(durationSeconds);
+  const minutes = Math.floor(totalSeconds / secondsInMinute);
+  const seconds = totalSeconds % secondsInMinute;
+  return [
+    minutes > 0 && i18n.t("coaching:split.minutes", { count: minutes }),
+    seconds > 0 && i18n.t("coaching:split.seconds", { count: seconds }),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }
 
 // A flywheel that coasts to a stop yields arbitrarily slow paces.

@@ -7,6 +7,7 @@ import {
   type Coach,
   type TechniqueFeedback,
 } from "@/domain/coaching/coach";
+import { getTargetRateRange } from "@/domain/coaching/techniqueFaults";
 import type { LiveValues } from "@/domain/recording/liveValues";
 import { isInProgress } from "@/domain/session/sessionState";
 import { i18n } from "@/locales/i18n";
@@ -16,6 +17,7 @@ import type { Voice } from "@/services/voice/voice";
 
 import { subscribeSessionAlerts } from "./coaching/sessionAlerts";
 import { subscribeSpokenSplits } from "./coaching/spokenSplits";
+import { subscribeWorkoutCues } from "./coaching/workoutCues";
 import type { RecordingStore } from "./recordingStore";
 import type { SettingsStore } from "./settingsStore";
 
@@ -29,7 +31,7 @@ function isWorking(live: LiveValues): boolean {
   return live.state === "running" && !live.isLinkLost && live.segment.kind === "work";
 }
 
-/** Follows the recording store with technique cues, alerts and spoken splits. */
+/** Follows the recording store with technique cues, alerts, spoken splits and workout cues. */
 export function createCoachingStore(dependencies: {
   recording: RecordingStore;
   settings: SettingsStore;
@@ -51,10 +53,12 @@ export function createCoachingStore(dependencies: {
     if (coach.feedback !== store.getState().feedback) store.setState({ feedback: coach.feedback });
   }
 
-  function handleStroke({ movingSeconds, distanceM, spm, speedMps }: LiveValues): void {
+  function handleStroke({ movingSeconds, distanceM, spm, speedMps, segment }: LiveValues): void {
     if (spm === null || speedMps === null) return;
     const reading = { movingSeconds, distanceM, spm, speedMps };
-    setCoach(applyStroke(coach, reading, settings.getState().settings, clock.getMonotonicMs()));
+    const targetSpm = segment.plan?.targetSpm;
+    const range = targetSpm ? getTargetRateRange(targetSpm) : settings.getState().settings;
+    setCoach(applyStroke(coach, reading, range, clock.getMonotonicMs()));
   }
 
   recording.subscribe(({ live }, { live: previousLive }) => {
@@ -62,7 +66,7 @@ export function createCoachingStore(dependencies: {
       setCoach(INITIAL_COACH);
     } else if (isInProgress(previousLive.state) && !isInProgress(live.state)) {
       voice.cancelSpeech();
-    } else if (!isWorking(live)) {
+    } else if (!isWorking(live) || live.segment.planIndex !== previousLive.segment.planIndex) {
       setCoach(applyBreak(coach));
     } else if (live.strokes > previousLive.strokes) {
       handleStroke(live);
@@ -70,6 +74,7 @@ export function createCoachingStore(dependencies: {
   });
   subscribeSessionAlerts({ recording, clock, haptics, speakText });
   subscribeSpokenSplits({ recording, settings, voice });
+  subscribeWorkoutCues({ recording, settings, haptics, voice });
 
   return store;
 }

@@ -107,5 +107,6 @@ export function replayRecording(
     ...segment,
     plan: header.plan[index] ?? null,
   }));
-  return { session, timeline: { ...timeline, segments } };
+  const unfinishedPlan = header.plan.slice(segmentDurationsSeconds.length);
+  return { session, timeline: { ...timeline, segments, unfinishedPlan } };
 }

@@ -20,6 +20,12 @@ export const ROLLING_WINDOW_SECONDS = 60;
 // A monitor can report a spike in stroke rate, and a median of five ignores two in a row.
 const SMOOTHING_STROKE_COUNT = 5;
 const MAX_PACE_RATIO = 1.1;
+const TARGET_TOLERANCE_SPM = 2;
+
+/** The range that applies in an interval with a target stroke rate. */
+export function getTargetRateRange(targetSpm: number): StrokeRateRange {
+  return { minSpm: targetSpm - TARGET_TOLERANCE_SPM, maxSpm: targetSpm + TARGET_TOLERANCE_SPM };
+}
 
 function getMedian(values: number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);

@@ -9,6 +9,7 @@ import { getLength, getWorkSegments, sliceColumn } from "@/domain/session/timeli
 import { getKcal } from "./measuredEnergy";
 import type { Recording } from "./recording";
 import { mergeChunks } from "./recordingChunk";
+import { getUnfinishedPlan } from "./segments";
 
 type WorkSummary = Pick<
   Session,
@@ -23,7 +24,7 @@ function buildTimeline(recording: Recording): Timeline {
     const strokes = (next?.strokesBefore ?? recording.strokes) - strokesBefore;
     return { kind, start, end: next?.start ?? recording.position, strokes, plan };
   });
-  return { ...entries, segments };
+  return { ...entries, segments, unfinishedPlan: getUnfinishedPlan(recording) };
 }
 
 function summarizeWork(timeline: Timeline): WorkSummary {
@@ -70,6 +71,7 @@ export function buildRecordedSession(recording: Recording): RecordedSession {
     ...summarizeWork(timeline),
     kcal: roundTo(getKcal(recording), 1),
     maxHr: maxHr > 0 ? maxHr : null,
+    hasWatchHeartRate: recording.heartRates.watch !== undefined,
     dragFactor: recording.strokeValues.dragFactor,
     fastestWindows: findFastestWindows(timeline),
     title: options.title,

@@ -12,7 +12,7 @@ export const segmentStartSchema = segmentSchema
   .extend({ strokesBefore: z.number() });
 
 export const recordingChunkSchema = timelineSchema
-  .omit({ segments: true })
+  .omit({ segments: true, unfinishedPlan: true })
   .extend({ segmentStarts: z.array(segmentStartSchema) });
 
 /** Everything that was added to the timeline during one span of moving time. */

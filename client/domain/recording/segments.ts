@@ -1,4 +1,5 @@
-import type { SegmentGoal, SegmentKind } from "@/domain/session/plannedSegment";
+import { EPSILON } from "@/domain/session/arithmetic";
+import type { PlannedSegment, SegmentGoal, SegmentKind } from "@/domain/session/plannedSegment";
 import type { TimelinePoint } from "@/domain/session/timeline";
 import { getLength } from "@/domain/session/timelineLookup";
 
@@ -17,6 +18,14 @@ export function getSegmentAmount(recording: Recording, unit: SegmentGoal["unit"]
   if (unit === "kcal") return recording.estimatedKcal - recording.segment.kcalBefore;
   const { seconds, distanceM } = getSegmentLength(recording);
   return unit === "meters" ? distanceM : seconds;
+}
+
+/** The steps of the plan whose goals have not been reached. */
+export function getUnfinishedPlan(recording: Recording): PlannedSegment[] {
+  const { plan, planIndex } = recording.segment;
+  if (plan === null || planIndex === null) return [];
+  const isReached = getSegmentAmount(recording, plan.goal.unit) >= plan.goal.amount - EPSILON;
+  return recording.options.plan.slice(isReached ? planIndex + 1 : planIndex);
 }
 
 /** The total of all work so far, the open segment included. */

@@ -50,4 +50,6 @@ export interface Timeline {
   gaps: Gap[];
   /** The exact points at which the distance began or ceased to rise, which fall between samples. */
   motionEdges: TimelinePoint[];
+  /** What remained of the plan at an early stop, starting with the last segment's own step. */
+  unfinishedPlan: PlannedSegment[];
 }

@@ -47,4 +47,5 @@ export const timelineSchema = z.object({
   ),
   gaps: z.array(z.object({ start: timelinePointSchema, end: timelinePointSchema })),
   motionEdges: z.array(timelinePointSchema),
+  unfinishedPlan: z.array(plannedSegmentSchema).default([]),
 }) satisfies z.ZodType<Timeline>;

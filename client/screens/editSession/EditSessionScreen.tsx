@@ -1,13 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
-import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { Screen } from "@/components/Screen";
 import { TextField } from "@/components/TextField";
+import { UnsavedChangesSheet } from "@/components/UnsavedChangesSheet";
 import { formatSessionTitle } from "@/format/sessions";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useSavedSession } from "@/hooks/useSavedSession";
@@ -25,14 +24,11 @@ export function EditSessionScreen({
   const session = useSavedSession(sessionId);
   const updateSession = useAppStore("history", (state) => state.updateSession);
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(sessionFormSchema),
     defaultValues: { title: session?.title ?? "", note: session?.note ?? "" },
     mode: "onChange",
   });
-
-  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   // The screen closes after the render that lifts the prevention.
   useEffect(() => {
@@ -41,11 +37,6 @@ export function EditSessionScreen({
 
   async function saveEdits(edits: SessionFormValues): Promise<void> {
     if (session) setIsSaved(await updateSession(session, edits));
-  }
-
-  function discardEdits(): void {
-    setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
   }
 
   return (
@@ -77,14 +68,9 @@ export function EditSessionScreen({
         autoFocus={field === "note"}
         multiline
       />
-      <ConfirmationSheet
-        visible={blockedAction !== null}
-        title={t("edit.discard.title")}
+      <UnsavedChangesSheet
+        hasChanges={formState.isDirty && !isSaved}
         message={t("edit.discard.message")}
-        confirmLabel={t("edit.discard.confirm")}
-        cancelLabel={t("edit.discard.cancel")}
-        onConfirm={discardEdits}
-        onCancel={() => setBlockedAction(null)}
       />
     </Screen>
   );

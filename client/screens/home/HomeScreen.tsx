@@ -14,6 +14,7 @@ import { PendingReviewCard } from "./PendingReviewCard";
 import { RecentTraining } from "./RecentTraining";
 import { StartCard } from "./StartCard";
 import { StorageProblemBanner } from "./StorageProblemBanner";
+import { WorkoutsRow } from "./WorkoutsRow";
 
 export function HomeScreen(): ReactElement {
   const goalProgress = useDailyGoalProgress();
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactElement {
       <StartCard />
       <HealthBanner />
       <GoalRingsCard progress={goalProgress} isDistanceEstimated={distanceEstimated} />
+      <WorkoutsRow />
       <RecentTraining />
     </Screen>
   );

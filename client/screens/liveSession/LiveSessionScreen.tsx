@@ -1,7 +1,9 @@
 import { useMemo, type ReactElement } from "react";
 
 import { getRace } from "@/domain/race/ghost";
+import { isGuidedWorkout } from "@/domain/workouts/cues";
 import { useAppStore } from "@/hooks/useAppStore";
+import { LiveWorkout } from "@/screens/liveWorkout/LiveWorkout";
 import { LiveRace } from "@/screens/race/LiveRace";
 
 import { FreeSessionBody } from "./FreeSessionBody";
@@ -12,6 +14,7 @@ export function LiveSessionScreen(): ReactElement {
   const race = useMemo(() => options && getRace(options), [options]);
 
   if (race) return <LiveRace race={race} />;
+  if (options && isGuidedWorkout(options)) return <LiveWorkout options={options} />;
   return (
     <LiveSessionFrame>
       <FreeSessionBody />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { RaceResultCard } from "@/components/race/RaceResultCard";
+import { IntervalTable } from "@/components/session/IntervalTable";
 import { SplitTable } from "@/components/session/SplitTable";
 import { getRaceResult } from "@/domain/race/result";
 import type { Session } from "@/domain/session/session";
@@ -8,6 +9,7 @@ import { useTimeline } from "@/hooks/useTimeline";
 
 import { InsightsSection } from "./InsightsSection";
 import { MissingTimelineNotice } from "./MissingTimelineNotice";
+import { RepeatWorkoutButton } from "./RepeatWorkoutButton";
 
 /** The sections that need the session's samples, which load after the screen opens. */
 export function TimelineSections({ session }: { session: Session }): ReactElement {
@@ -21,6 +23,8 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
         <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
       )}
       {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
+      {timeline && <IntervalTable session={session} timeline={timeline} />}
+      {timeline && <RepeatWorkoutButton session={session} timeline={timeline} />}
       {timeline && <SplitTable timeline={timeline} />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
     </>

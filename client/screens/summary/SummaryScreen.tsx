@@ -7,6 +7,7 @@ import { RaceAgainButton } from "@/components/race/RaceAgainButton";
 import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { NewRecordsCard } from "@/components/records/NewRecordsCard";
 import { Screen } from "@/components/Screen";
+import { IntervalTable } from "@/components/session/IntervalTable";
 import { SessionTotals } from "@/components/session/SessionTotals";
 import { SplitTable } from "@/components/session/SplitTable";
 import { DistanceCorrectionCard } from "@/components/watch/DistanceCorrectionCard";
@@ -59,6 +60,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       <DistanceCorrectionCard session={session} />
       {canSave && <NewRecordsCard session={session} />}
       {canSave && <HealthBanner offersConnection />}
+      <IntervalTable session={session} timeline={timeline} />
       <SplitTable timeline={timeline} />
     </Screen>
   );

@@ -19,6 +19,7 @@ export function buildTimeline(speedsMps: number[], overrides: Partial<Timeline> 
     pauses: [],
     gaps: [],
     motionEdges: [],
+    unfinishedPlan: [],
     ...overrides,
   };
 }

@@ -69,7 +69,7 @@ it("leads back to a session in progress", async () => {
 
   await pressButton(phone, "Race 500 m");
 
-  expect(screen.getByText("Finish your current session before you race.")).toBeOnTheScreen();
+  expect(screen.getByText("Finish your current session first.")).toBeOnTheScreen();
 });
 
 it("fixes the distance for a friend's ghost", async () => {
