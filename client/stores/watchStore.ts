@@ -6,6 +6,7 @@ import {
   addCorrection,
   EMPTY_WATCH_SYNC,
   findReceipt,
+  removeMeasurements,
   type WatchSync,
   watchSyncSchema,
 } from "@/domain/watch/watchSync";
@@ -42,6 +43,10 @@ export interface WatchState extends WatchConnection {
   dismissProblem(): void;
   /** The next watch session calibrates a new baseline. Resolves to false when storage fails. */
   resetBaseline(): Promise<boolean>;
+  /** Adopts a backup's baseline unless one is stored. Rejects when storage fails. */
+  restoreBaseline(baseline: number): Promise<void>;
+  /** Removes every measured value, and keeps the acknowledged IDs. Rejects when storage fails. */
+  clearMeasurements(): Promise<void>;
   /**
    * Corrects a watch session that is saved or in review, and the baseline. Resolves to false when
    * storage fails, and rejects when `distanceM` is outside `getCorrectionRange`.
@@ -92,6 +97,12 @@ export function createWatchStore(dependencies: {
       const isStored = await didResolve(updateSync((sync) => ({ ...sync, baseline: null })));
       if (!isStored) toast.getState().showToast("error", i18n.t("storage:changeNotSaved"));
       return isStored;
+    },
+    async restoreBaseline(baseline) {
+      await updateSync((sync) => ({ ...sync, baseline: sync.baseline ?? baseline }));
+    },
+    async clearMeasurements() {
+      await updateSync(removeMeasurements);
     },
     async correctSession(session, distanceM) {
       const { min, max } = getCorrectionRange(session);

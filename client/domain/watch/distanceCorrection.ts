@@ -29,6 +29,7 @@ function scaleTimeline(timeline: Timeline, factor: number): Timeline {
   }
 
   return {
+    ...timeline,
     samples: {
       ...samples,
       distanceM: samples.distanceM.map(scaleSample),
@@ -59,14 +60,15 @@ export function correctDistance(
   distanceM: number,
   { isEnergyEstimated }: { isEnergyEstimated: boolean },
 ): RecordedSession {
-  const factor = distanceM / session.distanceM;
-  const scaledTimeline = scaleTimeline(timeline, factor);
+  // `session.distanceM` is rounded, which could leave a 2,000 m piece a fraction short of its best.
+  const exactDistanceM = timeline.segments.at(-1)?.end.distanceM ?? session.distanceM;
+  const scaledTimeline = scaleTimeline(timeline, distanceM / exactDistanceM);
   const addedKcal = isEnergyEstimated ? getWorkKcal(scaledTimeline) - getWorkKcal(timeline) : 0;
   return {
     session: {
       ...session,
       distanceM,
-      workDistanceM: roundTo(session.workDistanceM * factor, 3),
+      workDistanceM: roundTo((distanceM * session.workDistanceM) / session.distanceM, 3),
       kcal: roundTo(Math.max(0, session.kcal + addedKcal), 1),
       fastestWindows: findFastestWindows(scaledTimeline),
     },

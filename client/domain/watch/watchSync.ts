@@ -73,3 +73,13 @@ export function addCorrection(sync: WatchSync, session: Session, distanceM: numb
     receipts: sync.receipts.map((each) => (each === receipt ? corrected : each)),
   };
 }
+
+/** Keeps the acknowledged IDs, so that a deleted session does not return with a repeated transfer. */
+export function removeMeasurements(sync: WatchSync): WatchSync {
+  const receipts = sync.receipts.map((receipt) => ({
+    ...receipt,
+    baseline: null,
+    correctedDistanceM: null,
+  }));
+  return { ...sync, baseline: null, receipts };
+}

@@ -6,16 +6,17 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import {
   selectDistanceText,
-  selectHeartRateText,
   selectPaceText,
   selectStrokeRateText,
   selectTimeText,
 } from "@/components/session/liveSelectors";
+import { TodayRings } from "@/components/session/TodayRings";
 import { useFontScale } from "@/hooks/useFontScale";
+import { useLiveValue } from "@/hooks/useLiveValue";
 import { spacing } from "@/theme/metrics";
 
+import { HeartRateCell } from "./HeartRateCell";
 import { HeroMetric } from "./HeroMetric";
-import { LiveGoalRings } from "./LiveGoalRings";
 import { MetricCell, MetricRow } from "./MetricGrid";
 import { SecondaryMetrics } from "./SecondaryMetrics";
 import { SplitProgress } from "./SplitProgress";
@@ -24,14 +25,18 @@ import { SplitProgress } from "./SplitProgress";
 const MIN_HEIGHT_WITH_RINGS = { defaultText: 400, enlargedText: 460 };
 
 export function FreeSessionBody(): ReactElement {
-  const { t } = useTranslation(["live", "common"]);
+  const { t } = useTranslation(["live", "common", "watch"]);
   const [height, setHeight] = useState(Infinity);
+  const isEstimated = useLiveValue((_live, options) => options.source === "watch");
   const textSize = useFontScale() > 1 ? "enlargedText" : "defaultText";
 
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
       <View style={styles.pace}>
-        <HeroMetric label={t("metrics.pace")} selectText={selectPaceText} />
+        <HeroMetric
+          label={t(isEstimated ? "watch:estimatedPace" : "metrics.pace")}
+          selectText={selectPaceText}
+        />
         <SplitProgress />
       </View>
       <Card padded={false} style={styles.grid}>
@@ -59,20 +64,12 @@ export function FreeSessionBody(): ReactElement {
               testID="live-stroke-rate"
             />
           }
-          right={
-            <MetricCell
-              label={t("metrics.heartRate")}
-              labelColor="heartRate"
-              selectText={selectHeartRateText}
-              unit={t("common:units.bpm")}
-              testID="live-heart-rate"
-            />
-          }
+          right={<HeartRateCell />}
         />
         <Divider />
         <SecondaryMetrics />
       </Card>
-      {height >= MIN_HEIGHT_WITH_RINGS[textSize] && <LiveGoalRings />}
+      {height >= MIN_HEIGHT_WITH_RINGS[textSize] && <TodayRings />}
     </View>
   );
 }

@@ -43,6 +43,7 @@ const MESSAGES = {
   },
   monitorTimedOut: { textKey: "live:feedback.monitorTimedOut", icon: "bluetooth", ...ERROR },
   watchDisconnected: { textKey: "live:feedback.watchDisconnected", icon: "watch", ...WARNING },
+  watchPausedDisconnected: { textKey: "watch:pausedDisconnected", icon: "watch", ...WARNING },
   checkpointFailed: { textKey: "live:feedback.checkpointFailed", icon: "hard-drive", ...ERROR },
 } as const;
 
@@ -50,6 +51,7 @@ function useMessageName(): keyof typeof MESSAGES {
   const status = useLiveStatus() ?? "paused";
   const technique = useAppStore("coaching", (state) => state.feedback);
   const isSkiingWhilePaused = useLiveValue((live) => live.strokesWhilePaused > 0);
+  const isPaused = useLiveValue((live) => live.state === "paused");
   const isLinkLost = useLiveValue((live) => live.isLinkLost);
   const hasCheckpointFailed = useAppStore("recording", (state) => state.hasCheckpointFailed);
   const isConnecting = useAppStore("recording", (state) => state.isConnecting);
@@ -61,6 +63,7 @@ function useMessageName(): keyof typeof MESSAGES {
 
   if (isConnecting && isLinkLost) return "connecting";
   if (isSkiingWhilePaused) return "skiingWhilePaused";
+  if (isPaused && status === "watchDisconnected") return "watchPausedDisconnected";
   if (isCalibrating && status === "running") return "calibrating";
   const name = status === "running" ? technique : status;
   return hasCheckpointFailed && !MESSAGES[name].isUrgent ? "checkpointFailed" : name;

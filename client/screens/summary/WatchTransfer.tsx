@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
+import { Icon } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/Screen";
 import { SectionLabel } from "@/components/SectionLabel";
 import { StatRow } from "@/components/StatRow";
@@ -50,14 +52,16 @@ export function WatchTransfer({ session }: { session: Session }): ReactElement {
       }
     >
       <WatchProblemBanner />
-      <EmptyState
-        icon="watch"
-        title={t(`transfer.${status}.title`)}
-        message={t(`transfer.${status}.message`)}
-      >
-        {isReachable && (
-          <ActivityIndicator aria-hidden color={colors.accent} style={styles.indicator} />
-        )}
+      <EmptyState title={t(`transfer.${status}.title`)} message={t(`transfer.${status}.message`)}>
+        <View aria-hidden style={styles.devices}>
+          <IconTile icon="watch" />
+          {isReachable ? (
+            <ActivityIndicator color={colors.accent} />
+          ) : (
+            <Icon name="x" size="large" color="personalBest" />
+          )}
+          <IconTile icon="smartphone" />
+        </View>
       </EmptyState>
       <SectionLabel label={t("transfer.soFar")} />
       <Card padded={false}>
@@ -68,5 +72,5 @@ export function WatchTransfer({ session }: { session: Session }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  indicator: { marginTop: spacing.sm },
+  devices: { flexDirection: "row", alignItems: "center", gap: spacing.lg, marginTop: spacing.sm },
 });

@@ -30,6 +30,12 @@ test("the fastest windows are searched again", () => {
   expect(session.fastestWindows).toMatchObject({ 500: { seconds: 100 }, 1000: { seconds: 200 } });
 });
 
+test("a correction to exactly 1,000 m sets a 1,000 m time", () => {
+  const recorded = recordSession({ source: "watch", distanceM: 899.9996, paceSeconds: 125 });
+
+  expect(correctDistance(recorded, 1000, ESTIMATED).session.fastestWindows[1000].seconds).toBe(225);
+});
+
 test("estimated calories equal those of a session at the corrected speed", () => {
   const expected = recordSession({ source: "watch", distanceM: 1125, paceSeconds: 100 });
 
