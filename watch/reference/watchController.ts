@@ -119,7 +119,9 @@ export function createWatchController(platform: WatchPlatform): WatchController 
       usualStrokeLengthM,
     } as const;
     detector = createStrokeDetector(wrist);
-    publishRecording(openRecording(platform, header, null));
+    // A recording that replaces a mirror continues its workout session.
+    const isWorkoutNew = workoutState === "ended";
+    publishRecording(openRecording(platform, header, null, isWorkoutNew));
   }
 
   function canStartRecording(sessionId: string): boolean {

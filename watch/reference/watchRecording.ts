@@ -42,14 +42,15 @@ export function openRecording(
   platform: WatchPlatform,
   header: RecordingHeader,
   restoredEvents: readonly WatchEvent[] | null,
+  isWorkoutNew: boolean,
 ): WatchRecording {
   const fileName = header.sessionId + LOG_EXTENSION;
   const tracker = createSessionTracker(header);
   const events: WatchEvent[] = [];
   const calibrationValues: number[] = [];
   let calibratedBaseline: number | null = null;
-  // The workout session may or may not survive a crash, so its first total afterwards adds nothing.
-  let previousWorkoutKcal = restoredEvents ? Infinity : 0;
+  // The first total of a workout session that may predate this recording adds nothing.
+  let previousWorkoutKcal = isWorkoutNew ? 0 : Infinity;
   let isLogComplete = true;
 
   const restoredTimeMs = restoredEvents?.at(-1)?.timeMs ?? 0;
@@ -153,5 +154,5 @@ export function restoreRecording(platform: WatchPlatform, fileName: string): Wat
     .map(parseJson);
   const header = recordingHeaderSchema.safeParse(headerJson).data;
   const events = eventJsons.flatMap((json) => watchEventSchema.safeParse(json).data ?? []);
-  return header ? openRecording(platform, header, events) : null;
+  return header ? openRecording(platform, header, events, false) : null;
 }

@@ -145,6 +145,13 @@ export const VECTOR_SCENARIOS: Record<string, WatchAction[]> = {
     receiveStart(9),
     receiveMonitorStatus(10),
   ],
+  mirrorReplaced: [
+    receiveMonitorStatus(1),
+    receiveStart(2),
+    { type: "energy", amount: 200 },
+    { type: "energy", amount: 203 },
+    waitSeconds(1),
+  ],
   recovery: [
     pressStart(),
     performStrokes(4),

@@ -39,6 +39,17 @@ describe("starting", () => {
     expect(runWatch(pressStart())).toMatchObject({ kind: "live", workoutStates: ["running"] });
   });
 
+  test("does not count the energy of a mirrored session that it replaces", () => {
+    const watch = runWatch(
+      receiveMonitorStatus(1),
+      receiveStart(2),
+      { type: "energy", amount: 200 },
+      { type: "energy", amount: 203 },
+      waitSeconds(1),
+    );
+    expect(watch.stats.activeKcal).toBe(3);
+  });
+
   test("asks a reachable phone first", () => {
     const watch = runWatch(setReachable(true), pressStart());
     expect(watch.kind).toBe("starting");

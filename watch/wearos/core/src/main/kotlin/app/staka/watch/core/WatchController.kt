@@ -140,8 +140,7 @@ class WatchController(private val platform: WatchPlatform) {
             is Mode.Recording -> screen.copy(
                 kind = ScreenKind.LIVE,
                 isEstimated = true,
-                isCalibrating =
-                mode.recording.baseline == null,
+                isCalibrating = mode.recording.baseline == null,
             )
 
             is Mode.Mirroring -> screen.copy(kind = ScreenKind.LIVE, stats = getMirroredStats(mode.session.stats))
@@ -204,7 +203,9 @@ class WatchController(private val platform: WatchPlatform) {
                 usualStrokeLengthM = sync.context.usualStrokeLengthM,
             )
         detector = StrokeDetector(sync.context.wrist)
-        publishRecording(WatchRecording(platform, header, restoredEvents = null))
+        // A recording that replaces a mirror continues its workout session.
+        val isWorkoutNew = workoutState == WorkoutState.ENDED
+        publishRecording(WatchRecording(platform, header, restoredEvents = null, isWorkoutNew))
     }
 
     private fun canStartRecording(sessionId: String): Boolean =
@@ -239,17 +240,12 @@ class WatchController(private val platform: WatchPlatform) {
 
             is PhoneMessageBody.MonitorStatus -> applyMonitorStatus(DisplayedSession(body.sessionId, body.stats))
 
-            is PhoneMessageBody.Start -> if (canStartRecording(
-                    body.sessionId,
-                )
-            ) {
-                startRecording(body.sessionId, body.setup)
+            is PhoneMessageBody.Start -> {
+                if (canStartRecording(body.sessionId)) startRecording(body.sessionId, body.setup)
             }
 
-            is PhoneMessageBody.SessionCommand -> if (mode.session?.sessionId ==
-                body.sessionId
-            ) {
-                applyCommand(body.command)
+            is PhoneMessageBody.SessionCommand -> {
+                if (mode.session?.sessionId == body.sessionId) applyCommand(body.command)
             }
         }
     }
@@ -276,9 +272,7 @@ class WatchController(private val platform: WatchPlatform) {
             // A second unfinished log remains only when its `stop` could not be written.
             if (activeRecording != null) recording.applyCommand(Command.STOP)
             if (recording.stats.state.isInProgress) {
-                publishRecording(
-                    recording,
-                )
+                publishRecording(recording)
             } else {
                 sync.addFinishedRecording(recording)
             }

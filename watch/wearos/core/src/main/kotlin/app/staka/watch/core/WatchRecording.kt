@@ -18,6 +18,7 @@ internal class WatchRecording(
     private val platform: WatchPlatform,
     val header: RecordingHeader,
     restoredEvents: List<WatchEvent>?,
+    isWorkoutNew: Boolean,
 ) {
     val fileName = header.sessionId + LOG_EXTENSION
     var calibratedBaseline: Double? = null
@@ -29,8 +30,8 @@ internal class WatchRecording(
     private val calibrationValues = mutableListOf<Double>()
     private val originMs: Long
 
-    // The workout session may or may not survive a crash, so its first total then adds nothing.
-    private var previousWorkoutKcal = if (restoredEvents == null) 0.0 else Double.POSITIVE_INFINITY
+    // The first total of a workout session that may predate this recording adds nothing.
+    private var previousWorkoutKcal = if (isWorkoutNew) 0.0 else Double.POSITIVE_INFINITY
 
     val stats: LiveStats get() = tracker.stats
     val baseline: Double? get() = header.baseline ?: calibratedBaseline
@@ -122,5 +123,5 @@ internal class WatchRecording(
 internal fun restoreRecording(platform: WatchPlatform, fileName: String): WatchRecording? {
     val lines = platform.readFile(fileName).orEmpty().lines()
     val header = decodeHeader(lines.first()) ?: return null
-    return WatchRecording(platform, header, lines.drop(1).mapNotNull(::decodeEvent))
+    return WatchRecording(platform, header, lines.drop(1).mapNotNull(::decodeEvent), isWorkoutNew = false)
 }

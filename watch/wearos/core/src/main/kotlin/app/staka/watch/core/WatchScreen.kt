@@ -2,7 +2,7 @@ package app.staka.watch.core
 
 import kotlin.math.floor
 
-private const val SPLIT_DISTANCE_M = 500
+const val SPLIT_DISTANCE_M = 500
 
 /** [STARTING] is the wait for the phone's answer to Start. */
 enum class ScreenKind { START, STARTING, LIVE, DONE }
