@@ -1,5 +1,5 @@
 plugins {
-    kotlin("jvm")
+    alias(libs.plugins.kotlin.jvm)
 }
 
 kotlin {
@@ -7,8 +7,8 @@ kotlin {
 }
 
 dependencies {
-    implementation("com.google.code.gson:gson:2.10.1")
-    testImplementation("junit:junit:4.13.2")
+    implementation(libs.gson)
+    testImplementation(libs.junit)
 }
 
 tasks.test {
