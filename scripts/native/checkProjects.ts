@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 
+import { assertFileContains } from "./assertFileContains";
+import { checkWatchApps } from "./checkWatchApps";
 import { runExpo } from "./runExpo";
 
 /** Everything that `expo prebuild` reads. */
@@ -16,6 +18,14 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "BLUETOOTH_SCAN",
   "INTERNET",
   "VIBRATE",
+  "health.READ_ACTIVE_CALORIES_BURNED",
+  "health.READ_HEART_RATE",
+  "health.READ_WEIGHT",
+  "health.WRITE_ACTIVE_CALORIES_BURNED",
+  "health.WRITE_DISTANCE",
+  "health.WRITE_EXERCISE",
+  "health.WRITE_HEART_RATE",
+  "health.WRITE_POWER",
 ];
 
 /** Text that each generated file must contain. */
@@ -26,7 +36,10 @@ const EXPECTED_CONTENTS: Record<string, string[]> = {
     "<string>bluetooth-central</string>",
     "<string>audio</string>",
     "NSBluetoothAlwaysUsageDescription",
+    "NSHealthShareUsageDescription",
+    "NSHealthUpdateUsageDescription",
   ],
+  "ios/Staka/Staka.entitlements": ["com.apple.developer.healthkit"],
   "ios/Staka/PrivacyInfo.xcprivacy": ["NSPrivacyAccessedAPICategorySystemBootTime"],
 };
 
@@ -46,18 +59,14 @@ export function checkProjects(projectDirectory: string): void {
   symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
   runExpo(["prebuild", "--no-install"], projectDirectory);
 
-  function readGeneratedFile(relativePath: string): string {
-    return readFileSync(path.join(projectDirectory, relativePath), "utf8");
-  }
-
   for (const [relativePath, expectedTexts] of Object.entries(EXPECTED_CONTENTS)) {
-    const contents = readGeneratedFile(relativePath);
-    const missingTexts = expectedTexts.filter((text) => !contents.includes(text));
-    assert.deepEqual(missingTexts, [], `${relativePath} lacks ${missingTexts.join(", ")}`);
+    assertFileContains(path.join(projectDirectory, relativePath), expectedTexts);
   }
+  const manifestPath = path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
   assert.deepEqual(
-    listAndroidPermissions(readGeneratedFile("android/app/src/main/AndroidManifest.xml")),
+    listAndroidPermissions(readFileSync(manifestPath, "utf8")),
     EXPECTED_ANDROID_PERMISSIONS,
   );
   console.log("Native projects: permissions, entitlements and background modes are as expected");
+  checkWatchApps(projectDirectory);
 }
