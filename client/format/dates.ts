@@ -12,9 +12,10 @@ const DAY_PATTERNS = {
   dayMonth: "d MMM",
   weekdayDayMonth: "EEE d MMM",
   dayMonthYear: "d MMM yyyy",
+  monthYear: "MMMM yyyy",
 };
 
-/** "Thu", "14 Jan", "Thu 14 Jan" or "14 Jan 2027" */
+/** "Thu", "14 Jan", "Thu 14 Jan", "14 Jan 2027" or "January 2027" */
 export function formatDay(day: CalendarDay, pattern: keyof typeof DAY_PATTERNS): string {
   return format(toLocalDate(day), DAY_PATTERNS[pattern]);
 }

@@ -11,7 +11,7 @@ export interface Quantity {
   unit: string;
 }
 
-const METERS_PER_MILE = 1609.344;
+export const METERS_PER_MILE = 1609.344;
 const KMH_PER_MPS = 3.6;
 const MPH_PER_MPS = 3600 / METERS_PER_MILE;
 export const POUNDS_PER_KILOGRAM = 1 / 0.45359237;

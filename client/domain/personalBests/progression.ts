@@ -14,7 +14,7 @@ import { memoizeByReference } from "../memoizeByReference";
 import type { Session, SessionSource } from "../session/session";
 
 /** A piece runs on a little past its distance while the flywheel slows down. */
-const SAME_DISTANCE_RATIO = 1.05;
+export const SAME_DISTANCE_RATIO = 1.05;
 
 type Progressions = Record<PersonalBestKind, readonly PersonalBest[]>;
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/EmptyState";
 import { DeleteSessionSheet } from "@/components/history/DeleteSessionSheet";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
+import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import type { Session } from "@/domain/session/session";
 import { useAllSessions } from "@/hooks/useAllSessions";
@@ -12,7 +13,7 @@ import { useAllSessions } from "@/hooks/useAllSessions";
 import { SessionList } from "./SessionList";
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation("history");
+  const { t } = useTranslation(["history", "analysis"]);
   const navigation = useNavigation();
   const sessions = useAllSessions();
   // The session outlasts the sheet's visibility, so that its name stays while the sheet closes.
@@ -26,7 +27,19 @@ export function HistoryScreen(): ReactElement {
   }, []);
 
   return (
-    <Screen title={t("title")} layout={hasSessions ? "bare" : "fixed"}>
+    <Screen
+      title={t("title")}
+      layout={hasSessions ? "bare" : "fixed"}
+      headerRight={
+        hasSessions && (
+          <IconButton
+            icon="bar-chart-2"
+            label={t("analysis:compare.title")}
+            onPress={() => navigation.navigate("Compare")}
+          />
+        )
+      }
+    >
       {sessions === null && <HistoryLoadingState />}
       {sessions?.length === 0 && (
         <EmptyState

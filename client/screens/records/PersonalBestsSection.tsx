@@ -12,6 +12,7 @@ import { useToday } from "@/hooks/useToday";
 import { CompetitionSection } from "./CompetitionSection";
 import { NewestRecordCard } from "./NewestRecordCard";
 import { PersonalBestRow } from "./PersonalBestRow";
+import { ProgressLink } from "./ProgressLink";
 
 /** `sessions` is newest first. The source follows the last session until the athlete picks one. */
 export function PersonalBestsSection({ sessions }: { sessions: readonly Session[] }): ReactElement {
@@ -40,6 +41,7 @@ export function PersonalBestsSection({ sessions }: { sessions: readonly Session[
             today={today}
           />
         ))}
+        <ProgressLink source={source} />
       </RowGroup>
       {source === "watch" && (
         <AppText variant="small" color="textMuted" align="center">

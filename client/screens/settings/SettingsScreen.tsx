@@ -9,6 +9,7 @@ import { ConnectionsSection } from "./ConnectionsSection";
 import { GoalsSection } from "./GoalsSection";
 import { LeaderboardSection } from "./LeaderboardSection";
 import { SessionSection } from "./SessionSection";
+import { SubscriptionSection } from "./SubscriptionSection";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <ConnectionsSection />
       <GoalsSection />
       <LeaderboardSection />
+      <SubscriptionSection />
       <AppSection />
     </Screen>
   );

@@ -1,0 +1,64 @@
+import { findFirstIndex } from "../session/arithmetic";
+
+/** Points as two columns of equal length. `x` never decreases, and a `y` of NaN is missing. */
+export interface Series {
+  x: ArrayLike<number>;
+  y: ArrayLike<number>;
+}
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Skips NaN, and returns null when nothing else is left. */
+export function getRange(values: ArrayLike<number>): Range | null {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? NaN;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return min <= max ? { min, max } : null;
+}
+
+export function mergeRanges(ranges: readonly (Range | null)[]): Range | null {
+  return getRange(ranges.flatMap((range) => (range ? [range.min, range.max] : [])));
+}
+
+/** `xValues` never decreases. */
+export function findNearestIndex(xValues: ArrayLike<number>, x: number): number {
+  const getX = (index: number): number => xValues[index] ?? Infinity;
+  const nextIndex = findFirstIndex(xValues.length, (index) => getX(index) >= x);
+  return x - (xValues[nextIndex - 1] ?? -Infinity) < getX(nextIndex) - x
+    ? nextIndex - 1
+    : nextIndex;
+}
+
+/** The value of the point nearest to `x`, or NaN beyond the end of `series`. */
+export function getValueAt(series: Series, x: number): number {
+  const lastX = series.x[series.x.length - 1] ?? -Infinity;
+  return x > lastX ? NaN : (series.y[findNearestIndex(series.x, x)] ?? NaN);
+}
+
+/** A centred moving average. It keeps each NaN, and never averages across one. */
+export function smoothValues(values: Float64Array, radius: number): Float64Array {
+  const smoothed = new Float64Array(values.length).fill(NaN);
+  let windowStart = 0;
+  let windowEnd = 0;
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    if (Number.isNaN(values[index])) {
+      windowStart = windowEnd = index + 1;
+      sum = 0;
+      continue;
+    }
+    while (windowEnd <= index + radius && !Number.isNaN(values[windowEnd] ?? NaN)) {
+      sum += values[windowEnd++] ?? 0;
+    }
+    while (windowStart < index - radius) sum -= values[windowStart++] ?? 0;
+    smoothed[index] = sum / (windowEnd - windowStart);
+  }
+  return smoothed;
+}

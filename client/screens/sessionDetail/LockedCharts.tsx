@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Chart } from "@/components/charts/Chart";
+import type { ChartModel } from "@/components/charts/chartModel";
+import { EmptyState } from "@/components/EmptyState";
+import { createExampleChart } from "@/components/pro/exampleChart";
+import { spacing } from "@/theme/metrics";
+
+const PLOT_HEIGHT = 190;
+
+function createBackdropChart(): ChartModel {
+  const { xAxis, yAxis, layers, summary } = createExampleChart("");
+  return {
+    xAxis: { ...xAxis, ticks: [] },
+    yAxis: { ...yAxis, ticks: [] },
+    layers: layers.slice(-1).map((layer) => ({ ...layer, shape: "area" })),
+    summary,
+  };
+}
+
+export function LockedCharts(): ReactElement {
+  const { t } = useTranslation("pro");
+  const navigation = useNavigation();
+  const model = useMemo(() => createBackdropChart(), []);
+  return (
+    <Card testID="locked-charts">
+      <View aria-hidden style={styles.backdrop}>
+        <Chart model={model} plotHeight={PLOT_HEIGHT} />
+      </View>
+      <EmptyState
+        icon="lock"
+        title={t("locked.title")}
+        message={t("locked.message")}
+        action={{ label: t("locked.action"), onPress: () => navigation.navigate("Paywall") }}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The insets move the room for axis labels outside the card, which clips it.
+  backdrop: {
+    position: "absolute",
+    left: -spacing.xxl - spacing.lg,
+    right: -spacing.sm,
+    bottom: -spacing.md,
+    opacity: 0.25,
+  },
+});
