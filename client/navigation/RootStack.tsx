@@ -4,13 +4,18 @@ import type { ReactElement } from "react";
 import { useAppStore } from "@/hooks/useAppStore";
 import { ChallengeScreen } from "@/screens/challenge/ChallengeScreen";
 import { ChallengesScreen } from "@/screens/challenges/ChallengesScreen";
+import { CompareScreen } from "@/screens/compare/CompareScreen";
+import { SessionPickerScreen } from "@/screens/compare/SessionPickerScreen";
 import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
 import { EditWorkoutScreen } from "@/screens/editWorkout/EditWorkoutScreen";
 import { JoinChallengeScreen } from "@/screens/joinChallenge/JoinChallengeScreen";
 import { LeaderboardsScreen } from "@/screens/leaderboards/LeaderboardsScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
 import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
+import { PaywallScreen } from "@/screens/paywall/PaywallScreen";
+import { ProGuard } from "@/screens/paywall/ProGuard";
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
+import { ProgressScreen } from "@/screens/progress/ProgressScreen";
 import { RaceSetupScreen } from "@/screens/raceSetup/RaceSetupScreen";
 import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen";
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
@@ -51,6 +56,16 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
         <Stack.Screen name="RaceSetup" component={RaceSetupScreen} />
         <Stack.Screen name="EditWorkout" component={EditWorkoutScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Group>
+      <Stack.Group screenLayout={({ children }) => <ProGuard>{children}</ProGuard>}>
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen
+          name="CompareSessionPicker"
+          component={SessionPickerScreen}
+          options={{ animation: "slide_from_bottom" }}
+        />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
