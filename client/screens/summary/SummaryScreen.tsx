@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { HealthBanner } from "@/components/health/HealthBanner";
+import { TimeInZones } from "@/components/heartRate/TimeInZones";
 import { RaceAgainButton } from "@/components/race/RaceAgainButton";
 import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { NewRecordsCard } from "@/components/records/NewRecordsCard";
@@ -62,6 +63,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       {canSave && <HealthBanner offersConnection />}
       <IntervalTable session={session} timeline={timeline} />
       <SplitTable timeline={timeline} />
+      <TimeInZones timeline={timeline} />
     </Screen>
   );
 }
