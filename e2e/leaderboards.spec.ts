@@ -90,11 +90,8 @@ test("a shared challenge gets an opponent, whose time can be raced and beaten", 
   await app.advanceTime(31_000);
   await app.getButton("Race Polar Fox 7").click();
   await app.controlPhone((phone) => phone.athlete.setEffort({ paceSeconds: 110 }));
-  await app
-    .getButton(/^Start/)
-    .last()
-    .click();
-  await expect(app.getButton("Hold to stop")).toBeVisible();
+  await app.getButton("Race").click();
+  await expect(app.getText("On your marks")).toBeVisible();
   await skiFor(app, 120);
   await app.getButton("Save").click();
 

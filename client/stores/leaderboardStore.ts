@@ -97,8 +97,9 @@ export function createLeaderboardStore(dependencies: {
     },
     leave: () =>
       applyLocalChange(async ({ nickname }) => {
-        if (nickname !== null)
+        if (nickname !== null) {
           await updateMembership({ ...NO_MEMBERSHIP, isDeletionPending: true });
+        }
         await didResolve(clearLocalData());
       }),
     dismissRefusal: async () => void (await didResolve(updateMembership({ refusal: null }))),

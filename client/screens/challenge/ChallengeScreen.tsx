@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
 import { ChallengeRules } from "@/components/leaderboard/ChallengeTerms";
+import { NonMemberScreen } from "@/components/leaderboard/NonMemberScreen";
 import { QueryPlaceholder } from "@/components/leaderboard/QueryPlaceholder";
 import { ServerNotices } from "@/components/leaderboard/ServerNotices";
 import { Screen } from "@/components/Screen";
 import { getStanding } from "@/domain/leaderboard/challenges";
 import { formatMeters } from "@/format/quantities";
-import { usePolledChallenges } from "@/hooks/useServerQueries";
+import { useIsMember, usePolledChallenges } from "@/hooks/useServerQueries";
 import type { RootScreenProps } from "@/navigation/routes";
 
 import { CancelChallengeButton } from "./CancelChallengeButton";
@@ -18,11 +19,13 @@ import { ScoreCard } from "./ScoreCard";
 
 export function ChallengeScreen({ navigation, route }: RootScreenProps<"Challenge">): ReactElement {
   const { t } = useTranslation("challenges");
+  const isMember = useIsMember();
   const query = usePolledChallenges();
   const { code } = route.params;
   const challenge = query.data?.body.challenges.find((candidate) => candidate.code === code);
   const goBack = (): void => navigation.goBack();
 
+  if (!isMember) return <NonMemberScreen title={t("title")} onBack={goBack} />;
   if (!challenge) {
     return (
       <Screen title={t("title")} onBack={goBack}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RidgeLine } from "@/components/art/RidgeLine";
+import { SkiTrackScene } from "@/components/art/SkiTrackScene";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { FittedNumber } from "@/components/FittedNumber";
@@ -43,11 +44,15 @@ export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement
         )}
       </View>
       <View style={styles.illustration}>
-        <RidgeLine fade="both" style={StyleSheet.absoluteFill} />
-        {challenge.status === "won" && (
-          <View style={StyleSheet.absoluteFill}>
-            <PodiumIllustration />
-          </View>
+        {challenge.status === "won" ? (
+          <>
+            <RidgeLine style={StyleSheet.absoluteFill} />
+            <View style={StyleSheet.absoluteFill}>
+              <PodiumIllustration />
+            </View>
+          </>
+        ) : (
+          <SkiTrackScene style={StyleSheet.absoluteFill} />
         )}
       </View>
       <View style={styles.sides}>

@@ -6,7 +6,7 @@ import { errorResponseSchema } from "@shared/apiError";
 
 const TIMEOUT_MS = 8_000;
 
-export interface FetchInit {
+interface FetchInit {
   method: "GET" | "POST" | "PUT" | "DELETE";
   headers: Record<string, string>;
   body?: string;
