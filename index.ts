@@ -20,6 +20,7 @@ import { createNativeNetwork } from "@/services/network/nativeNetwork";
 import { nativeRandomSource } from "@/services/random/nativeRandomSource";
 import type { Services } from "@/services/services";
 import { nativeSharing } from "@/services/sharing/nativeSharing";
+import { createStrapService } from "@/services/strap/strapService";
 import { nativeSpeechEngine } from "@/services/voice/nativeSpeechEngine";
 import { createVoice } from "@/services/voice/voice";
 import { createNativeWatchTransport } from "@/services/watch/nativeWatchTransport";
@@ -50,6 +51,7 @@ const services: Services = {
   }),
   watch: createWatchLink(createNativeWatchTransport(systemClock), systemClock),
   billing: createNativeBillingService(systemClock),
+  strap: createStrapService({ transport: bluetoothTransport, clock: systemClock }),
 };
 
 void SplashScreen.preventAutoHideAsync();

@@ -2,6 +2,7 @@ import { createLeaderboardService } from "@/services/leaderboard/leaderboardServ
 import type { TokenStorage } from "@/services/leaderboard/tokenStorage";
 import { createMonitorService } from "@/services/monitor/monitorService";
 import type { Services } from "@/services/services";
+import { createStrapService } from "@/services/strap/strapService";
 import { createVoice } from "@/services/voice/voice";
 import { createWatchLink } from "@/services/watch/transportWatchLink";
 
@@ -32,6 +33,7 @@ import {
 import { createFakeTokenStorage } from "./fakes/fakeTokenStorage";
 import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
 import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";
+import { createSimulatedStrap, type SimulatedStrap } from "./fakes/simulatedStrap";
 import { createSimulatedWatch, type SimulatedWatch } from "./fakes/simulatedWatch";
 import {
   createFakeBillingService,
@@ -53,6 +55,7 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  strap: SimulatedStrap;
   billing: FakeBillingService;
   watch: SimulatedWatch;
   tokenStorage: TokenStorage;
@@ -92,6 +95,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    strap: createSimulatedStrap({ clock, bluetooth, athlete }),
     billing: createFakeBillingService(clock),
     watch: createSimulatedWatch(clock, athlete),
     tokenStorage: options.tokenStorage ?? createFakeTokenStorage(),
@@ -124,6 +128,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random,
     storage: bindService(phone.storage),
+    strap: createStrapService({ transport: bindService(phone.bluetooth), clock }),
     billing: bindService(phone.billing),
     watch: createWatchLink(bindService(phone.watch.transport), clock),
 

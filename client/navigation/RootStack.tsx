@@ -11,7 +11,7 @@ import { EditWorkoutScreen } from "@/screens/editWorkout/EditWorkoutScreen";
 import { JoinChallengeScreen } from "@/screens/joinChallenge/JoinChallengeScreen";
 import { LeaderboardsScreen } from "@/screens/leaderboards/LeaderboardsScreen";
 import { LiveSessionScreen } from "@/screens/liveSession/LiveSessionScreen";
-import { PairMonitorScreen } from "@/screens/pairMonitor/PairMonitorScreen";
+import { PairMonitorScreen, PairStrapScreen } from "@/screens/pairing/PairingScreen";
 import { PaywallScreen } from "@/screens/paywall/PaywallScreen";
 import { ProGuard } from "@/screens/paywall/ProGuard";
 import { PrivacyScreen } from "@/screens/privacy/PrivacyScreen";
@@ -47,6 +47,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Workout" component={WorkoutScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
+        <Stack.Screen name="PairStrap" component={PairStrapScreen} />
         <Stack.Screen
           name="LiveSession"
           component={LiveSessionScreen}

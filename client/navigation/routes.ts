@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PairMonitor: undefined;
+  PairStrap: undefined;
   LiveSession: undefined;
   Summary: undefined;
   Leaderboards: { source?: SessionSource } | undefined;

@@ -12,6 +12,7 @@ import type { Network } from "./network/network";
 import type { RandomSource } from "./random/randomSource";
 import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
+import type { StrapService } from "./strap/strapService";
 import type { Voice } from "./voice/voice";
 import type { WatchLink } from "./watch/watchLink";
 
@@ -34,4 +35,5 @@ export interface Services {
   leaderboard: LeaderboardService | null;
   watch: WatchLink;
   billing: BillingService;
+  strap: StrapService;
 }

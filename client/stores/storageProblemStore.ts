@@ -23,8 +23,9 @@ export function createStorageProblemStore(dependencies: {
 
     function dismissProblem(problem: StorageProblem): void {
       const { problems } = get();
-      if (problems.includes(problem))
+      if (problems.includes(problem)) {
         set({ problems: problems.filter((kind) => kind !== problem) });
+      }
     }
 
     storage.onProblem(addProblem);

@@ -15,13 +15,14 @@ import { createMonitorSource } from "./recording/monitorSource";
 import { createRecordingStore, type RecordingStore } from "./recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
+import { createStrapStores, type StrapStores } from "./strapStores";
 import { createTechniqueStore, type TechniqueStore } from "./techniqueStore";
 import { createToastStore, type ToastStore } from "./toastStore";
 import { createWatchSource } from "./watch/watchSource";
 import { createWatchStore, type WatchStore } from "./watchStore";
 import { createWorkoutStore, type WorkoutStore } from "./workoutStore";
 
-export interface Stores {
+export interface Stores extends StrapStores {
   coaching: CoachingStore;
   health: HealthStore;
   history: HistoryStore;
@@ -114,7 +115,17 @@ export function createStores(services: Services): Stores {
   const paywall = createPaywallStore({ billing, network, links, clock, entitlement, toast });
   const technique = createTechniqueStore({ monitor: services.monitor, recording });
 
+  const strapStores = createStrapStores({
+    service: services.strap,
+    clock,
+    lifecycle,
+    storage,
+    toast,
+    recording,
+  });
+
   return {
+    ...strapStores,
     technique,
     paywall,
     entitlement,
@@ -137,6 +148,7 @@ export function createStores(services: Services): Stores {
 /** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
+    stores.strap.getState().load(),
     stores.entitlement.getState().load(),
     stores.watch.getState().load(),
     stores.leaderboard.getState().load(),

@@ -10,6 +10,7 @@ import { PhoneControls } from "./PhoneControls";
 import { ScenarioControls } from "./ScenarioControls";
 import { SharingControls } from "./SharingControls";
 import { StorageControls } from "./StorageControls";
+import { StrapControls } from "./StrapControls";
 import type { Simulation } from "../simulationStore";
 import { VoiceControls } from "./VoiceControls";
 import { WatchControls } from "./WatchControls";
@@ -34,6 +35,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <SharingControls phone={phone} />
       <BillingControls phone={phone} />
       <LeaderboardControls phone={phone} />
+      <StrapControls phone={phone} />
       <StorageControls phone={phone} />
       <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />
