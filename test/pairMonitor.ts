@@ -5,5 +5,5 @@ import { launchStores } from "./launchStores";
 export async function pairMonitor(phone: FakePhone): Promise<void> {
   const { monitor } = await launchStores(phone);
   const { deviceId, getName } = phone.monitor;
-  await monitor.getState().pairMonitor({ deviceId, name: getName() });
+  await monitor.getState().pairDevice({ deviceId, name: getName() });
 }

@@ -24,7 +24,7 @@ const LINK_TONES = {
 
 export function useInputSource(): InputSource {
   const { t } = useTranslation(["home", "common", "monitor", "watch"]);
-  const monitorName = useAppStore("monitor", (state) => state.pairedMonitor?.name);
+  const monitorName = useAppStore("monitor", (state) => state.pairedDevice?.name);
   const linkStatus = useAppStore("monitor", (state) => state.linkStatus);
   const hasWatch = useAppStore("watch", (state) => state.isAvailable);
   const isWatchReachable = useAppStore("watch", (state) => state.isReachable);

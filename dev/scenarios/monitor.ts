@@ -1,9 +1,11 @@
 import { pairMonitor } from "@test/pairMonitor";
+import { pairStrap } from "@test/pairStrap";
 
 import type { ScenarioMap } from "./scenario";
 
 export const monitorScenarios: ScenarioMap = {
   paired: { description: "A paired PM5 in range", setUpPhone: pairMonitor },
+  strapPaired: { description: "A paired heart rate strap in range", setUpPhone: pairStrap },
   bluetoothOff: {
     description: "Bluetooth is off",
     setUpPhone: (phone) => phone.bluetooth.setState("poweredOff"),

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { SessionSource } from "@/domain/session/session";
 import { useAppStore } from "@/hooks/useAppStore";
-import type { ConnectFailure } from "@/services/monitor/monitorService";
+import type { ConnectFailure } from "@/services/bluetooth/deviceService";
 
 export interface WatchOffer {
   /** Starts from `source`, or opens the offer when that is a monitor that cannot be reached. */
@@ -18,7 +18,7 @@ export interface WatchOffer {
 /** The state of a `WatchOfferSheet`. Without a watch, `start` reports the monitor's failure. */
 export function useWatchOffer(start: (source: SessionSource) => void): WatchOffer {
   const hasWatch = useAppStore("watch", (state) => state.isAvailable);
-  const connectMonitor = useAppStore("monitor", (state) => state.connectMonitor);
+  const connectDevice = useAppStore("monitor", (state) => state.connectDevice);
   const [status, setStatus] = useState<"closed" | "connecting" | "open">("closed");
   const [failure, setFailure] = useState<ConnectFailure>("outOfReach");
 
@@ -26,7 +26,7 @@ export function useWatchOffer(start: (source: SessionSource) => void): WatchOffe
     async requestStart(source) {
       if (source === "watch" || !hasWatch) return start(source);
       setStatus("connecting");
-      const connectFailure = await connectMonitor();
+      const connectFailure = await connectDevice();
       setStatus(connectFailure ? "open" : "closed");
       if (connectFailure) setFailure(connectFailure);
       else start(source);

@@ -1,14 +1,10 @@
 import type { ReactElement } from "react";
 
 import { Logo } from "@/components/art/Logo";
-import { GoalRingsCard } from "@/components/GoalRingsCard";
 import { HealthBanner } from "@/components/health/HealthBanner";
 import { Screen } from "@/components/Screen";
+import { TodayRings } from "@/components/session/TodayRings";
 import { WatchProblemBanner } from "@/components/watch/WatchProblemBanner";
-import { getDayTotals } from "@/domain/history/totals";
-import { useAppStore } from "@/hooks/useAppStore";
-import { useDailyGoalProgress } from "@/hooks/useDailyGoalProgress";
-import { useToday } from "@/hooks/useToday";
 
 import { PendingReviewCard } from "./PendingReviewCard";
 import { RecentTraining } from "./RecentTraining";
@@ -17,9 +13,6 @@ import { StorageProblemBanner } from "./StorageProblemBanner";
 import { WorkoutsRow } from "./WorkoutsRow";
 
 export function HomeScreen(): ReactElement {
-  const goalProgress = useDailyGoalProgress();
-  const sessions = useAppStore("history", (state) => state.sessions);
-  const { distanceEstimated } = getDayTotals(sessions, useToday());
   return (
     <Screen headerCenter={<Logo />} testID="home-screen">
       <StorageProblemBanner />
@@ -27,7 +20,7 @@ export function HomeScreen(): ReactElement {
       <PendingReviewCard />
       <StartCard />
       <HealthBanner />
-      <GoalRingsCard progress={goalProgress} isDistanceEstimated={distanceEstimated} />
+      <TodayRings />
       <WorkoutsRow />
       <RecentTraining />
     </Screen>

@@ -14,6 +14,7 @@ import { sizes, spacing } from "@/theme/metrics";
 
 import { FeedbackLine } from "./FeedbackLine";
 import { HoldToStopButton } from "./HoldToStopButton";
+import { SessionPages } from "./SessionPages";
 import type { Feedback } from "./useFeedback";
 
 interface LiveSessionFrameProps {
@@ -81,7 +82,7 @@ export function LiveSessionFrame(props: LiveSessionFrameProps): ReactElement {
       contentStyle={styles.content}
       testID="live-session"
     >
-      {props.children}
+      <SessionPages>{props.children}</SessionPages>
       <FeedbackLine runningFeedback={props.runningFeedback} />
     </Screen>
   );

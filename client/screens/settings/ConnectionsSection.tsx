@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { HealthRow } from "./HealthRow";
 import { MonitorRow } from "./MonitorRow";
 import { SettingsSection } from "./SettingsSection";
+import { StrapRow } from "./StrapRow";
 import { WatchRows } from "./WatchRows";
 
 export function ConnectionsSection(): ReactElement {
@@ -11,6 +12,7 @@ export function ConnectionsSection(): ReactElement {
   return (
     <SettingsSection title={t("sections.connections")}>
       <MonitorRow />
+      <StrapRow />
       <WatchRows />
       <HealthRow />
     </SettingsSection>

@@ -12,11 +12,11 @@ async function openPairing(phone) {
     ...monitorPairing.getState(),
     monitor,
     getStep: () => monitorPairing.getState().step,
-    getNames: () => monitorPairing.getState().nearbyMonitors.map(({ name }) => name),
-    getPairedName: () => monitor.getState().pairedMonitor?.name ?? null,
+    getNames: () => monitorPairing.getState().nearbyDevices.map(({ name }) => name),
+    getPairedName: () => monitor.getState().pairedDevice?.name ?? null,
     async selectNearest() {
-      const { selectMonitor, nearbyMonitors } = monitorPairing.getState();
-      void selectMonitor(nearbyMonitors[0]);
+      const { selectDevice, nearbyDevices } = monitorPairing.getState();
+      void selectDevice(nearbyDevices[0]);
       await phone.clock.advanceTime(10_000);
     },
   };
@@ -52,7 +52,7 @@ test("a monitor that reports a rower is paired only after confirmation", async (
   const pairing = await openPairing(createPhoneWithModel("pm5Rower"));
   await pairing.selectNearest();
   expect(pairing.getPairedName()).toBeNull();
-  await pairing.confirmSkiErg();
+  await pairing.confirmDevice();
   expect(pairing.getPairedName()).toBe("PM5 430000001 Row");
 });
 
@@ -60,8 +60,8 @@ test("the rower question is asked once per monitor", async () => {
   const phone = createPhoneWithModel("pm5Rower");
   const firstPairing = await openPairing(phone);
   await firstPairing.selectNearest();
-  await firstPairing.confirmSkiErg();
-  await firstPairing.monitor.getState().forgetMonitor();
+  await firstPairing.confirmDevice();
+  await firstPairing.monitor.getState().forgetDevice();
   const secondPairing = await openPairing(phone);
   await secondPairing.selectNearest();
   expect(secondPairing.getStep().type).toBe("paired");
@@ -75,7 +75,7 @@ test("a rower confirmed after a switch to another app takes over the link", asyn
   await pairing.selectNearest();
   phone.lifecycle.setForeground(false);
   phone.lifecycle.setForeground(true);
-  await pairing.confirmSkiErg();
+  await pairing.confirmDevice();
   await phone.clock.advanceTime(0);
   expect(phone.distantMonitor.isConnected()).toBe(true);
 });
@@ -95,7 +95,7 @@ test("a failed change of monitor returns to the paired one", async () => {
   const pairing = await openPairing(phone);
   await pairing.selectNearest();
   expect(pairing.monitor.getState()).toMatchObject({
-    pairedMonitor: { name: "PM5 430000001 Ski" },
+    pairedDevice: { name: "PM5 430000001 Ski" },
     linkStatus: "connected",
   });
 });

@@ -32,7 +32,7 @@ test("each connection updates lastConnected", async () => {
   await phone.clock.advanceTime(60_000);
   phone.monitor.dropLink();
   await phone.clock.advanceTime(0);
-  expect(store.getState().pairedMonitor.lastConnected).toBe("2027-01-14T07:01:00.000Z");
+  expect(store.getState().pairedDevice.lastConnected).toBe("2027-01-14T07:01:00.000Z");
 });
 
 test("the background releases the link outside a session", async () => {
@@ -69,15 +69,15 @@ test("turning Bluetooth on restores a link that has timed out", async () => {
 
 test("forgetting releases the link and survives a restart", async () => {
   const { phone, store } = await launchPaired();
-  await store.getState().forgetMonitor();
+  await store.getState().forgetDevice();
   expect(phone.monitor.isConnected()).toBe(false);
-  expect((await launchStores(phone)).monitor.getState().pairedMonitor).toBeNull();
+  expect((await launchStores(phone)).monitor.getState().pairedDevice).toBeNull();
 });
 
 test("a pairing that cannot be stored stays in effect and shows an error", async () => {
   const { phone, store, toast } = await launchPaired();
   phone.storage.setFault("full");
-  await store.getState().pairMonitor({ deviceId: phone.distantMonitor.deviceId, name: "Other" });
-  expect(store.getState().pairedMonitor.name).toBe("Other");
+  await store.getState().pairDevice({ deviceId: phone.distantMonitor.deviceId, name: "Other" });
+  expect(store.getState().pairedDevice.name).toBe("Other");
   expect(toast.getState().toast.tone).toBe("error");
 });

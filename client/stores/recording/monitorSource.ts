@@ -12,7 +12,7 @@ export function createMonitorSource(dependencies: {
 
   return {
     async connect() {
-      const failure = await monitor.getState().connectMonitor();
+      const failure = await monitor.getState().connectDevice();
       return failure && i18n.t(`monitor:failure.${failure}`);
     },
     attach(_options, dispatch) {

@@ -1,12 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import type { IconName } from "@/components/Icon";
+import { useDeviceText } from "@/components/pairing/useDeviceText";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useSystemLinks } from "@/hooks/useSystemLinks";
 import type { ScanFailure } from "@/services/bluetooth/bluetoothTransport";
-import type { ConnectFailure } from "@/services/monitor/monitorService";
-import type { PairingStep } from "@/stores/monitorPairingStore";
+import type { ConnectFailure } from "@/services/bluetooth/deviceService";
+import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { PairingStep } from "@/stores/pairing/pairingStore";
 
 import type { PairingBadgeProps } from "./PairingBadge";
 
@@ -39,15 +40,16 @@ const FAILURE_ICONS: Record<Failure, IconName> = {
 
 /** Returns the picture, text and buttons of a pairing step. */
 export function usePairingStatus(
+  kind: DeviceKind,
   step: PairingStep,
   isNothingFound: boolean,
   closeScreen: () => void,
 ): PairingStatus {
-  const { t } = useTranslation("monitor");
+  const t = useDeviceText(kind);
   const links = useSystemLinks();
-  const startScan = useAppStore("monitorPairing", (state) => state.startScan);
-  const selectMonitor = useAppStore("monitorPairing", (state) => state.selectMonitor);
-  const confirmSkiErg = useAppStore("monitorPairing", (state) => state.confirmSkiErg);
+  const startScan = useAppStore(`${kind}Pairing`, (state) => state.startScan);
+  const selectDevice = useAppStore(`${kind}Pairing`, (state) => state.selectDevice);
+  const confirmDevice = useAppStore(`${kind}Pairing`, (state) => state.confirmDevice);
   const doneAction = { label: t("actions.done"), onPress: closeScreen };
 
   function getText(
@@ -117,12 +119,12 @@ export function usePairingStatus(
         tone: "searching",
         secondaryAction: createScanAction(t("actions.cancel")),
       };
-    case "confirmingRower":
+    case "confirming":
       return {
         ...getText("rower"),
         icon: "help-circle",
         tone: "question",
-        primaryAction: { label: t("rower.confirm"), onPress: () => void confirmSkiErg() },
+        primaryAction: { label: t("rower.confirm"), onPress: () => void confirmDevice() },
         secondaryAction: createScanAction(t("rower.decline")),
       };
     case "paired":
@@ -137,6 +139,6 @@ export function usePairingStatus(
     case "blocked":
       return getFailureStatus(step.failure, startScan);
     case "failed":
-      return getFailureStatus(step.failure, () => selectMonitor(step.monitor));
+      return getFailureStatus(step.failure, () => selectDevice(step.device));
   }
 }

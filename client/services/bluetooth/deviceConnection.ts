@@ -1,20 +1,32 @@
+import type { Clock } from "@/services/clock/clock";
+import type { Unsubscribe } from "@/utils/emitter";
+
 import type {
   BluetoothBlocker,
   BluetoothConnection,
   BluetoothTransport,
-} from "@/services/bluetooth/bluetoothTransport";
-import type { Clock } from "@/services/clock/clock";
-import type { Unsubscribe } from "@/utils/emitter";
+} from "./bluetoothTransport";
 
-import { selectProtocol, type MonitorProtocol, type PacketListener } from "./monitorProtocol";
+/** Why a reachable device is of no use. */
+export type DeviceRefusal = "bike" | "unsupportedMachine";
 
-export type CloseReason =
-  BluetoothBlocker | "outOfReach" | "noData" | "bike" | "unsupportedMachine";
+export type CloseReason = BluetoothBlocker | DeviceRefusal | "outOfReach" | "noData";
 
-interface MonitorConnectionOptions extends PacketListener {
+/**
+ * Subscribes to a device's data, and returns the function that stops. It calls `reportPacket`
+ * before it emits a valid packet, with the silence from then on that counts as a lost link.
+ */
+export type StartProtocol = (
+  connection: BluetoothConnection,
+  reportPacket: (silenceTimeoutMs: number) => void,
+) => Unsubscribe | DeviceRefusal;
+
+interface DeviceConnectionOptions {
   transport: BluetoothTransport;
   clock: Clock;
   deviceId: string;
+  startProtocol: StartProtocol;
+  onPacket(): void;
   /** Called once if the connection fails or is lost, and not when the caller closes it. */
   onClose(reason: CloseReason): void;
 }
@@ -24,7 +36,7 @@ const FIRST_PACKET_TIMEOUT_MS = 8_000;
 const SILENCE_CHECK_INTERVAL_MS = 1_000;
 
 /** Runs one connection, from the attempt to its end. Returns the function that closes it. */
-export function openMonitorConnection(options: MonitorConnectionOptions): Unsubscribe {
+export function openDeviceConnection(options: DeviceConnectionOptions): Unsubscribe {
   const { transport, clock, deviceId } = options;
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -54,33 +66,24 @@ export function openMonitorConnection(options: MonitorConnectionOptions): Unsubs
     const connection = await transport.connect(deviceId, signal);
     cancelTimeout();
     if (signal.aborted) connection.disconnect();
-    else startProtocol(connection);
+    else receivePackets(connection);
   }
 
-  function startProtocol(connection: BluetoothConnection): void {
-    cleanups.push(connection.disconnect);
-    cleanups.push(connection.onDisconnect(() => closeWithReason("outOfReach")));
-    const protocol = selectProtocol(connection, clock);
-    if (typeof protocol === "string") closeWithReason(protocol);
-    else receivePackets(protocol);
-  }
-
-  function receivePackets(protocol: MonitorProtocol): void {
+  function receivePackets(connection: BluetoothConnection): void {
     let silenceDeadlineMs = clock.getMonotonicMs() + FIRST_PACKET_TIMEOUT_MS;
-    let spm = 0;
     cleanups.push(
+      connection.disconnect,
+      connection.onDisconnect(() => closeWithReason("outOfReach")),
       clock.scheduleInterval(() => {
         if (clock.getMonotonicMs() >= silenceDeadlineMs) closeWithReason("noData");
       }, SILENCE_CHECK_INTERVAL_MS),
-      protocol.start({
-        onPacket(packet) {
-          spm = packet.spm ?? spm;
-          silenceDeadlineMs = clock.getMonotonicMs() + protocol.getSilenceTimeoutMs(spm);
-          options.onPacket(packet);
-        },
-        onForceCurve: options.onForceCurve,
-      }),
     );
+    const result = options.startProtocol(connection, (silenceTimeoutMs) => {
+      silenceDeadlineMs = clock.getMonotonicMs() + silenceTimeoutMs;
+      options.onPacket();
+    });
+    if (typeof result === "string") closeWithReason(result);
+    else cleanups.push(result);
   }
 
   connect().catch(() => closeWithReason("outOfReach"));

@@ -1,44 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
+import { useDeviceText } from "@/components/pairing/useDeviceText";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useHaptics } from "@/hooks/useHaptics";
-import type { RootScreenProps } from "@/navigation/routes";
+import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
 import { spacing } from "@/theme/metrics";
 
-import { NearbyMonitorList } from "./NearbyMonitorList";
-import { PairedMonitorSection } from "./PairedMonitorSection";
+import { DEVICE_ICONS } from "./deviceIcons";
+import { NearbyDeviceList } from "./NearbyDeviceList";
+import { PairedDeviceSection } from "./PairedDeviceSection";
 import { PairingBadge } from "./PairingBadge";
 import { ScanHelp } from "./ScanHelp";
 import { getSignalLevel, SignalBars } from "./SignalBars";
+import { StrapOffer } from "./StrapOffer";
+import { StrapReading } from "./StrapReading";
 import { usePairingStatus } from "./usePairingStatus";
 
 const COMPACT_SCREEN_HEIGHT = 720;
 const MESSAGE_MAX_WIDTH = 300;
 
-export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">): ReactElement {
-  const { t } = useTranslation("monitor");
+function PairingScreen({ kind }: { kind: DeviceKind }): ReactElement {
+  const t = useDeviceText(kind);
+  const navigation = useNavigation();
   const haptics = useHaptics();
-  const { step, nearbyMonitors, startScan, closePairing } = useAppStore(
-    "monitorPairing",
+  const { step, nearbyDevices, startScan, closePairing } = useAppStore(
+    `${kind}Pairing`,
     (state) => state,
   );
-  const connectedDeviceId = useAppStore("monitor", (state) =>
-    state.linkStatus === "connected" ? state.pairedMonitor?.deviceId : undefined,
+  const connectedDeviceId = useAppStore(kind, (state) =>
+    state.linkStatus === "connected" ? state.pairedDevice?.deviceId : undefined,
   );
   const [isCompact, setIsCompact] = useState(false);
 
-  const monitors = nearbyMonitors.filter(({ deviceId }) => deviceId !== connectedDeviceId);
+  const devices = nearbyDevices.filter(({ deviceId }) => deviceId !== connectedDeviceId);
   const isNothingFound =
-    step.type === "scanning" && step.isOverdue && monitors.length === 0 && !connectedDeviceId;
+    step.type === "scanning" && step.isOverdue && devices.length === 0 && !connectedDeviceId;
   const closeScreen = (): void => navigation.goBack();
-  const status = usePairingStatus(step, isNothingFound, closeScreen);
+  const status = usePairingStatus(kind, step, isNothingFound, closeScreen);
   const { primaryAction, secondaryAction } = status;
   const hasActions = Boolean(primaryAction ?? secondaryAction);
 
@@ -83,21 +88,35 @@ export function PairMonitorScreen({ navigation }: RootScreenProps<"PairMonitor">
             {status.message}
           </AppText>
         </View>
-        {"monitor" in step && (
+        {"device" in step && (
           <RowGroup>
             <ListRow
-              icon="monitor"
-              title={step.monitor.name}
-              trailing={<SignalBars level={getSignalLevel(step.monitor.rssiDbm)} />}
+              icon={DEVICE_ICONS[kind]}
+              title={step.device.name}
+              trailing={<SignalBars level={getSignalLevel(step.device.rssiDbm)} />}
             />
+            {kind === "strap" && step.type === "paired" && <StrapReading />}
           </RowGroup>
         )}
-        {isNothingFound && <ScanHelp />}
-        {(step.type === "scanning" || step.type === "blocked") && <PairedMonitorSection />}
-        {monitors.length > 0 && <NearbyMonitorList monitors={monitors} />}
+        {isNothingFound && <ScanHelp kind={kind} />}
+        {(step.type === "scanning" || step.type === "blocked") && (
+          <PairedDeviceSection kind={kind} />
+        )}
+        {devices.length > 0 && <NearbyDeviceList kind={kind} devices={devices} />}
+        {kind === "monitor" && (step.type === "scanning" || step.type === "paired") && (
+          <StrapOffer />
+        )}
       </Screen>
     </View>
   );
+}
+
+export function PairMonitorScreen(): ReactElement {
+  return <PairingScreen kind="monitor" />;
+}
+
+export function PairStrapScreen(): ReactElement {
+  return <PairingScreen kind="strap" />;
 }
 
 const styles = StyleSheet.create({

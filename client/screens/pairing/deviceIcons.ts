@@ -1,0 +1,1 @@
+export const DEVICE_ICONS = { monitor: "monitor", strap: "heart" } as const;

@@ -1,0 +1,39 @@
+import { expect, test } from "./support/fixtures";
+import { openPairedApp, skiFor, startSession } from "./support/sessionActions";
+import { getForceCurve, openTechniquePage } from "./support/techniqueActions";
+
+async function swipe(page, startX, endX) {
+  await page.mouse.move(startX, 300);
+  await page.mouse.down();
+  await page.mouse.move(endX, 300, { steps: 8 });
+  await page.mouse.up();
+}
+
+test.beforeEach(async ({ app }) => {
+  await openPairedApp(app);
+  await startSession(app);
+  await skiFor(app, 30);
+});
+
+test("a swipe shows the force curve, and a swipe back unmounts it", async ({ page }) => {
+  await swipe(page, 340, 40);
+  await expect(getForceCurve(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("live-hero")).toHaveCount(0);
+
+  await swipe(page, 40, 340);
+  await expect(page.getByTestId("live-hero")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("technique-pace")).toHaveCount(0);
+});
+
+test("the technique page shows drive length and meters per stroke", async ({ app, page }) => {
+  await openTechniquePage(page);
+  await expect(app.getText("1.25")).toBeVisible();
+  await expect(app.getText("6.0")).toBeVisible();
+});
+
+test("Home counts a minimised session toward today", async ({ app, page }) => {
+  await skiFor(app, 1);
+  await app.getButton("Minimise session").click();
+  await expect(page.getByTestId("today-distance")).toHaveText("120 m");
+  await expect(page.getByRole("img", { name: /^120 of 5,000/ })).toBeVisible();
+});
