@@ -5,14 +5,19 @@ import { IntervalTable } from "@/components/session/IntervalTable";
 import { SplitTable } from "@/components/session/SplitTable";
 import { getRaceResult } from "@/domain/race/result";
 import type { Session } from "@/domain/session/session";
+import { useIsPro } from "@/hooks/useIsPro";
 import { useTimeline } from "@/hooks/useTimeline";
 
+import { ChartsSection } from "./ChartsSection";
 import { InsightsSection } from "./InsightsSection";
+import { LockedCharts } from "./LockedCharts";
 import { MissingTimelineNotice } from "./MissingTimelineNotice";
 import { RepeatWorkoutButton } from "./RepeatWorkoutButton";
+import { SimilarSessionSection } from "./SimilarSessionSection";
 
 /** The sections that need the session's samples, which load after the screen opens. */
 export function TimelineSections({ session }: { session: Session }): ReactElement {
+  const isPro = useIsPro();
   const result = useTimeline(session);
   const timeline = result.status === "loaded" ? result.timeline : null;
   const raceResult = getRaceResult(session, timeline);
@@ -23,9 +28,12 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
         <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
       )}
       {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
+      {timeline && isPro && <ChartsSection session={session} timeline={timeline} />}
+      {result.status !== "loading" && isPro && <SimilarSessionSection session={session} />}
       {timeline && <IntervalTable session={session} timeline={timeline} />}
       {timeline && <RepeatWorkoutButton session={session} timeline={timeline} />}
       {timeline && <SplitTable timeline={timeline} />}
+      {timeline && !isPro && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
     </>
   );
