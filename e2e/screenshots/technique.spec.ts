@@ -23,5 +23,5 @@ test("the technique page and heart rate zones", async ({ app, page, captureScree
   await captureScreen("live-zone");
 
   await stopSession(app, page);
-  await captureScreen("summary-zones", { height: 1_300 });
+  await captureScreen("summary-zones", { height: 1_800 });
 });

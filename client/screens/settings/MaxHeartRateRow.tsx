@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  zone: { flex: 1, alignItems: "center" },
+  zone: { flexGrow: 1, alignItems: "center" },
   bar: {
     alignSelf: "stretch",
     alignItems: "center",

@@ -48,6 +48,7 @@ test.each([
 ])("with the model %s, isCurveMissing is %s", async (model, expected) => {
   const app = await launchPairedPhone();
   app.phone.monitor.setModel(model);
+  await app.phone.clock.advanceTime(2_000);
   await skiSession(app, 15);
   expect(app.technique.getState().isCurveMissing).toBe(expected);
 });
