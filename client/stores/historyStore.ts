@@ -45,6 +45,8 @@ export interface HistoryState {
    * added, and rejects when storage fails.
    */
   addSessions(records: SessionRecord[]): Promise<number>;
+  /** `addSessions` calls inside `task` update `sessions` once, so that screens recompute once. */
+  batchAdditions(task: () => Promise<void>): Promise<void>;
   /** Also removes quarantined values. No follow-up. */
   deleteAllSessions(): Promise<boolean>;
   /** Call it before `load`. */
@@ -90,6 +92,8 @@ export function createHistoryStore(dependencies: {
     }
     return true;
   }
+
+  let isBatching = false;
 
   return createStore<HistoryState>((set, get) => {
     async function runLoad(loadPages: () => Promise<boolean>): Promise<boolean> {
@@ -142,8 +146,17 @@ export function createHistoryStore(dependencies: {
       deleteSession: (session) => runChange(repository.deleteSession(session), "sessionNotDeleted"),
       async addSessions(records) {
         const addedCount = await repository.insertSessions(records, { hasFollowUp: false });
-        set({ sessions: repository.getSessions() });
+        if (!isBatching) set({ sessions: repository.getSessions() });
         return addedCount;
+      },
+      async batchAdditions(task) {
+        isBatching = true;
+        try {
+          await task();
+        } finally {
+          isBatching = false;
+          set({ sessions: repository.getSessions() });
+        }
       },
       deleteAllSessions: () => runChange(repository.deleteAllSessions(), "sessionNotDeleted"),
       addFollowUpListener: dispatcher.addListener,

@@ -10,6 +10,7 @@ export function SharingControls({ phone: { sharing } }: ControlsProps): ReactEle
         {item === undefined && "Nothing shared"}
         {item?.kind === "image" && `Image: ${item.title}`}
         {item?.kind === "text" && `Text: ${item.text}`}
+        {item?.kind === "file" && `File: ${item.name}`}
       </PanelText>
       <PanelSwitch
         label="Sharing fails"

@@ -1,6 +1,9 @@
-import type { Sharing } from "@/services/sharing/sharing";
+import type { SharedFile, Sharing } from "@/services/sharing/sharing";
 
-type SharedItem = { kind: "image"; title: string } | { kind: "text"; text: string };
+type SharedItem =
+  | { kind: "image"; title: string }
+  | { kind: "text"; text: string }
+  | ({ kind: "file" } & SharedFile);
 
 export interface FakeSharing extends Sharing {
   readonly sharedItems: SharedItem[];
@@ -28,5 +31,6 @@ export function createFakeSharing(): FakeSharing {
       await shareItem({ kind: "image", title });
     },
     shareText: (text) => shareItem({ kind: "text", text }),
+    shareFile: (file) => shareItem({ kind: "file", ...file }),
   };
 }

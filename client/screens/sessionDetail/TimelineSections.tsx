@@ -9,6 +9,7 @@ import { useIsPro } from "@/hooks/useIsPro";
 import { useTimeline } from "@/hooks/useTimeline";
 
 import { ChartsSection } from "./ChartsSection";
+import { ExportSection } from "./ExportSection";
 import { InsightsSection } from "./InsightsSection";
 import { LockedCharts } from "./LockedCharts";
 import { MissingTimelineNotice } from "./MissingTimelineNotice";
@@ -35,6 +36,7 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
       {timeline && <SplitTable timeline={timeline} />}
       {timeline && !isPro && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
+      {timeline && <ExportSection session={session} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ import appConfig from "../../../app.json";
 const THEMES = settingsSchema.shape.theme.options;
 
 export function AppSection(): ReactElement {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "data"]);
   const navigation = useNavigation();
   const [{ theme }, updateSettings] = useSettings();
   return (
@@ -24,6 +24,12 @@ export function AppSection(): ReactElement {
         options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
         value={theme}
         onChange={(value) => updateSettings({ theme: value })}
+      />
+      <ListRow
+        icon="database"
+        title={t("data:title")}
+        subtitle={t("data:subtitle")}
+        onPress={() => navigation.navigate("YourData")}
       />
       <ListRow
         icon="shield"

@@ -1,8 +1,15 @@
-import { shareAsync } from "expo-sharing";
+import { shareAsync, type SharingOptions } from "expo-sharing";
 import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import type { Sharing } from "./sharing";
+import type { SharedFile, Sharing } from "./sharing";
+
+const FILE_TYPES: Record<SharedFile["type"], SharingOptions> = {
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  // Neither system knows these two formats.
+  fit: { mimeType: "application/octet-stream", UTI: "public.data" },
+  backup: { mimeType: "application/octet-stream", UTI: "public.data" },
+};
 
 export const nativeSharing: Sharing = {
   async shareImage(viewRef, title) {
@@ -14,4 +21,5 @@ export const nativeSharing: Sharing = {
     // expo-sharing takes files only.
     await Share.share({ message: text });
   },
+  shareFile: ({ uri, name, type }) => shareAsync(uri, { ...FILE_TYPES[type], dialogTitle: name }),
 };

@@ -13,12 +13,14 @@ export interface CheckpointRepository {
   removeRecording(sessionId: string): Promise<void>;
 }
 
-const CHECKPOINT_KEY = "recording:checkpoint";
+export const RECORDING_KEY_PREFIX = "recording:";
+
+const CHECKPOINT_KEY = `${RECORDING_KEY_PREFIX}checkpoint`;
 const CHECKPOINT_FORMAT = { version: 1, schema: checkpointSchema };
 const CHUNK_FORMAT = { version: 1, schema: recordingChunkSchema };
 
 function getChunkKey(sessionId: string, chunkIndex: number): string {
-  return `recording:chunk:${sessionId}:${chunkIndex}`;
+  return `${RECORDING_KEY_PREFIX}chunk:${sessionId}:${chunkIndex}`;
 }
 
 function getChunkKeys(sessionId: string, chunkCount: number): string[] {

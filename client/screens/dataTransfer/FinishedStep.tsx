@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/EmptyState";
+import type { Totals } from "@/domain/history/totals";
+
+import { StepLayout } from "./StepLayout";
+import { TotalsCard } from "./TotalsCard";
+
+export function FinishedStep(props: { task: "import" | "restore"; totals: Totals }): ReactElement {
+  const { task, totals } = props;
+  const { t } = useTranslation("data");
+  const navigation = useNavigation();
+  const hasSessions = totals.sessionCount > 0;
+
+  function openHistory(): void {
+    navigation.navigate("Tabs", { screen: "History" }, { pop: true });
+  }
+
+  return (
+    <StepLayout
+      task={task}
+      action={{ label: t("transfer.openHistory"), onPress: openHistory }}
+      closeLabel="done"
+    >
+      <EmptyState
+        icon="check"
+        title={t(`transfer.finished.${task}`)}
+        message={t(hasSessions ? "transfer.updated" : "transfer.upToDate")}
+      />
+      {hasSessions && <TotalsCard label={t("transfer.added")} totals={totals} />}
+    </StepLayout>
+  );
+}

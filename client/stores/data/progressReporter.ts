@@ -1,0 +1,24 @@
+import type { Clock } from "@/services/clock/clock";
+
+import type { ReportProgress } from "./transfer";
+
+/** Work between two returns to the event loop, which handles touches and monitor packets. */
+const TIME_SLICE_MS = 40;
+
+export function createProgressReporter(options: {
+  clock: Clock;
+  isCancelled(): boolean;
+  onProgress(progress: number): void;
+}): ReportProgress {
+  const { clock, isCancelled, onProgress } = options;
+  let sliceStartMs = clock.getMonotonicMs();
+
+  return async (progress) => {
+    if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
+      onProgress(progress);
+      await new Promise<void>((resolve) => clock.scheduleTimeout(resolve, 0));
+      sliceStartMs = clock.getMonotonicMs();
+    }
+    if (isCancelled()) throw new Error("The task was cancelled");
+  };
+}
