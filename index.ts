@@ -9,6 +9,7 @@ import { createNativeBillingService } from "@/services/billing/nativeBillingServ
 import { createNativeBluetoothTransport } from "@/services/bluetooth/nativeBluetoothTransport";
 import { systemClock } from "@/services/clock/systemClock";
 import { nativeDevicePreferences } from "@/services/device/nativeDevicePreferences";
+import { nativeFiles } from "@/services/files/nativeFiles";
 import { nativeHaptics } from "@/services/haptics/nativeHaptics";
 import { createNativeHealthService } from "@/services/health/nativeHealthService";
 import { createLeaderboardService } from "@/services/leaderboard/leaderboardService";
@@ -52,6 +53,7 @@ const services: Services = {
   watch: createWatchLink(createNativeWatchTransport(systemClock), systemClock),
   billing: createNativeBillingService(systemClock),
   strap: createStrapService({ transport: bluetoothTransport, clock: systemClock }),
+  files: nativeFiles,
 };
 
 void SplashScreen.preventAutoHideAsync();

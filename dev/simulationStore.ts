@@ -4,6 +4,7 @@ import type { Services } from "@/services/services";
 import { createFakePhone, type FakePhone } from "@test/fakePhone";
 
 import { startClockDriver, type ClockDriver } from "./clockDriver";
+import { connectBrowserFiles } from "./connectBrowserFiles";
 import { connectStandIn, persistentTokenStorage } from "./connectStandIn";
 import { followSession } from "./followSession";
 import type { LaunchOptions } from "./launchOptions";
@@ -41,6 +42,7 @@ async function createPhone(options: LaunchOptions): Promise<FakePhone> {
   const phone = createFakePhone({ epochMs: options.epochMs, ...persistence });
   connectStandIn(phone, { isIsolated: hasScenario });
   phone.clock.setUtcOffsetMinutes(-new Date(options.epochMs).getTimezoneOffset());
+  connectBrowserFiles(phone);
   await applyScenarios(phone, options.scenarioNames);
   return phone;
 }

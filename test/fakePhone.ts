@@ -12,6 +12,7 @@ import {
 } from "./fakes/fakeBackgroundService";
 import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
+import { createFakeFiles, type FakeFiles } from "./fakes/fakeFiles";
 import { createFakeHealthService, type FakeHealthService } from "./fakes/fakeHealthService";
 import { createFakeNetwork, type FakeNetwork } from "./fakes/fakeNetwork";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
@@ -55,6 +56,7 @@ export interface FakePhone {
   distantMonitor: SimulatedMonitor;
   speech: FakeSpeechEngine;
   storage: FakeStorage;
+  files: FakeFiles;
   strap: SimulatedStrap;
   billing: FakeBillingService;
   watch: SimulatedWatch;
@@ -95,6 +97,7 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
     links: createFakeLinks(),
     speech: createFakeSpeechEngine(clock),
     storage: options.storage ?? createFakeStorage(),
+    files: createFakeFiles(clock),
     strap: createSimulatedStrap({ clock, bluetooth, athlete }),
     billing: createFakeBillingService(clock),
     watch: createSimulatedWatch(clock, athlete),
@@ -128,6 +131,7 @@ function createServices(phone: FakePhone, { clock, bindService }: FakeProcess): 
     monitor: createMonitorService({ transport: bindService(phone.bluetooth), clock }),
     random,
     storage: bindService(phone.storage),
+    files: bindService(phone.files),
     strap: createStrapService({ transport: bindService(phone.bluetooth), clock }),
     billing: bindService(phone.billing),
     watch: createWatchLink(bindService(phone.watch.transport), clock),

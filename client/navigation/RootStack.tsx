@@ -6,6 +6,7 @@ import { ChallengeScreen } from "@/screens/challenge/ChallengeScreen";
 import { ChallengesScreen } from "@/screens/challenges/ChallengesScreen";
 import { CompareScreen } from "@/screens/compare/CompareScreen";
 import { SessionPickerScreen } from "@/screens/compare/SessionPickerScreen";
+import { DataTransferScreen } from "@/screens/dataTransfer/DataTransferScreen";
 import { EditSessionScreen } from "@/screens/editSession/EditSessionScreen";
 import { EditWorkoutScreen } from "@/screens/editWorkout/EditWorkoutScreen";
 import { JoinChallengeScreen } from "@/screens/joinChallenge/JoinChallengeScreen";
@@ -21,6 +22,7 @@ import { SessionDetailScreen } from "@/screens/sessionDetail/SessionDetailScreen
 import { SummaryScreen } from "@/screens/summary/SummaryScreen";
 import { WorkoutScreen } from "@/screens/workout/WorkoutScreen";
 import { WorkoutsScreen } from "@/screens/workouts/WorkoutsScreen";
+import { YourDataScreen } from "@/screens/yourData/YourDataScreen";
 
 import { OnboardingStack } from "./OnboardingStack";
 import type { RootStackParamList } from "./routes";
@@ -45,6 +47,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="JoinChallenge" component={JoinChallengeScreen} />
       <Stack.Screen name="Workouts" component={WorkoutsScreen} />
       <Stack.Screen name="Workout" component={WorkoutScreen} />
+      <Stack.Screen name="YourData" component={YourDataScreen} />
+      <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
         <Stack.Screen name="PairStrap" component={PairStrapScreen} />

@@ -35,6 +35,8 @@ export type RootStackParamList = {
   EditSession: { sessionId: string; field: "title" | "note" };
   RaceSetup:
     { distanceM?: RaceDistanceM; source?: SessionSource; friendGhost?: RaceGhost } | undefined;
+  YourData: undefined;
+  DataTransfer: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ import type { BackgroundService } from "./background/backgroundService";
 import type { BillingService } from "./billing/billingService";
 import type { Clock } from "./clock/clock";
 import type { DevicePreferences } from "./device/devicePreferences";
+import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
 import type { HealthService } from "./health/healthService";
 import type { LeaderboardService } from "./leaderboard/leaderboardService";
@@ -36,4 +37,5 @@ export interface Services {
   watch: WatchLink;
   billing: BillingService;
   strap: StrapService;
+  files: Files;
 }

@@ -3,6 +3,7 @@ import { createAppStorage } from "@/services/storage/appStorage";
 
 import { subscribeBackgroundSession } from "./backgroundSession";
 import { createCoachingStore, type CoachingStore } from "./coachingStore";
+import { createDataStore, type DataStore } from "./dataStore";
 import { createEntitlementStore, type EntitlementStore } from "./entitlementStore";
 import { createHealthStore, type HealthStore } from "./healthStore";
 import { createHistoryStore, type HistoryStore } from "./historyStore";
@@ -24,129 +25,109 @@ import { createWorkoutStore, type WorkoutStore } from "./workoutStore";
 
 export interface Stores extends StrapStores {
   coaching: CoachingStore;
+  data: DataStore;
+  entitlement: EntitlementStore;
   health: HealthStore;
   history: HistoryStore;
+  leaderboard: LeaderboardStore;
   monitor: MonitorStore;
   monitorPairing: MonitorPairingStore;
+  paywall: PaywallStore;
+  race: RaceStore;
   recording: RecordingStore;
   settings: SettingsStore;
   storageProblem: StorageProblemStore;
+  technique: TechniqueStore;
   toast: ToastStore;
-  race: RaceStore;
-  leaderboard: LeaderboardStore;
   watch: WatchStore;
   workout: WorkoutStore;
-  entitlement: EntitlementStore;
-  paywall: PaywallStore;
-  technique: TechniqueStore;
 }
 
+/** Creates each store after those that it depends on. */
 export function createStores(services: Services): Stores {
-  const { background, billing, links, network, clock, haptics, lifecycle, random, voice } =
-    services;
-  const storage = createAppStorage(services);
-
-  const toast = createToastStore();
-  const storageProblem = createStorageProblemStore({ storage });
-  const settings = createSettingsStore({ storage, toast });
-  const history = createHistoryStore({ storage, clock, random, toast });
-  const monitor = createMonitorStore({
-    monitor: services.monitor,
+  const {
+    background,
+    billing,
     clock,
+    files,
+    haptics,
     lifecycle,
-    storage,
-    toast,
-  });
+    links,
+    network,
+    random,
+    sharing,
+    voice,
+  } = services;
+  const storage = createAppStorage(services);
+  const toast = createToastStore();
+  const common = { clock, lifecycle, random, storage, toast };
+
+  const storageProblem = createStorageProblemStore(common);
+  const settings = createSettingsStore(common);
+  const history = createHistoryStore(common);
+  const workout = createWorkoutStore(common);
+
+  const monitor = createMonitorStore({ ...common, monitor: services.monitor });
   const monitorPairing = createMonitorPairingStore({
+    ...common,
     monitor: services.monitor,
     monitorStore: monitor,
-    clock,
-    lifecycle,
-    storage,
   });
-  const recording = createRecordingStore({
-    storage,
-    clock,
-    random,
-    lifecycle,
-    toast,
-    settings,
-    history,
-    sources: {
-      watch: createWatchSource({ link: services.watch, clock, toast }),
-      monitor: createMonitorSource({ monitorService: services.monitor, monitor }),
-    },
-  });
-  const coaching = createCoachingStore({ recording, settings, clock, haptics, voice });
-  const health = createHealthStore({
-    health: services.health,
-    storage,
-    clock,
-    lifecycle,
-    toast,
-    history,
-    recording,
-  });
+  const sources = {
+    monitor: createMonitorSource({ monitorService: services.monitor, monitor }),
+    watch: createWatchSource({ ...common, link: services.watch }),
+  };
+  const recording = createRecordingStore({ ...common, settings, history, sources });
+
   subscribeBackgroundSession({ recording, background, lifecycle });
+  const coaching = createCoachingStore({ recording, settings, clock, haptics, voice });
   const race = createRaceStore({ recording, history, settings, toast, haptics, voice });
+  const technique = createTechniqueStore({ monitor: services.monitor, recording });
+  const strapStores = createStrapStores({ ...common, service: services.strap, recording });
+  const watch = createWatchStore({
+    ...common,
+    link: services.watch,
+    history,
+    monitor,
+    recording,
+    settings,
+  });
+
+  const health = createHealthStore({ ...common, health: services.health, history, recording });
   const leaderboard = createLeaderboardStore({
+    ...common,
     leaderboard: services.leaderboard,
     network,
-    storage,
-    clock,
-    random,
-    lifecycle,
-    toast,
     history,
   });
-  const watch = createWatchStore({
-    link: services.watch,
-    storage,
-    clock,
-    lifecycle,
-    history,
-    monitor,
-    recording,
-    settings,
-    toast,
-  });
-  const workout = createWorkoutStore({ storage, random, toast });
-  const entitlement = createEntitlementStore({ billing, network, storage, clock, lifecycle });
-  const paywall = createPaywallStore({ billing, network, links, clock, entitlement, toast });
-  const technique = createTechniqueStore({ monitor: services.monitor, recording });
+  const entitlement = createEntitlementStore({ ...common, billing, network });
+  const paywall = createPaywallStore({ ...common, billing, network, links, entitlement });
 
-  const strapStores = createStrapStores({
-    service: services.strap,
-    clock,
-    lifecycle,
-    storage,
-    toast,
-    recording,
-  });
-
-  return {
+  const stores = {
     ...strapStores,
-    technique,
-    paywall,
-    entitlement,
-    workout,
-    watch,
-    leaderboard,
-    race,
     coaching,
+    entitlement,
     health,
     history,
-    recording,
+    leaderboard,
     monitor,
     monitorPairing,
+    paywall,
+    race,
+    recording,
     settings,
     storageProblem,
+    technique,
     toast,
+    watch,
+    workout,
   };
+  return { ...stores, data: createDataStore({ ...common, ...stores, files, sharing }) };
 }
 
-/** Reads the stored state that the first screen needs. Reads in one tick share a storage call. */
+/** Reads the stored state that the first screen needs, then starts the work that can follow it. */
 export async function loadStores(stores: Stores): Promise<void> {
+  // Reads that start in one tick share a storage call.
   await Promise.all([
     stores.strap.getState().load(),
     stores.entitlement.getState().load(),
@@ -159,6 +140,7 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.monitor.getState().load(),
   ]);
   await stores.watch.getState().connect();
+  void stores.data.getState().load();
   void stores.health.getState().synchronize();
   void stores.leaderboard.getState().synchronize();
 }

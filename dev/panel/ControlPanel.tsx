@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { AthleteControls } from "./AthleteControls";
 import { BillingControls } from "./BillingControls";
+import { FileControls } from "./FileControls";
 import { HealthControls } from "./HealthControls";
 import { LeaderboardControls } from "./LeaderboardControls";
 import { MonitorControls } from "./MonitorControls";
@@ -36,6 +37,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
       <BillingControls phone={phone} />
       <LeaderboardControls phone={phone} />
       <StrapControls phone={phone} />
+      <FileControls phone={phone} />
       <StorageControls phone={phone} />
       <VoiceControls phone={phone} />
       <ScenarioControls simulation={simulation} />
