@@ -10,19 +10,22 @@ import { formatInteger } from "@/format/numbers";
 import { formatMeters, getMetersQuantity } from "@/format/quantities";
 import { joinDetails } from "@/format/sessions";
 import { spacing } from "@/theme/metrics";
+import type { ColorToken } from "@/theme/palettes";
 
 const COLUMNS = ["number", "time", "distance", "pace", "spm", "hr"] as const;
 type Column = (typeof COLUMNS)[number];
 
 // Relative widths, which hold "100", "3:59:59", "≈42,195" and "2:05.0" on a small phone.
 const COLUMN_FLEX: Record<Column, number> = {
-  number: 3.2,
-  time: 7.6,
-  distance: 7.6,
-  pace: 7.2,
-  spm: 3.8,
-  hr: 4.2,
+  number: 28,
+  time: 64,
+  distance: 64,
+  pace: 67,
+  spm: 35,
+  hr: 38,
 };
+
+const COLUMN_COLORS: Partial<Record<Column, ColorToken>> = { spm: "strokeRate", hr: "heartRate" };
 
 function getColumns(hasHeartRate: boolean): Column[] {
   return COLUMNS.filter((column) => hasHeartRate || column !== "hr");
@@ -81,7 +84,7 @@ export function IntervalRow(props: IntervalRowProps): ReactElement {
           <AppText
             key={column}
             variant="numberTiny"
-            color={isHighlighted ? "accentText" : "textPrimary"}
+            color={COLUMN_COLORS[column] ?? (isHighlighted ? "accentText" : "textPrimary")}
             numberOfLines={1}
             style={getCellStyle(column)}
           >
@@ -99,6 +102,6 @@ export function IntervalRow(props: IntervalRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  cells: { flexDirection: "row", gap: 0 },
+  row: { rowGap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  cells: { flexDirection: "row" },
 });

@@ -78,7 +78,7 @@ export function IntervalTable({ session, timeline }: RecordedSession): ReactElem
   ));
   const totalRow = (
     <IntervalRow
-      heading={{ text: t("table.total"), label: t("table.totalLabel") }}
+      heading={{ text: "", label: t("table.totalLabel") }}
       values={{
         seconds: session.workSeconds,
         distanceM: session.workDistanceM,

@@ -7,6 +7,7 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { Divider } from "@/components/Divider";
 import { FieldFrame, FieldInput } from "@/components/FieldFrame";
 
 import type { DurationText } from "./workoutForm";
@@ -17,8 +18,6 @@ interface DurationFieldProps<Values extends FieldValues, Output> {
   label: string;
   hint?: string;
 }
-
-const PARTS = ["minutes", "seconds"] as const;
 
 /** Minutes and seconds as two inputs, since a phone's number pad has no colon. */
 export function DurationField<Values extends FieldValues, Output>(
@@ -33,28 +32,32 @@ export function DurationField<Values extends FieldValues, Output>(
   } = useController({ control, name });
   const duration: DurationText = value;
 
+  function renderInput(part: keyof DurationText): ReactElement {
+    return (
+      <FieldInput
+        ref={part === "minutes" ? ref : undefined}
+        value={duration[part]}
+        onChangeText={(text) => onChange({ ...duration, [part]: text })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur();
+        }}
+        aria-label={t(`duration.${part}Label`, { label })}
+        unit={t(`duration.${part}Unit`)}
+        placeholder="0"
+        inputMode="numeric"
+        variant="numberMedium"
+        selectTextOnFocus
+      />
+    );
+  }
+
   return (
     <FieldFrame label={label} hint={hint} errorMessage={error?.message} isFocused={isFocused}>
-      {PARTS.map((part) => (
-        <FieldInput
-          key={part}
-          ref={part === "minutes" ? ref : undefined}
-          value={duration[part]}
-          onChangeText={(text) => onChange({ ...duration, [part]: text })}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur();
-          }}
-          aria-label={t(`duration.${part}Label`, { label })}
-          unit={t(`duration.${part}Unit`)}
-          placeholder="0"
-          inputMode="numeric"
-          variant="numberMedium"
-          textAlign="right"
-          selectTextOnFocus
-        />
-      ))}
+      {renderInput("minutes")}
+      <Divider variant="vertical" />
+      {renderInput("seconds")}
     </FieldFrame>
   );
 }

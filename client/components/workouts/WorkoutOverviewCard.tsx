@@ -35,7 +35,9 @@ export function WorkoutOverviewCard({ steps }: { steps: readonly WorkoutStep[] }
   ];
   return (
     <Card highlighted padded={false}>
-      <WorkoutProfile plan={plan} height={PROFILE_HEIGHT} style={styles.profile} />
+      {plan.length > 1 && (
+        <WorkoutProfile plan={plan} height={PROFILE_HEIGHT} style={styles.profile} />
+      )}
       <StatRow stats={stats} />
     </Card>
   );

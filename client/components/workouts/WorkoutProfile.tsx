@@ -22,7 +22,7 @@ const MAX_RADIUS = radii.bar / 2;
 function getBarColor(isWork: boolean, index: number, currentIndex?: number): ColorToken {
   if (index === currentIndex) return "accent";
   const isUpcoming = currentIndex !== undefined && index > currentIndex;
-  return isWork && !isUpcoming ? "textPrimary" : "controlBorder";
+  return isWork && !isUpcoming ? "textMuted" : "controlBorder";
 }
 
 /** One bar for each segment of a plan. It is decorative: the text beside it has the same facts. */

@@ -11,7 +11,7 @@ interface ProfileBar {
 }
 
 const REST_HEIGHT = 0.14;
-const MIN_WORK_HEIGHT = 0.45;
+const MIN_WORK_HEIGHT = 0.35;
 
 /** Ranks work by target pace if the targets differ, else by target rate, else by duration. */
 function createLevelScale(plan: readonly PlannedSegment[]): (segment: PlannedSegment) => number {
@@ -25,7 +25,8 @@ function createLevelScale(plan: readonly PlannedSegment[]): (segment: PlannedSeg
     const [min, max] = [Math.min(...values), Math.max(...values)];
     if (max > min) return (segment) => (measure(segment) - min) / (max - min);
   }
-  return () => 1;
+  // A single piece is drawn low, as a line of steady work.
+  return () => (plan.length > 1 ? 1 : 0);
 }
 
 /** A bar's width is its segment's share of the estimated time. */

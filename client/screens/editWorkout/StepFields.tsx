@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   pair: { gap: spacing.md },
   row: { flexDirection: "row" },
-  wide: { flex: 3 },
+  wide: { flex: 3.4 },
   narrow: { flex: 2 },
   target: { gap: spacing.sm },
 });

@@ -19,6 +19,8 @@ interface FillingNumberProps extends Omit<ValueWithUnitProps, "value" | "variant
 const LINE_HEIGHT_EM = 1.1;
 const LETTER_SPACING_EM = -0.03;
 const UNIT_GLYPH_WIDTH_EM = 0.6;
+/** Glyph widths are rounded to pixels, so a value that fits exactly would be cut off. */
+const ROUNDING_MARGIN = 6;
 
 /** A live value in the largest font that fits the space left in a column. */
 export function FillingNumber({
@@ -34,7 +36,8 @@ export function FillingNumber({
   const unitWidth = unit ? (unit.length + 1) * UNIT_GLYPH_WIDTH_EM * unitFontSize : 0;
 
   function getFontSize({ width, height }: LayoutRectangle): number {
-    const glyphWidth = Math.min(width / reservedLength, (width - unitWidth) / value.length);
+    const valueWidth = width - Math.max(unitWidth, ROUNDING_MARGIN);
+    const glyphWidth = Math.min(width / reservedLength, valueWidth / value.length);
     const widthLimit = glyphWidth / (NUMBER_GLYPH_WIDTH_EM + LETTER_SPACING_EM);
     return Math.floor(Math.min(widthLimit, height / LINE_HEIGHT_EM));
   }

@@ -60,8 +60,8 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       <SessionTotals session={session} />
       <DistanceCorrectionCard session={session} />
       {canSave && <NewRecordsCard session={session} />}
-      {canSave && <HealthBanner offersConnection />}
       <IntervalTable session={session} timeline={timeline} />
+      {canSave && <HealthBanner offersConnection />}
       <SplitTable timeline={timeline} />
       <TimeInZones timeline={timeline} />
     </Screen>
