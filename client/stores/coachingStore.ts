@@ -7,7 +7,7 @@ import {
   type Coach,
   type TechniqueFeedback,
 } from "@/domain/coaching/coach";
-import { getTargetRateRange } from "@/domain/coaching/techniqueFaults";
+import { getTargetRateRange, type StrokeRateRange } from "@/domain/coaching/techniqueFaults";
 import type { LiveValues } from "@/domain/recording/liveValues";
 import { isInProgress } from "@/domain/session/sessionState";
 import { i18n } from "@/locales/i18n";
@@ -53,12 +53,18 @@ export function createCoachingStore(dependencies: {
     if (coach.feedback !== store.getState().feedback) store.setState({ feedback: coach.feedback });
   }
 
-  function handleStroke({ movingSeconds, distanceM, spm, speedMps, segment }: LiveValues): void {
+  function getRateRange({ segment }: LiveValues): StrokeRateRange {
+    if (segment.plan?.targetSpm) return getTargetRateRange(segment.plan.targetSpm);
+    const { minSpm, maxSpm } = settings.getState().settings;
+    // A racer sprints on purpose, so no rate is too high.
+    return { minSpm, maxSpm: recording.getState().options?.arcadeTarget ? Infinity : maxSpm };
+  }
+
+  function handleStroke(live: LiveValues): void {
+    const { movingSeconds, distanceM, spm, speedMps } = live;
     if (spm === null || speedMps === null) return;
     const reading = { movingSeconds, distanceM, spm, speedMps };
-    const targetSpm = segment.plan?.targetSpm;
-    const range = targetSpm ? getTargetRateRange(targetSpm) : settings.getState().settings;
-    setCoach(applyStroke(coach, reading, range, clock.getMonotonicMs()));
+    setCoach(applyStroke(coach, reading, getRateRange(live), clock.getMonotonicMs()));
   }
 
   recording.subscribe(({ live }, { live: previousLive }) => {
