@@ -8,9 +8,6 @@ export const MAXIMUM_SPEED_MPS = 10;
 /** Packets can arrive this much later than the monitor measured them. */
 export const MAXIMUM_LATENCY_SECONDS = 2;
 
-/** The most distance that can fall between the last reading of an interval and its end. */
-const MAXIMUM_TAIL_M = 30;
-
 const MAXIMUM_STEP_BACK_M = 10;
 
 /** Some monitors repeat a distance between updates, so a standstill must last this long. */
@@ -27,8 +24,10 @@ export const distanceCounterSchema = z.object({
   goal: z.object({ unit: z.enum(["meters", "seconds"]), amount: z.number() }).nullable(),
   /** The counter's end before the latest reset, against which a late split total is compared. */
   lastReset: z.object({ distanceM: z.number(), atMs: z.number() }).nullable(),
-  /** A split total that has arrived ahead of its reset. `distanceM` includes the rest. */
-  earlyTotal: z.object({ distanceM: z.number(), workSeconds: z.number() }).nullable(),
+  /** A total that has arrived ahead of its reset. `distanceM` includes the rest. */
+  earlyTotal: z
+    .object({ distanceM: z.number(), workSeconds: z.number(), atMs: z.number() })
+    .nullable(),
 });
 
 /** The latest reading of the monitor's distance counter. */
@@ -41,8 +40,6 @@ export interface CounterChange {
   isReset: boolean;
   /** After a reset, only the distance since the reset. */
   distanceM: number;
-  /** At a reset, the distance from the previous reading to the interval's end. */
-  tailM: number;
   /** By the monitor's clock, or null when that clock is absent, stood still or jumped. */
   monitorSeconds: number | null;
   wallSeconds: number;
@@ -57,23 +54,6 @@ function isCounterReset(
   if (decreaseM <= 0) return false;
   const hasClockRestarted = (elapsedSeconds ?? Infinity) < (previous.elapsedSeconds ?? 0) / 2;
   return hasClockRestarted || decreaseM > Math.min(MAXIMUM_STEP_BACK_M, distanceM);
-}
-
-/** Whether one work interval ran straight into the next, so that it reached its goal unobserved. */
-export function isBackToBack(previous: DistanceCounter, current: DistanceCounter): boolean {
-  return previous.isIntervalWorkout && previous.phase === "work" && current.phase === "work";
-}
-
-/** How far `totalM` lies beyond the last reading, or 0 if that is negative or implausible. */
-export function getMissedDistanceM(totalM: number, lastReadingM: number): number {
-  const missedM = totalM - lastReadingM;
-  return missedM > 0 && missedM <= MAXIMUM_TAIL_M ? missedM : 0;
-}
-
-function getTailM(previous: DistanceCounter, current: DistanceCounter): number {
-  const { goal, earlyTotal } = previous;
-  const goalM = goal?.unit === "meters" && isBackToBack(previous, current) ? goal.amount : 0;
-  return getMissedDistanceM(earlyTotal?.distanceM ?? goalM, previous.distanceM);
 }
 
 export function createDistanceCounter(
@@ -108,7 +88,6 @@ export function compareCounters(
   // An impossible jump, such as a stale value, only moves the baseline.
   const maximumSeconds = wallMs / 1000 + MAXIMUM_LATENCY_SECONDS;
   const distanceM = increaseM <= MAXIMUM_SPEED_MPS * maximumSeconds ? increaseM : 0;
-  const tailM = isReset ? getTailM(previous, reading) : 0;
   const startSeconds = isReset ? 0 : previous.elapsedSeconds;
   const monitorSeconds = (reading.elapsedSeconds ?? NaN) - (startSeconds ?? NaN);
   return {
@@ -117,14 +96,11 @@ export function compareCounters(
       ...reading,
       distanceM: isReset ? reading.distanceM : Math.max(previous.distanceM, reading.distanceM),
       isRising: distanceM > 0,
-      lastReset: isReset
-        ? { distanceM: previous.distanceM + tailM, atMs: reading.readAtMs }
-        : previous.lastReset,
+      lastReset: previous.lastReset,
       earlyTotal: isReset ? null : previous.earlyTotal,
     },
     isReset,
     distanceM,
-    tailM,
     monitorSeconds: monitorSeconds > 0 && monitorSeconds <= maximumSeconds ? monitorSeconds : null,
     wallSeconds: wallMs / 1000,
   };

@@ -1,5 +1,6 @@
 import { MAXIMUM_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
 
+import { getTail, isMovingAtReset } from "./counterTail";
 import {
   compareCounters,
   type CounterChange,
@@ -7,7 +8,7 @@ import {
   MAXIMUM_LATENCY_SECONDS,
 } from "./distanceCounter";
 import { applyStrokeTimeout, autoPause, passIdleTime } from "./idleTime";
-import { addMonitorStep, getTailStep } from "./monitorIntervals";
+import { addMonitorStep } from "./monitorIntervals";
 import { addMotion, noteActivity, openPause, settlePendingStep } from "./pauses";
 import { appendEntry, type Recording } from "./recording";
 import { noteSpeed } from "./strokeValues";
@@ -34,14 +35,19 @@ function markMotionEdge(recording: Recording): Recording {
     : appendEntry(recording, "motionEdges", recording.position);
 }
 
-/** Completes a PM5's interval at the reset that follows it. */
+/** Completes a PM5's interval or workout at the reset that follows it. */
 function applyTail(recording: Recording, change: CounterChange): Recording {
-  const { previous, isReset, wallSeconds } = change;
-  if (!isReset || !previous.isIntervalWorkout) return recording;
-  if (!previous.isRising || wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
-    return addMotion(recording, { seconds: 0, distanceM: change.tailM });
-  }
-  return addMotion({ ...recording, countedAtMs: recording.nowMs }, getTailStep(change));
+  if (!change.isReset) return recording;
+  const countedAtMs = isMovingAtReset(change) ? recording.nowMs : recording.countedAtMs;
+  return addMotion({ ...recording, countedAtMs }, getTail(recording, change));
+}
+
+/** The new reading, with the end of the old counter if it has just reset. */
+function getNextCounter(recording: Recording, change: CounterChange): DistanceCounter {
+  const { previous, current, isReset } = change;
+  if (!isReset) return current;
+  const distanceM = previous.distanceM + getTail(recording, change).distanceM;
+  return { ...current, lastReset: { distanceM, atMs: current.readAtMs } };
 }
 
 function applyStandstill(recording: Recording, change: CounterChange): Recording {
@@ -124,7 +130,7 @@ export function applyDistanceReading(recording: Recording, reading: DistanceCoun
   let next = applyChange(recording, change);
   next = {
     ...next,
-    distanceCounter: change.current,
+    distanceCounter: getNextCounter(recording, change),
     readingPosition: next.position,
     countedAtMs: change.current.isRising ? next.nowMs : next.countedAtMs,
     isLinkLost: false,

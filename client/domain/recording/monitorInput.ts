@@ -2,7 +2,7 @@ import { createDistanceCounter } from "./distanceCounter";
 import { addHeartRate } from "./heartRate";
 import { applyDistanceReading } from "./monitorDistance";
 import type { MonitorSample } from "./monitorSample";
-import { applyMonitorTotal } from "./monitorTotals";
+import { applyEarlyTotal, applyMonitorTotal } from "./monitorTotals";
 import { noteActivity } from "./pauses";
 import type { Recording } from "./recording";
 import { hasStrokeCount, readStrokes } from "./strokeCounter";
@@ -50,6 +50,9 @@ export function applyMonitorSample(recording: Recording, sample: MonitorSample):
     next = applyDistanceReading(next, createDistanceCounter(sample, sample.distanceM, nowMs));
   }
   if (next.state === "finished") return next;
-  next = applyStrokes(applyMonitorTotal(next, sample), sample);
+  next = applyMonitorTotal(next, sample);
+  // The counters of an ended workout stand still until the athlete presses Menu.
+  if (next.distanceCounter?.phase === "ended") next = applyEarlyTotal(next);
+  next = applyStrokes(next, sample);
   return { ...next, strokeValues: mergeStrokeValues(next.strokeValues, sample) };
 }

@@ -1,7 +1,7 @@
 import { clamp } from "@/domain/session/arithmetic";
 import type { SegmentKind } from "@/domain/session/plannedSegment";
 
-import { type CounterChange, isBackToBack, MAXIMUM_LATENCY_SECONDS } from "./distanceCounter";
+import type { CounterChange } from "./distanceCounter";
 import { addMotion, noteActivity, settlePendingStep } from "./pauses";
 import { scaleStep, type Step } from "./progress";
 import type { Recording } from "./recording";
@@ -23,24 +23,13 @@ function startMonitorSegment(
 /** The part of `step` that precedes the goal of the interval in which it began. */
 function getWorkFraction({ previous }: CounterChange, step: Step): number {
   const { goal, distanceM, elapsedSeconds } = previous;
-  if (!goal) return 1;
+  // A goal in calories or watt-minutes cannot be located within the step.
+  if (!goal) return 0.5;
   const [remaining, stepAmount] =
     goal.unit === "meters"
       ? [goal.amount - distanceM, step.distanceM]
       : [goal.amount - (elapsedSeconds ?? 0), step.seconds];
   return stepAmount > 0 ? clamp(remaining / stepAmount, 0, 1) : 0;
-}
-
-/** The motion between the last reading of an interval and the reset that follows it. */
-export function getTailStep(change: CounterChange): Step {
-  const { previous, current, wallSeconds, monitorSeconds, tailM } = change;
-  const { goal, earlyTotal, elapsedSeconds } = previous;
-  const endSeconds = goal?.unit === "seconds" ? goal.amount : (earlyTotal?.workSeconds ?? Infinity);
-  const remainingSeconds = endSeconds - (elapsedSeconds ?? 0);
-  const isExact =
-    isBackToBack(previous, current) && remainingSeconds <= wallSeconds + MAXIMUM_LATENCY_SECONDS;
-  const seconds = isExact ? remainingSeconds : wallSeconds - (monitorSeconds ?? 0);
-  return { seconds: Math.max(0, seconds), distanceM: tailM };
 }
 
 /** Adds `step`, and starts the work or rest segment that the monitor began within it. */

@@ -1,13 +1,10 @@
 import { roundTo } from "@/domain/session/arithmetic";
 
-import { getMissedDistanceM } from "./distanceCounter";
+import { getEarlyTotal, getMissedDistanceM, TOTAL_WINDOW_MS } from "./counterTail";
 import type { MonitorSample } from "./monitorSample";
 import { advance } from "./progress";
 import type { Recording } from "./recording";
 import { addPoints, getSegmentLength } from "./segments";
-
-/** A total that arrives this soon after a counter reset describes what preceded the reset. */
-const LATE_TOTAL_SECONDS = 5;
 
 /** Inserts `tailM` at the start of the open segment, which makes the previous one longer. */
 function extendPreviousSegment(recording: Recording, tailM: number): Recording {
@@ -38,28 +35,43 @@ function extendPreviousSegment(recording: Recording, tailM: number): Recording {
 
 function addLateTail(recording: Recording, tailM: number): Recording {
   const { isMonitorInterval, intervalNumber } = recording.segment;
-  const hasJustStarted = getSegmentLength(recording).seconds <= LATE_TOTAL_SECONDS;
+  const hasJustStarted = getSegmentLength(recording).seconds <= TOTAL_WINDOW_MS / 1000;
   return isMonitorInterval && intervalNumber > 1 && hasJustStarted
     ? extendPreviousSegment(recording, tailM)
     : advance(recording, { seconds: 0, distanceM: tailM });
 }
 
+/** A total describes skiing that the session left out if it arrives before the start or in a pause. */
+function canApplyTotal({ state, isAwaitingFirstStroke }: Recording): boolean {
+  return state !== "paused" && !isAwaitingFirstStroke;
+}
+
+/** Adds the tail from a total whose reset the recording cannot wait for. */
+export function applyEarlyTotal(recording: Recording): Recording {
+  const counter = recording.distanceCounter;
+  const total = counter && getEarlyTotal(counter, recording.nowMs);
+  if (!total || !canApplyTotal(recording)) return recording;
+  const tailM = getMissedDistanceM(total.distanceM, counter.distanceM);
+  const distanceCounter = { ...counter, distanceM: counter.distanceM + tailM, earlyTotal: null };
+  return advance({ ...recording, distanceCounter }, { seconds: 0, distanceM: tailM });
+}
+
 /**
- * Uses the monitor's totals to add the distance between the last reading and a counter reset. An
- * interval's total can arrive on either side of its reset.
+ * Uses the monitor's totals to add the distance between the last reading and a counter reset. A
+ * total can arrive on either side of its reset.
  */
 export function applyMonitorTotal(
   recording: Recording,
   { splitTotal, workoutTotal }: MonitorSample,
 ): Recording {
-  const counter = recording.distanceCounter;
-  if (!counter || recording.state === "paused") return recording;
-  const intervalTotalM = splitTotal && splitTotal.workDistanceM + splitTotal.restDistanceM;
-  const totalM = counter.isIntervalWorkout ? intervalTotalM : workoutTotal?.workDistanceM;
-  if (totalM === undefined) return recording;
+  const { distanceCounter: counter, nowMs } = recording;
+  // The counter spans one interval with its rest, or else the whole workout.
+  const total = counter?.isIntervalWorkout ? splitTotal : workoutTotal;
+  if (!counter || !total || !canApplyTotal(recording)) return recording;
+  const totalM = total.workDistanceM + (splitTotal?.restDistanceM ?? 0);
 
   const { lastReset } = counter;
-  if (lastReset && recording.nowMs - lastReset.atMs <= LATE_TOTAL_SECONDS * 1000) {
+  if (lastReset && nowMs - lastReset.atMs <= TOTAL_WINDOW_MS) {
     const tailM = getMissedDistanceM(totalM, lastReset.distanceM);
     const distanceCounter = {
       ...counter,
@@ -67,7 +79,8 @@ export function applyMonitorTotal(
     };
     return addLateTail({ ...recording, distanceCounter }, tailM);
   }
-  if (!splitTotal) return recording;
-  const earlyTotal = { distanceM: totalM, workSeconds: splitTotal.workSeconds };
+  // The monitor repeats the previous workout's summary after a minute.
+  if (counter.phase === "waiting") return recording;
+  const earlyTotal = { distanceM: totalM, workSeconds: total.workSeconds, atMs: nowMs };
   return { ...recording, distanceCounter: { ...counter, earlyTotal } };
 }

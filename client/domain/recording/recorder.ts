@@ -5,6 +5,7 @@ import { addHeartRate } from "./heartRate";
 import { advanceClock, passTimeWithoutReading } from "./idleTime";
 import { addMeasuredEnergy } from "./measuredEnergy";
 import { applyMonitorSample } from "./monitorInput";
+import { applyEarlyTotal } from "./monitorTotals";
 import { pauseRecording, resumeRecording, settlePendingStep } from "./pauses";
 import { finishRecording } from "./progress";
 import type { Recording } from "./recording";
@@ -21,6 +22,11 @@ function clearCounters(recording: Recording): Recording {
 function hasUnobservedPause({ pauseReason, distanceCounter, nowMs }: Recording): boolean {
   const silenceMs = nowMs - (distanceCounter?.readAtMs ?? nowMs);
   return pauseReason === "manual" && silenceMs > MAXIMUM_LATENCY_SECONDS * 1000;
+}
+
+function stopRecording(recording: Recording): Recording {
+  const settled = settlePendingStep(passTimeWithoutReading(recording, true));
+  return finishRecording(applyEarlyTotal(settled));
 }
 
 function applyInput(recording: Recording, input: RecordingInput): Recording {
@@ -42,7 +48,7 @@ function applyInput(recording: Recording, input: RecordingInput): Recording {
     case "resume":
       return resumeRecording(hasUnobservedPause(recording) ? clearCounters(recording) : recording);
     case "stop":
-      return finishRecording(settlePendingStep(passTimeWithoutReading(recording, true)));
+      return stopRecording(recording);
     case "linkLost":
       return { ...recording, isLinkLost: true };
     case "linkTimeout":

@@ -87,13 +87,42 @@ describe("the distance counter", () => {
     expect(driver.getLive().distanceM).toBe(41.5);
   });
 
+  it("adds the end of a workout from a summary that precedes the reset", () => {
+    const driver = createRecorderDriver();
+    driver.ski(10);
+    driver.sendSample({ workoutTotal: { workSeconds: 10.4, workDistanceM: 41.5 } });
+    driver.resetCounters({ workoutPhase: "waiting" });
+    driver.idle(0.5);
+    expect(driver.stop().session.distanceM).toBe(41.5);
+  });
+
+  it("adds the end of a terminated workout once", () => {
+    const driver = createRecorderDriver();
+    driver.ski(10);
+    driver.monitor.workoutPhase = "ended";
+    driver.idle(0.5);
+    driver.sendSample({ workoutTotal: { workSeconds: 10.4, workDistanceM: 41.5 } });
+    driver.idle(1);
+    driver.resetCounters({ workoutPhase: "waiting" });
+    driver.idle(0.5);
+    expect(driver.stop().session.distanceM).toBe(41.5);
+  });
+
+  it("adds nothing for the previous workout's summary during the next workout", () => {
+    const driver = createRecorderDriver();
+    driver.ski(10);
+    driver.sendSample({ workoutTotal: { workSeconds: 25, workDistanceM: 100 } });
+    driver.ski(10);
+    expect(driver.stop().session.distanceM).toBe(80);
+  });
+
   it("adds nothing for a summary that is sent again", () => {
     const driver = createRecorderDriver();
     driver.ski(10);
     driver.resetCounters({ workoutPhase: "waiting" });
     driver.idle(60);
     driver.sendSample({ workoutTotal: { workSeconds: 5, workDistanceM: 20 } });
-    expect(driver.getLive().distanceM).toBe(40);
+    expect(driver.stop().session.distanceM).toBe(40);
   });
 
   it("takes a new baseline from another monitor", () => {

@@ -49,6 +49,14 @@ describe("intervals programmed on the monitor", () => {
     expect(listSegments(driver.stop().timeline)[0]).toBe("work 81.0 m 20.25 s");
   });
 
+  it("end a calorie interval midway between two readings", () => {
+    const driver = createRecorderDriver({}, { isIntervalWorkout: true });
+    driver.ski(20);
+    driver.monitor.workoutPhase = "rest";
+    driver.move(4);
+    expect(listSegments(driver.stop().timeline)[0]).toBe("work 81.0 m 20.25 s");
+  });
+
   it("count rest meters in the total but not in the work", () => {
     const driver = skiIntoRest();
     driver.ski(10, 2);
@@ -159,6 +167,50 @@ describe("the tail that is missed at a reset", () => {
     driver.resetCounters();
     driver.idle(1);
     expect(driver.stop().session.fastestWindows[500]?.seconds).toBe(124.3);
+  });
+
+  it("is estimated from the speed when a time interval sends no split total", () => {
+    const driver = startIntervals(20.5, "seconds");
+    driver.ski(20);
+    driver.resetCounters();
+    driver.ski(10);
+    expect(listSegments(driver.stop().timeline)[0]).toBe("work 82.0 m 20.50 s");
+  });
+
+  it("is estimated from the speed when a rest sends no split total", () => {
+    const driver = startIntervals(20, "seconds");
+    driver.ski(20);
+    driver.monitor.workoutPhase = "rest";
+    driver.ski(10);
+    driver.resetCounters({ workoutPhase: "work" });
+    driver.passTime(0.5);
+    driver.move(4);
+    expect(driver.getLive().distanceM).toBe(124);
+  });
+
+  it("takes its time from the speed, so that a late packet does not lengthen the interval", () => {
+    const driver = startIntervals(81, "meters");
+    driver.ski(20);
+    driver.resetCounters();
+    driver.passTime(1);
+    driver.ski(10);
+    expect(listSegments(driver.stop().timeline)[0]).toBe("work 81.0 m 20.25 s");
+  });
+
+  it("is added from a split total that follows the end of the workout", () => {
+    const driver = startIntervals(60, "seconds");
+    driver.ski(20);
+    driver.monitor.workoutPhase = "ended";
+    driver.idle(0.5);
+    sendSplitTotal(driver, 82);
+    expect(driver.getLive().distanceM).toBe(82);
+  });
+
+  it("is added from a split total that Stop follows before the reset", () => {
+    const driver = startIntervals(20.4, "seconds");
+    driver.ski(20);
+    sendSplitTotal(driver, 82);
+    expect(driver.stop().session.distanceM).toBe(82);
   });
 
   it("is never negative", () => {
