@@ -8,10 +8,9 @@ import type { RecordedSession } from "@/domain/session/recordedSession";
 import { decodeMonitorPacket } from "@/services/monitor/decoders/decodeMonitorPacket";
 import { buildRecordingOptions } from "@test/builders/recordingOptions";
 
-const TICK_INTERVAL_MS = 1_000;
+import { estimateIntervalsMs } from "./packetIntervals";
 
-/** The PM5's default. It spaces the status packets of a capture that has no times. */
-const STATUS_PERIOD_MS = 500;
+const TICK_INTERVAL_MS = 1_000;
 
 /** Ticks after this long in a silence change nothing, since a session ends at 24 hours. */
 const MAXIMUM_SILENCE_MS = 24 * 60 * 60 * 1_000;
@@ -48,22 +47,14 @@ export function parseCapture(text: string): Notification[] {
   return notifications;
 }
 
-/** The time between two status packets, by the monitor's clock where that advanced. */
-function estimateIntervalMs(previous: MonitorSample, current: MonitorSample): number {
-  const isReset = (current.distanceM ?? 0) < (previous.distanceM ?? 0);
-  const seconds = (current.elapsedSeconds ?? 0) - (isReset ? 0 : (previous.elapsedSeconds ?? 0));
-  return seconds > 0 ? seconds * 1_000 : STATUS_PERIOD_MS;
-}
-
 function decodeNotifications(notifications: Notification[]): TimedSample[] {
+  const samples = notifications.map(({ characteristic, hex }) =>
+    decodeMonitorPacket(characteristic, Buffer.from(hex, "hex")),
+  );
+  const intervalsMs = estimateIntervalsMs(samples);
   let atMs = notifications.find(({ timeMs }) => typeof timeMs === "number")?.timeMs ?? 0;
-  let previousStatus: MonitorSample | null = null;
-  return notifications.map(({ timeMs, characteristic, hex }) => {
-    const sample = decodeMonitorPacket(characteristic, Buffer.from(hex, "hex"));
-    const status = sample?.distanceM === undefined ? null : sample;
-    const intervalMs = status && previousStatus ? estimateIntervalMs(previousStatus, status) : 0;
-    atMs = timeMs ?? atMs + intervalMs;
-    previousStatus = status ?? previousStatus;
+  return samples.map((sample, index) => {
+    atMs = notifications[index]?.timeMs ?? atMs + (intervalsMs[index] ?? 0);
     return { atMs, sample };
   });
 }

@@ -36,6 +36,16 @@ describe("replayCapture", () => {
     expect(replayCapture(notifications, true).session.distanceM).toBe(600);
   });
 
+  it("times a standstill by the capture's own status period when it has no times", async () => {
+    const notifications = await captureNotifications({ phasesSeconds: [60, 120, 60] });
+    const everySecond = notifications
+      .filter(({ characteristic }) => characteristic === "0031")
+      .filter((_, index) => index % 2 === 0)
+      .map((line) => ({ ...line, timeMs: null }));
+    const { movingSeconds } = replayCapture(everySecond, false).session;
+    expect(Math.round(movingSeconds / 60)).toBe(4);
+  });
+
   it("gives the same strokes without stroke notifications", async () => {
     const notifications = await captureNotifications({ phasesSeconds: [60, 10] });
     const statusOnly = notifications.filter(({ characteristic }) => characteristic < "0035");
