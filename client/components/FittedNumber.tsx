@@ -28,10 +28,11 @@ export function FittedNumber({
   const unitFontSize = getTypeStyle(getUnitVariant(variant), fontScale).fontSize;
 
   const unitWidth = unit === undefined ? 0 : (unit.length + 1) * UNIT_GLYPH_WIDTH_EM * unitFontSize;
-  const valueWidth = value.length * NUMBER_GLYPH_WIDTH_EM * fontSize;
+  // A renderer can round each glyph's width up to a whole pixel, and the reported layout too.
+  const glyphWidth = Math.floor((availableWidth - 1 - unitWidth) / value.length);
   // A hidden screen reports a width of 0.
-  const scale =
-    availableWidth > unitWidth ? Math.min(1, (availableWidth - unitWidth) / valueWidth) : 1;
+  const maximumFontSize = glyphWidth > 0 ? glyphWidth / NUMBER_GLYPH_WIDTH_EM : Infinity;
+  const fittedFontSize = Math.floor(Math.min(fontSize, maximumFontSize));
 
   return (
     <View
@@ -42,7 +43,10 @@ export function FittedNumber({
         value={value}
         unit={unit}
         variant={variant}
-        style={{ fontSize: Math.floor(fontSize * scale), letterSpacing: letterSpacing * scale }}
+        style={{
+          fontSize: fittedFontSize,
+          letterSpacing: (letterSpacing * fittedFontSize) / fontSize,
+        }}
         {...valueProps}
       />
     </View>

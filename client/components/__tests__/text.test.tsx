@@ -49,6 +49,10 @@ describe("FittedNumber", () => {
     expect(renderNumber("3:59:59", 130)).toHaveStyle({ fontSize: 30, height: 48 });
   });
 
+  it("leaves room for glyphs that are rounded up to whole pixels", () => {
+    expect(renderNumber("0:00", 63)).toHaveStyle({ fontSize: 25 });
+  });
+
   it("ignores the zero width of a hidden screen", () => {
     expect(renderNumber("12:26", 0)).toHaveStyle({ fontSize: 40 });
   });
