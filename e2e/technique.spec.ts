@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { openPairedApp, skiFor, startSession } from "./support/sessionActions";
 import { getForceCurve, openTechniquePage } from "./support/techniqueActions";
+import { openWatchApp } from "./support/watchActions";
 
 async function swipe(page, startX, endX) {
   await page.mouse.move(startX, 300);
@@ -9,13 +10,14 @@ async function swipe(page, startX, endX) {
   await page.mouse.up();
 }
 
-test.beforeEach(async ({ app }) => {
+async function skiWithMonitor(app) {
   await openPairedApp(app);
   await startSession(app);
   await skiFor(app, 30);
-});
+}
 
-test("a swipe shows the force curve, and a swipe back unmounts it", async ({ page }) => {
+test("a swipe shows the force curve, and a swipe back unmounts it", async ({ app, page }) => {
+  await skiWithMonitor(app);
   await swipe(page, 340, 40);
   await expect(getForceCurve(page)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId("live-hero")).toHaveCount(0);
@@ -26,14 +28,24 @@ test("a swipe shows the force curve, and a swipe back unmounts it", async ({ pag
 });
 
 test("the technique page shows drive length and meters per stroke", async ({ app, page }) => {
+  await skiWithMonitor(app);
   await openTechniquePage(page);
   await expect(app.getText("1.25")).toBeVisible();
   await expect(app.getText("6.0")).toBeVisible();
 });
 
 test("Home counts a minimised session toward today", async ({ app, page }) => {
+  await skiWithMonitor(app);
   await skiFor(app, 1);
   await app.getButton("Minimise session").click();
   await expect(page.getByTestId("today-distance")).toHaveText("120 m");
   await expect(page.getByRole("img", { name: /^120 of 5,000/ })).toBeVisible();
+});
+
+test("a watch session has no technique page", async ({ app, page }) => {
+  await openWatchApp(app);
+  await app.getButton("Start").click();
+  await skiFor(app, 10);
+  await expect(page.getByTestId("live-hero")).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Technique page" })).toHaveCount(0);
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { TimeInZones } from "@/components/heartRate/TimeInZones";
 import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { IntervalTable } from "@/components/session/IntervalTable";
 import { SplitTable } from "@/components/session/SplitTable";
@@ -34,6 +35,7 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
       {timeline && <IntervalTable session={session} timeline={timeline} />}
       {timeline && <RepeatWorkoutButton session={session} timeline={timeline} />}
       {timeline && <SplitTable timeline={timeline} />}
+      {timeline && <TimeInZones timeline={timeline} />}
       {timeline && !isPro && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
       {timeline && <ExportSection session={session} />}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime } from "@test/renderApp";
 import { renderLiveSession, stopSession } from "@test/renderSession";
@@ -31,7 +31,7 @@ test("the page repeats pace and stroke rate", async () => {
 
 test("a monitor that sends no curve says so", async () => {
   const phone = await renderLiveSession(0);
-  phone.monitor.setModel("pm5OldFirmware");
+  act(() => phone.monitor.setModel("pm5OldFirmware"));
   await openTechniquePage(phone);
   phone.athlete.startSkiing();
   await advanceTime(phone, 10_000);
