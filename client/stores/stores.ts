@@ -84,7 +84,9 @@ export function createStores(services: Services): Stores {
   const race = createRaceStore({ recording, history, settings, toast, haptics, voice });
   const technique = createTechniqueStore({ monitor: services.monitor, recording });
   const strapStores = createStrapStores({ ...common, service: services.strap, recording });
+  const health = createHealthStore({ ...common, health: services.health, history, recording });
   const watch = createWatchStore({
+    health,
     ...common,
     link: services.watch,
     history,
@@ -93,7 +95,6 @@ export function createStores(services: Services): Stores {
     settings,
   });
 
-  const health = createHealthStore({ ...common, health: services.health, history, recording });
   const leaderboard = createLeaderboardStore({
     ...common,
     leaderboard: services.leaderboard,
