@@ -1,3 +1,5 @@
+import { secondsInMinute } from "date-fns/constants";
+
 import type { Attempt } from "@/domain/analysis/attempts";
 import type { Metric } from "@/domain/analysis/metrics";
 import type { Range } from "@/domain/analysis/series";
@@ -37,7 +39,9 @@ function getSign(difference: number): string {
 /** "−1.6", "±0.0" or "+1:02.5" */
 export function formatSecondsDifference(seconds: number): string {
   const size = Math.abs(seconds);
-  return getSign(seconds) + (size < 60 ? formatTenths(size) : formatPreciseDuration(size));
+  return (
+    getSign(seconds) + (size < secondsInMinute ? formatTenths(size) : formatPreciseDuration(size))
+  );
 }
 
 /** "−1.6" for a pace, otherwise "+12". */
@@ -47,11 +51,15 @@ export function formatMetricDifference(metric: Metric, difference: number | null
   return getSign(difference) + formatInteger(Math.abs(difference));
 }
 
-/** "1.6 s faster", "0.4 s slower" or "Same pace" */
+/** "1.6 s faster", "1:02.5 slower" or "Same pace" */
 export function formatPaceChange(differenceSeconds: number): string {
   if (differenceSeconds === 0) return i18n.t("analysis:change.same");
-  const seconds = formatTenths(Math.abs(differenceSeconds));
-  return i18n.t(`analysis:change.${differenceSeconds < 0 ? "faster" : "slower"}`, { seconds });
+  const size = Math.abs(differenceSeconds);
+  const amount =
+    size < secondsInMinute
+      ? i18n.t("analysis:change.seconds", { seconds: formatTenths(size) })
+      : formatPreciseDuration(size);
+  return i18n.t(`analysis:change.${differenceSeconds < 0 ? "faster" : "slower"}`, { amount });
 }
 
 /** "7:52.4" or "≈8:10.0" */

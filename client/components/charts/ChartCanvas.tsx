@@ -36,7 +36,7 @@ export const ChartCanvas = memo(function ChartCanvas({
 
   return (
     <>
-      <Svg width="100%" height="100%">
+      <Svg aria-hidden width="100%" height="100%">
         <G transform={`translate(${plotLeft} ${plotTop})`}>
           {bands.map(({ min, max }) => (
             <Rect

@@ -28,7 +28,7 @@ export function ChartKey({ symbol, color, dashPattern, label }: ChartKeyProps): 
   const { width, ...pathProps } = SYMBOLS[symbol];
   return (
     <View style={styles.key}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg aria-hidden width={width} height={HEIGHT}>
         <Path stroke={colors[color]} strokeDasharray={dashPattern} {...pathProps} />
       </Svg>
       <AppText variant="captionStrong" color="textMuted">

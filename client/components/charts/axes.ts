@@ -29,6 +29,7 @@ export const SECONDS_STEPS = [
 
 const MAX_VALUE_INTERVALS = 4;
 const MAX_POSITION_INTERVALS = 4.5;
+const MAX_INDEX_TICKS = 3;
 
 function createTicks(values: number[], { formatTick }: AxisFormat): Tick[] {
   return values.map((value) => ({ value, label: formatTick(value) }));
@@ -69,7 +70,7 @@ export function createPositionAxis(max: number, format: AxisFormat): Axis {
 
 /** An axis with an equal slot for each of `count` items, whose x values are their indexes. */
 export function createIndexAxis(count: number, formatTick: (index: number) => string): Axis {
-  const step = Math.ceil(count / MAX_VALUE_INTERVALS);
+  const step = Math.ceil(count / MAX_INDEX_TICKS);
   const indexes = listMultiples(step, 0, Math.ceil(count / step) - 1);
   return { min: -0.5, max: count - 0.5, ticks: createTicks(indexes, { steps: [], formatTick }) };
 }

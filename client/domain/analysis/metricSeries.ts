@@ -23,6 +23,9 @@ const METRIC_COLUMNS: Record<Metric, keyof SampleColumns> = {
 /** The time that the flywheel and the stroke rate need to settle after a start or before a stop. */
 const TRANSIENT_SECONDS = 8;
 
+/** After a rest, the readings show its last stroke until the first new one ends. */
+const STALE_SECONDS = 2;
+
 /** Of the settled samples, this fraction with the lowest effort cannot stretch the axis. */
 const OUTLIER_FRACTION = 0.02;
 
@@ -63,7 +66,7 @@ function readValues({ samples, segments, gaps }: Timeline, metric: Metric): Floa
 
   const omittedSpans: Gap[] = [...segments.filter(({ kind }) => kind === "rest"), ...gaps];
   for (const { start, end } of omittedSpans) {
-    values.fill(NaN, Math.floor(start.seconds) + 1, Math.floor(end.seconds) + 1);
+    values.fill(NaN, Math.floor(start.seconds) + 1, Math.floor(end.seconds) + STALE_SECONDS + 1);
   }
   return values;
 }

@@ -10,7 +10,6 @@ import { getValueAt } from "@/domain/analysis/series";
 import { formatMetric, getMetricQuantity } from "@/format/analysis";
 import { formatDuration } from "@/format/durations";
 import { formatMeters } from "@/format/quantities";
-import { joinDetails } from "@/format/sessions";
 import { spacing } from "@/theme/metrics";
 
 import { createOverlay, type OverlayOptions } from "./overlayModel";
@@ -45,9 +44,12 @@ export function OverlayChart({ items, timelines, metric, axis }: OverlayOptions)
 
   return (
     <>
-      <AppText variant="small" color="textMuted">
-        {joinDetails(caption, getMetricQuantity(metric, null).unit)}
-      </AppText>
+      <View style={styles.caption}>
+        <AppText variant="smallStrong">{caption}</AppText>
+        <AppText variant="small" color="textMuted">
+          {getMetricQuantity(metric, null).unit}
+        </AppText>
+      </View>
       <ChartLegend>
         {lines.map(({ session, series, letter, color, dashPattern }) => (
           <View key={letter} accessible style={styles.entry}>
@@ -72,6 +74,7 @@ export function OverlayChart({ items, timelines, metric, axis }: OverlayOptions)
 }
 
 const styles = StyleSheet.create({
+  caption: { flexDirection: "row", justifyContent: "space-between" },
   entry: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   value: { minWidth: VALUE_WIDTH },
 });

@@ -27,7 +27,7 @@ const PLOT_HEIGHT = 84;
 
 /** Pace above distance. The headers show the whole period, or the week under the cursor. */
 export function TrendCharts({ weeks, sessions }: TrendChartsProps): ReactElement {
-  const { t } = useTranslation(["analysis", "common"]);
+  const { t } = useTranslation("analysis");
   const { getTotalQuantity } = useFormatters();
   const units = useAppStore("settings", (state) => state.settings.units);
   const today = useToday();
@@ -37,7 +37,6 @@ export function TrendCharts({ weeks, sessions }: TrendChartsProps): ReactElement
 
   const week = weekIndex === null ? undefined : weeks[weekIndex];
   const weekCaption = week && t("trend.week", { date: formatDay(week.startDay, "dayMonth") });
-  const unit = t(units === "metric" ? "common:units.km" : "common:units.mi");
   const cursor: ChartCursor = {
     x: week ? weekIndex : null,
     onChange: (x) => setWeekIndex(x === null ? null : clamp(Math.round(x), 0, weeks.length - 1)),
@@ -57,7 +56,7 @@ export function TrendCharts({ weeks, sessions }: TrendChartsProps): ReactElement
       <Chart model={models.pace} plotHeight={PLOT_HEIGHT} cursor={cursor} />
       <ChartHeader
         title={t("trend.distance")}
-        caption={t("trend.distanceUnit", { unit })}
+        caption={weekCaption ?? t("trend.total")}
         quantity={getTotalQuantity(week ?? sumSessions(sessions))}
       />
       <Chart model={models.distance} plotHeight={PLOT_HEIGHT} cursor={cursor} />

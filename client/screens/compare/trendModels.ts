@@ -1,6 +1,6 @@
 import { createIndexAxis, createValueAxis } from "@/components/charts/axes";
 import type { ChartModel } from "@/components/charts/chartModel";
-import { createFasterUpAxis, INTEGER_FORMAT } from "@/components/charts/metricAxes";
+import { createFasterUpAxis, createUnitFormat } from "@/components/charts/metricAxes";
 import { getRange } from "@/domain/analysis/series";
 import type { TrendWeek } from "@/domain/analysis/weeklyTrend";
 import { DAYS_PER_WEEK, type CalendarDay } from "@/domain/history/calendarDay";
@@ -59,7 +59,7 @@ export function createTrendModels(
       xAxis,
       yAxis: createValueAxis(
         { min: 0, max: Math.max(...distances) },
-        INTEGER_FORMAT,
+        createUnitFormat(units === "metric" ? "km" : "mi"),
         MIN_DISTANCE_SPAN,
       ),
       layers: [{ series: { x, y: distances }, shape: "bars", color: "textPrimary", currentIndex }],

@@ -10,9 +10,9 @@ import { createExampleChart } from "@/components/pro/exampleChart";
 import { spacing } from "@/theme/metrics";
 
 const FEATURES = ["charts", "compare", "progress"] as const;
-const PLOT_HEIGHT = 76;
+const PLOT_HEIGHT = 96;
 
-export function FeatureOverview(): ReactElement {
+export function FeatureOverview({ hasChart }: { hasChart: boolean }): ReactElement {
   const { t } = useTranslation("pro");
   const model = useMemo(() => createExampleChart(t("example")), [t]);
   return (
@@ -20,9 +20,11 @@ export function FeatureOverview(): ReactElement {
       <AppText color="textMuted" align="center">
         {t("tagline")}
       </AppText>
-      <Card highlighted style={styles.card}>
-        <Chart model={model} plotHeight={PLOT_HEIGHT} />
-      </Card>
+      {hasChart && (
+        <Card highlighted style={styles.card}>
+          <Chart model={model} plotHeight={PLOT_HEIGHT} />
+        </Card>
+      )}
       <View style={styles.features}>
         {FEATURES.map((feature) => (
           <View key={feature} style={styles.feature}>

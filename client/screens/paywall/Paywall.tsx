@@ -11,6 +11,7 @@ import type { NoticeTone } from "@/components/noticeTones";
 import { Screen } from "@/components/Screen";
 import type { Plan } from "@/domain/entitlement/plans";
 import { useAppStore } from "@/hooks/useAppStore";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { PaywallNotice } from "@/stores/paywallStore";
 import { spacing } from "@/theme/metrics";
 
@@ -27,12 +28,17 @@ const NOTICE_TONES: Record<PaywallNotice, NoticeTone> = {
   restoreFailed: "error",
 };
 
+/** At the default text size. On a shorter screen the chart would push the prices out of view. */
+const MIN_HEIGHT_WITH_CHART = 780;
+
 export function Paywall(): ReactElement {
   const { t } = useTranslation(["pro", "common"]);
   const navigation = useNavigation();
   const paywall = useAppStore("paywall", (state) => state);
   const { status, products, runningOperation, notice, loadProducts, resetPaywall } = paywall;
   const [selectedPlan, setSelectedPlan] = useState<Plan>("yearly");
+  const [height, setHeight] = useState(Infinity);
+  const hasRoomForChart = height / useFontScale() >= MIN_HEIGHT_WITH_CHART;
   const selectedProduct = products.find(({ plan }) => plan === selectedPlan) ?? products[0];
   const hasProblem = status === "offline" || status === "unavailable";
 
@@ -73,58 +79,61 @@ export function Paywall(): ReactElement {
   );
 
   return (
-    <Screen
-      headerCenter={
-        <AppText role="heading" variant="title">
-          {t("name")}
-        </AppText>
-      }
-      onClose={navigation.goBack}
-      footer={footer}
-      contentStyle={styles.content}
-      testID="paywall"
-    >
-      <FeatureOverview />
-      {!hasProblem && !selectedProduct && <LoadingState label={t("loading")} />}
-      {hasProblem && (
-        <Banner
-          tone="warning"
-          icon={status === "offline" ? "wifi-off" : undefined}
-          title={t(`${status}.title`)}
-          message={t(`${status}.message`)}
-          action={
-            status === "offline"
-              ? undefined
-              : { label: t("common:actions.retry"), onPress: () => void loadProducts() }
-          }
-        />
-      )}
-      {selectedProduct && (
-        <View role="radiogroup" aria-label={t("plans.label")} style={styles.plans}>
-          {products.map((product) => (
-            <PlanOption
-              key={product.id}
-              product={product}
-              products={products}
-              isSelected={product === selectedProduct}
-              onSelect={() => setSelectedPlan(product.plan)}
-            />
-          ))}
-        </View>
-      )}
-      <View>
-        {selectedProduct && (
-          <AppText variant="caption" color="textMuted" align="center">
-            {t(`renewal.${selectedProduct.plan}`, { price: selectedProduct.displayPrice })}
+    <View onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)} style={styles.fill}>
+      <Screen
+        headerCenter={
+          <AppText role="heading" variant="title">
+            {t("name")}
           </AppText>
+        }
+        onClose={navigation.goBack}
+        footer={footer}
+        contentStyle={styles.content}
+        testID="paywall"
+      >
+        <FeatureOverview hasChart={hasRoomForChart && notice === null} />
+        {!hasProblem && !selectedProduct && <LoadingState label={t("loading")} />}
+        {hasProblem && (
+          <Banner
+            tone="warning"
+            icon={status === "offline" ? "wifi-off" : undefined}
+            title={t(`${status}.title`)}
+            message={t(`${status}.message`)}
+            action={
+              status === "offline"
+                ? undefined
+                : { label: t("common:actions.retry"), onPress: () => void loadProducts() }
+            }
+          />
         )}
-        <LegalLinks />
-      </View>
-    </Screen>
+        {selectedProduct && (
+          <View role="radiogroup" aria-label={t("plans.label")} style={styles.plans}>
+            {products.map((product) => (
+              <PlanOption
+                key={product.id}
+                product={product}
+                products={products}
+                isSelected={product === selectedProduct}
+                onSelect={() => setSelectedPlan(product.plan)}
+              />
+            ))}
+          </View>
+        )}
+        <View>
+          {selectedProduct && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {t(`renewal.${selectedProduct.plan}`, { price: selectedProduct.displayPrice })}
+            </AppText>
+          )}
+          <LegalLinks />
+        </View>
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { paddingTop: 0, paddingBottom: 0 },
   plans: { gap: spacing.sm },
 });

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     left: -spacing.xxl - spacing.lg,
     right: -spacing.sm,
     bottom: -spacing.md,
-    opacity: 0.25,
+    opacity: 0.16,
   },
 });

@@ -1,0 +1,28 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressControl } from "@test/historyActions";
+import { renderHistory } from "@test/proActions";
+
+async function openProgress() {
+  const phone = await renderHistory({ isPro: true });
+  await pressControl(phone, "tab", "Records");
+  await pressControl(phone, "button", /^Progress/);
+  return phone;
+}
+
+it("shows the progression of the best", async () => {
+  await openProgress();
+
+  expect(
+    screen.getByRole("img", {
+      name: "2 attempts at 2,000 m. The best went from 8:00.0 to 7:52.0.",
+    }),
+  ).toBeOnTheScreen();
+});
+
+it("keeps watch times apart from monitor times", async () => {
+  const phone = await openProgress();
+  await pressControl(phone, "radio", "Watch");
+
+  expect(screen.getByText("No attempts yet")).toBeOnTheScreen();
+});
