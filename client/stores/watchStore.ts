@@ -5,8 +5,9 @@ import { correctDistance, getCorrectionRange } from "@/domain/watch/distanceCorr
 import {
   addCorrection,
   EMPTY_WATCH_SYNC,
-  findReceipt,
+  isAcknowledged,
   removeMeasurements,
+  setStoppedSession,
   type WatchSync,
   watchSyncSchema,
 } from "@/domain/watch/watchSync";
@@ -21,6 +22,7 @@ import { didResolve } from "@/utils/didResolve";
 import type { PhoneContext } from "@watch/messages";
 import type { DecodeError } from "@watch/wireFormat";
 
+import type { HealthStore } from "./healthStore";
 import type { HistoryStore } from "./historyStore";
 import type { MonitorStore } from "./monitorStore";
 import type { RecordingStore } from "./recordingStore";
@@ -61,13 +63,15 @@ export function createWatchStore(dependencies: {
   storage: AppStorage;
   clock: Clock;
   lifecycle: AppLifecycle;
+  health: HealthStore;
   history: HistoryStore;
   monitor: MonitorStore;
   recording: RecordingStore;
   settings: SettingsStore;
   toast: ToastStore;
 }): WatchStore {
-  const { link, storage, clock, lifecycle, history, recording, settings, toast } = dependencies;
+  const { link, storage, clock, lifecycle, health, history, recording, settings, toast } =
+    dependencies;
   const storedSync = createStoredValue(storage, {
     key: "watch",
     version: 1,
@@ -86,6 +90,8 @@ export function createWatchStore(dependencies: {
     problem: null,
     load: async () => void (await didResolve(readSync())),
     connect() {
+      const stoppedSessionId = get().sync?.stoppedSessionId;
+      if (stoppedSessionId) link.stop(stoppedSessionId);
       link.connect(getContext);
       return importRecordings();
     },
@@ -132,6 +138,7 @@ export function createWatchStore(dependencies: {
       clock,
       sync,
       settings: settings.getState().settings,
+      healthWeightKg: health.getState().weightKg,
       sessions: history.getState().sessions,
       reviewSession: isMirror ? undefined : finished?.session,
     });
@@ -144,34 +151,36 @@ export function createWatchStore(dependencies: {
       ? finished.timeline
       : await history.getState().loadTimeline(session);
     if (!timeline) return false;
-    const isEnergyEstimated = findReceipt(await readSync(), session.id)?.isEnergyEstimated ?? false;
-    const corrected = correctDistance({ session, timeline }, distanceM, { isEnergyEstimated });
+    const corrected = correctDistance({ session, timeline }, distanceM);
     if (!isInReview) {
       const { replaceSession } = history.getState();
       if (!(await replaceSession(corrected.session, corrected.timeline))) return false;
     }
-    await updateSync((sync) => addCorrection(sync, session, distanceM));
+    await updateSync((sync) => addCorrection(sync, corrected.session));
     if (recording.getState().finished?.session.id === session.id) {
       recording.getState().openReview(corrected);
     }
     return true;
   }
 
-  function isAcknowledged(sessionId: string): boolean {
-    return findReceipt(store.getState().sync ?? EMPTY_WATCH_SYNC, sessionId) !== undefined;
-  }
-
-  subscribeWatchSessions({ ...dependencies, isAcknowledged });
+  subscribeWatchSessions({
+    ...dependencies,
+    isAcknowledged: (id) => isAcknowledged(store.getState().sync ?? EMPTY_WATCH_SYNC, id),
+  });
   subscribeMonitorMirror(dependencies);
   link.onConnectionChange((connection) => store.setState(connection));
   link.onDecodeError((problem) => {
     if (!dismissedProblems.has(problem)) store.setState({ problem });
   });
+  link.onStop((id) => void didResolve(updateSync((sync) => setStoppedSession(sync, id))));
   link.onRecordingReceived(importRecordings);
   lifecycle.onForegroundChange((isForeground) => {
     if (isForeground) void importRecordings();
   });
   settings.subscribe(link.sendContext);
+  health.subscribe((state, previousState) => {
+    if (state.weightKg !== previousState.weightKg) link.sendContext();
+  });
   history.subscribe((state, previousState) => {
     if (state.sessions !== previousState.sessions) link.sendContext();
   });

@@ -23,6 +23,14 @@ export interface RaceGhost {
   markSeconds?: number[];
 }
 
+/** How a watch session's values were derived, which a distance correction needs. */
+export interface WatchEstimate {
+  /** The baseline that yields the session's current distance. Null if none was calibrated. */
+  baseline: number | null;
+  /** False when the watch measured `kcal`. */
+  isEnergyEstimated: boolean;
+}
+
 /** The summary of a session: everything that lists, totals and personal bests need. */
 export interface Session {
   id: string;
@@ -60,6 +68,7 @@ export interface Session {
   note: string;
   healthWorkoutId: string | null;
   distanceEstimated: boolean;
+  watchEstimate?: WatchEstimate;
   /** The Concept2 Logbook ID of an imported session, which has no timeline. */
   logbookId: string | null;
 }

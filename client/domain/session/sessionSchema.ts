@@ -46,5 +46,8 @@ export const sessionSchema = z.object({
   note: z.string(),
   healthWorkoutId: z.string().nullable(),
   distanceEstimated: z.boolean(),
+  watchEstimate: z
+    .object({ baseline: z.number().positive().nullable(), isEnergyEstimated: z.boolean() })
+    .optional(),
   logbookId: z.string().nullable(),
 }) satisfies z.ZodType<Session>;

@@ -3,10 +3,22 @@ import { estimateKcal, estimatePowerW } from "@/domain/session/calories";
 import { findFastestWindows } from "@/domain/session/fastestWindow";
 import { MINIMUM_SESSION_DISTANCE_M } from "@/domain/session/minimumLength";
 import type { RecordedSession } from "@/domain/session/recordedSession";
-import type { Session } from "@/domain/session/session";
+import type { Session, WatchEstimate } from "@/domain/session/session";
 import type { Gap, Timeline, TimelinePoint } from "@/domain/session/timeline";
 import type { NumberRange } from "@/domain/settings/settings";
+import type { RecordingDocument } from "@watch/recordingDocument";
 import { MAX_STROKE_LENGTH_M, MIN_STROKE_LENGTH_M } from "@watch/strokeLength";
+
+const UNCALIBRATED_ESTIMATE: WatchEstimate = { baseline: null, isEnergyEstimated: true };
+
+/** `session` is the replay of `document`. */
+export function getWatchEstimate(document: RecordingDocument, session: Session): WatchEstimate {
+  const { header, calibratedBaseline, events } = document;
+  const isEnergyMeasured = events.some(
+    (event) => event.type === "energy" && roundTo(event.activeKcal, 1) === session.kcal,
+  );
+  return { baseline: header.baseline ?? calibratedBaseline, isEnergyEstimated: !isEnergyMeasured };
+}
 
 /** The whole meters that the session's strokes can have covered, and that can be saved. */
 export function getCorrectionRange({ strokes }: Pick<Session, "strokes">): NumberRange {
@@ -54,15 +66,19 @@ function getWorkKcal({ samples }: Timeline): number {
   );
 }
 
-/** Scales every distance of a watch session so that it totals `distanceM`. Times do not change. */
+/**
+ * Scales every distance of a watch session so that it totals `distanceM`. Times do not change. The
+ * new baseline follows from the session's own, so two sessions with the same error apply it once.
+ */
 export function correctDistance(
   { session, timeline }: RecordedSession,
   distanceM: number,
-  { isEnergyEstimated }: { isEnergyEstimated: boolean },
 ): RecordedSession {
+  const { baseline, isEnergyEstimated } = session.watchEstimate ?? UNCALIBRATED_ESTIMATE;
   // `session.distanceM` is rounded, which could leave a 2,000 m piece a fraction short of its best.
   const exactDistanceM = timeline.segments.at(-1)?.end.distanceM ?? session.distanceM;
-  const scaledTimeline = scaleTimeline(timeline, distanceM / exactDistanceM);
+  const factor = distanceM / exactDistanceM;
+  const scaledTimeline = scaleTimeline(timeline, factor);
   const addedKcal = isEnergyEstimated ? getWorkKcal(scaledTimeline) - getWorkKcal(timeline) : 0;
   return {
     session: {
@@ -71,6 +87,7 @@ export function correctDistance(
       workDistanceM: roundTo((distanceM * session.workDistanceM) / session.distanceM, 3),
       kcal: roundTo(Math.max(0, session.kcal + addedKcal), 1),
       fastestWindows: findFastestWindows(scaledTimeline),
+      watchEstimate: { baseline: baseline && baseline / factor, isEnergyEstimated },
     },
     timeline: scaledTimeline,
   };

@@ -1,3 +1,4 @@
+import type { TimeRange } from "@/domain/health/healthWorkout";
 import { findFirstIndex, getMean } from "@/domain/session/arithmetic";
 import type { RecordedSession } from "@/domain/session/recordedSession";
 import type { Session } from "@/domain/session/session";
@@ -5,18 +6,40 @@ import { getWorkSegments, sliceColumn } from "@/domain/session/timelineLookup";
 import type { RecordingDocument, WatchEvent } from "@watch/recordingDocument";
 import { HEART_RATE_TIMEOUT_MS } from "@watch/sessionTracker";
 
-/** On the time scale of a document's events. */
-interface TimeRange {
-  startMs: number;
-  endMs: number;
+/** After this long without moving time, the athlete may be training elsewhere. */
+const IDLE_TIMEOUT_MS = 600_000;
+
+export function getSessionPeriod({ startedAt, endedAt }: Session): TimeRange {
+  return { startMs: Date.parse(startedAt), endMs: Date.parse(endedAt) };
 }
 
-type SessionTimes = Pick<Session, "startedAt" | "endedAt">;
+/**
+ * The session's period without its long pauses. A timeline omits the wait for the first stroke,
+ * which delays every later event, so each period ends `IDLE_TIMEOUT_MS` after its moving time.
+ */
+export function listActivePeriods({ session, timeline }: RecordedSession): TimeRange[] {
+  const sessionPeriod = getSessionPeriod(session);
+  const periods: TimeRange[] = [];
+  let startMs = sessionPeriod.startMs;
+  let pausedMs = 0;
+  for (const { position, durationSeconds } of timeline.pauses) {
+    const pauseStartMs = sessionPeriod.startMs + position.seconds * 1000 + pausedMs;
+    const durationMs = durationSeconds * 1000;
+    pausedMs += durationMs;
+    if (durationMs <= IDLE_TIMEOUT_MS) continue;
+    periods.push({ startMs, endMs: pauseStartMs + IDLE_TIMEOUT_MS });
+    startMs = pauseStartMs + durationMs;
+  }
+  const movingEndMs = sessionPeriod.startMs + session.movingSeconds * 1000 + pausedMs;
+  const endMs = Math.min(sessionPeriod.endMs, movingEndMs + IDLE_TIMEOUT_MS);
+  return [...periods, { startMs, endMs }];
+}
 
-function getTimeRange({ header }: RecordingDocument, session: SessionTimes): TimeRange {
+/** Converts `period` to the time scale of the document's events. */
+function toEventTimes({ header }: RecordingDocument, period: TimeRange): TimeRange {
   return {
-    startMs: Date.parse(session.startedAt) - header.startedAtEpochMs,
-    endMs: Date.parse(session.endedAt) - header.startedAtEpochMs,
+    startMs: period.startMs - header.startedAtEpochMs,
+    endMs: period.endMs - header.startedAtEpochMs,
   };
 }
 
@@ -24,19 +47,16 @@ function getDurationMs({ events }: RecordingDocument): number {
   return events.at(-1)?.timeMs ?? 0;
 }
 
-export function isOverlapping(document: RecordingDocument, session: SessionTimes): boolean {
-  const { startMs, endMs } = getTimeRange(document, session);
+export function isOverlapping(document: RecordingDocument, period: TimeRange): boolean {
+  const { startMs, endMs } = toEventTimes(document, period);
   return startMs < getDurationMs(document) && endMs > 0;
 }
 
-/** Pauses the recording for the duration of `monitorSession`, so no stroke is counted twice. */
-export function excludeOverlap(
-  document: RecordingDocument,
-  monitorSession: SessionTimes,
-): RecordingDocument {
-  const range = getTimeRange(document, monitorSession);
-  const startMs = Math.max(0, range.startMs);
-  const endMs = Math.min(getDurationMs(document), range.endMs);
+/** Pauses the recording during `period` of a monitor session, so no stroke is counted twice. */
+export function excludeOverlap(document: RecordingDocument, period: TimeRange): RecordingDocument {
+  const eventTimes = toEventTimes(document, period);
+  const startMs = Math.max(0, eventTimes.startMs);
+  const endMs = Math.min(getDurationMs(document), eventTimes.endMs);
   // The measured energy is cumulative, and so includes the overlap.
   const events = document.events.filter(({ type }) => type !== "energy");
   return {
@@ -61,7 +81,7 @@ function createHeartRateLookup(events: WatchEvent[]): (timeMs: number) => number
 
 /** A timeline omits the wait for the first stroke, so the watch's first stroke marks its origin. */
 function findClockStartMs(document: RecordingDocument, session: Session): number {
-  const { startMs, endMs } = getTimeRange(document, session);
+  const { startMs, endMs } = toEventTimes(document, getSessionPeriod(session));
   if (startMs < 0) return startMs;
   const stroke = document.events.find(({ type, timeMs }) => type === "stroke" && timeMs >= startMs);
   return Math.min(stroke?.timeMs ?? startMs, endMs - session.movingSeconds * 1000);
@@ -87,7 +107,13 @@ export function addWatchHeartRate(
   );
   const maxHr = hr.reduce((maximum: number, value) => Math.max(maximum, value ?? 0), 0);
   return {
-    session: { ...session, avgHr: meanHr && Math.round(meanHr), maxHr: maxHr || null },
+    session: {
+      ...session,
+      avgHr: meanHr && Math.round(meanHr),
+      maxHr: maxHr || null,
+      hasWatchHeartRate:
+        session.hasWatchHeartRate || document.events.some(({ type }) => type === "heartRate"),
+    },
     timeline: { ...timeline, samples: { ...timeline.samples, hr } },
   };
 }

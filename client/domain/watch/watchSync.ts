@@ -1,85 +1,85 @@
 import { z } from "zod";
 
-import { roundTo } from "@/domain/session/arithmetic";
 import type { Session } from "@/domain/session/session";
 import type { RecordingDocument } from "@watch/recordingDocument";
 
 /** Bounds the size of a `context` message. */
-const MAX_RECEIPT_COUNT = 100;
+const MAX_ACKNOWLEDGED_COUNT = 100;
 
-const baselineSchema = z.number().positive().nullable();
-
-const receiptSchema = z.object({
+const reviewSchema = z.object({
   sessionId: z.string(),
-  /** The baseline that yields the session's current distance. */
-  baseline: baselineSchema,
-  isEnergyEstimated: z.boolean(),
   correctedDistanceM: z.number().positive().nullable(),
 });
 
 export const watchSyncSchema = z.object({
   /** Null until a recording has calibrated one. */
-  baseline: baselineSchema,
-  /** The acknowledged recordings, newest first. */
-  receipts: z.array(receiptSchema),
-  /** An acknowledged recording that awaits Save or Discard. Its file is the only copy. */
-  reviewSessionId: z.string().nullable(),
+  baseline: z.number().positive().nullable(),
+  /** Newest first. */
+  acknowledgedSessionIds: z.array(z.string()),
+  /** The acknowledged recordings that await Save or Discard. Their files are the only copies. */
+  reviews: z.array(reviewSchema),
+  /** The session that the phone stopped last. A disconnected watch has not received that Stop. */
+  stoppedSessionId: z.string().nullable(),
 });
 
 /** What the phone stores about the watch. */
 export type WatchSync = z.infer<typeof watchSyncSchema>;
-type Receipt = z.infer<typeof receiptSchema>;
+type Review = z.infer<typeof reviewSchema>;
 
-export const EMPTY_WATCH_SYNC: WatchSync = { baseline: null, receipts: [], reviewSessionId: null };
+export const EMPTY_WATCH_SYNC: WatchSync = {
+  baseline: null,
+  acknowledgedSessionIds: [],
+  reviews: [],
+  stoppedSessionId: null,
+};
 
-export function findReceipt({ receipts }: WatchSync, sessionId: string): Receipt | undefined {
-  return receipts.find((receipt) => receipt.sessionId === sessionId);
+export function isAcknowledged(sync: WatchSync, sessionId: string): boolean {
+  return sync.acknowledgedSessionIds.includes(sessionId);
 }
 
-/** Acknowledges `document`, from which `session` was replayed, and adopts a first baseline. */
-export function addReceipt(
-  sync: WatchSync,
-  { header, calibratedBaseline, events }: RecordingDocument,
-  session: Session,
-): WatchSync {
-  if (findReceipt(sync, header.sessionId)) return sync;
-  const receipt = {
-    sessionId: header.sessionId,
-    baseline: header.baseline ?? calibratedBaseline,
-    isEnergyEstimated: !events.some(
-      (event) => event.type === "energy" && roundTo(event.activeKcal, 1) === session.kcal,
+/** Acknowledges `document`, and adopts its baseline if none is stored. */
+export function addAcknowledgement(sync: WatchSync, document: RecordingDocument): WatchSync {
+  const { sessionId } = document.header;
+  if (isAcknowledged(sync, sessionId)) return sync;
+  const sessionIds = [sessionId, ...sync.acknowledgedSessionIds];
+  return {
+    ...sync,
+    baseline: sync.baseline ?? document.calibratedBaseline,
+    acknowledgedSessionIds: sessionIds.slice(0, MAX_ACKNOWLEDGED_COUNT),
+  };
+}
+
+export function findReview({ reviews }: WatchSync, sessionId: string): Review | undefined {
+  return reviews.find((review) => review.sessionId === sessionId);
+}
+
+export function addReview(sync: WatchSync, sessionId: string): WatchSync {
+  if (findReview(sync, sessionId)) return sync;
+  return { ...sync, reviews: [...sync.reviews, { sessionId, correctedDistanceM: null }] };
+}
+
+export function removeReview(sync: WatchSync, sessionId: string): WatchSync {
+  if (!findReview(sync, sessionId)) return sync;
+  return { ...sync, reviews: sync.reviews.filter((review) => review.sessionId !== sessionId) };
+}
+
+/** Adopts the baseline of `correctedSession`, and keeps its distance while it is in review. */
+export function addCorrection(sync: WatchSync, correctedSession: Session): WatchSync {
+  const { id, distanceM, watchEstimate } = correctedSession;
+  return {
+    ...sync,
+    baseline: watchEstimate?.baseline ?? sync.baseline,
+    reviews: sync.reviews.map((review) =>
+      review.sessionId === id ? { ...review, correctedDistanceM: distanceM } : review,
     ),
-    correctedDistanceM: null,
-  };
-  return {
-    ...sync,
-    baseline: sync.baseline ?? calibratedBaseline,
-    receipts: [receipt, ...sync.receipts].slice(0, MAX_RECEIPT_COUNT),
   };
 }
 
-/**
- * Adopts the baseline at which `session` would have measured `distanceM`. It is derived from the
- * session's own baseline, so correcting two sessions with the same error does not apply it twice.
- */
-export function addCorrection(sync: WatchSync, session: Session, distanceM: number): WatchSync {
-  const receipt = findReceipt(sync, session.id);
-  if (!receipt) return sync;
-  const baseline = receipt.baseline && (receipt.baseline * session.distanceM) / distanceM;
-  const corrected = { ...receipt, baseline, correctedDistanceM: distanceM };
-  return {
-    ...sync,
-    baseline: baseline ?? sync.baseline,
-    receipts: sync.receipts.map((each) => (each === receipt ? corrected : each)),
-  };
+export function setStoppedSession(sync: WatchSync, stoppedSessionId: string): WatchSync {
+  return sync.stoppedSessionId === stoppedSessionId ? sync : { ...sync, stoppedSessionId };
 }
 
 /** Keeps the acknowledged IDs, so that a deleted session does not return with a repeated transfer. */
 export function removeMeasurements(sync: WatchSync): WatchSync {
-  const receipts = sync.receipts.map((receipt) => ({
-    ...receipt,
-    baseline: null,
-    correctedDistanceM: null,
-  }));
-  return { ...sync, baseline: null, receipts };
+  return { ...sync, baseline: null, reviews: [] };
 }

@@ -29,6 +29,7 @@ export function createWatchLink(transport: WatchTransport, clock: Clock): WatchL
   const connections = createEmitter<WatchConnection>();
   const statuses = createEmitter<WatchStatus>();
   const startRequests = createEmitter<string>();
+  const stops = createEmitter<string>();
   const heartRates = createEmitter<{ sessionId: string; hr: number | null }>();
   const commands = createEmitter<{ sessionId: string; command: Command }>();
   const receivedFiles = createEmitter();
@@ -137,7 +138,9 @@ export function createWatchLink(transport: WatchTransport, clock: Clock): WatchL
     stop(sessionId) {
       stoppedSessionIds.add(sessionId);
       sendCommand(sessionId, "stop");
+      stops.emit(sessionId);
     },
+    onStop: stops.subscribe,
     onLiveStats: statuses.subscribe,
     onStartRequest: startRequests.subscribe,
     sendMonitorStats: (sessionId, stats) =>

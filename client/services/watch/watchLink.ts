@@ -23,6 +23,8 @@ export interface WatchLink {
   resume(sessionId: string): void;
   /** Repeated in answer to each later status of the session, which `onLiveStats` then omits. */
   stop(sessionId: string): void;
+  /** Reports each call of `stop`, so that it can be repeated after a restart. */
+  onStop(listener: (sessionId: string) => void): Unsubscribe;
   onLiveStats(listener: (status: WatchStatus) => void): Unsubscribe;
   onStartRequest(listener: (sessionId: string) => void): Unsubscribe;
 

@@ -42,6 +42,30 @@ describe("the baseline", () => {
     expect(getStrokeLengthM(await recordStrokes(app))).toBeGreaterThan(6.5);
   });
 
+  test("is restored from a backup", async () => {
+    const { watch } = await launchWatchPhone();
+    await watch.getState().restoreBaseline(4.2);
+
+    expect(watch.getState().sync.baseline).toBe(4.2);
+  });
+
+  test("is not replaced by a backup's", async () => {
+    const { watch } = await launchWatchPhone();
+    await watch.getState().restoreBaseline(4.2);
+    await watch.getState().restoreBaseline(9);
+
+    expect(watch.getState().sync.baseline).toBe(4.2);
+  });
+
+  test("is removed with the measurements, unlike the acknowledged IDs", async () => {
+    const app = await launchWatchPhone();
+    const { id } = await saveStrokes(app);
+    await app.watch.getState().clearMeasurements();
+    const { watch } = await launchWatchPhone(app.phone);
+
+    expect(watch.getState().sync).toMatchObject({ baseline: null, acknowledgedSessionIds: [id] });
+  });
+
   test("is calibrated again after a reset", async () => {
     const app = await launchWatchPhone();
     await saveStrokes(app);
@@ -49,6 +73,30 @@ describe("the baseline", () => {
     app.phone.athlete.setEffort({ paceSeconds: 100 });
 
     expect(getStrokeLengthM(await recordStrokes(app))).toBeCloseTo(5.5, 0);
+  });
+});
+
+describe("a session that the phone no longer has an acknowledgement for", () => {
+  async function correctRestoredSession() {
+    const firstApp = await launchWatchPhone();
+    const session = await saveStrokes(firstApp);
+    const timeline = await firstApp.history.getState().loadTimeline(session);
+    const app = await launchWatchPhone();
+    await app.history.getState().addSessions([{ session: { ...session, id: "old" }, timeline }]);
+    await app.watch.getState().correctSession(app.history.getState().sessions[0], 420);
+    return { app, previousKcal: session.kcal };
+  }
+
+  test("has its calories corrected", async () => {
+    const { app, previousKcal } = await correctRestoredSession();
+
+    expect(app.history.getState().sessions[0].kcal).toBeGreaterThan(previousKcal);
+  });
+
+  test("corrects the next session's estimate", async () => {
+    const { app } = await correctRestoredSession();
+
+    expect(getStrokeLengthM(await recordStrokes(app))).toBeCloseTo(7, 0);
   });
 });
 
@@ -74,6 +122,14 @@ describe("the distance from the machine", () => {
   test("corrects the next session's estimate", async () => {
     const app = await launchWatchPhone();
     await app.watch.getState().correctSession(await saveStrokes(app), 420);
+
+    expect(getStrokeLengthM(await recordStrokes(app))).toBeCloseTo(7, 0);
+  });
+
+  test("replaces a mistyped one in the next session's estimate", async () => {
+    const app = await launchWatchPhone();
+    await app.watch.getState().correctSession(await saveStrokes(app), 240);
+    await app.watch.getState().correctSession(app.history.getState().sessions[0], 420);
 
     expect(getStrokeLengthM(await recordStrokes(app))).toBeCloseTo(7, 0);
   });

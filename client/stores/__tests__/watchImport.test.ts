@@ -81,7 +81,10 @@ describe("a recording that the phone was showing", () => {
 
   test("stays in review when a second recording arrives", async () => {
     const { phone, recording, history } = await launchReview();
+    phone.watch.setInRange(false);
     await recordOnWatch(phone, 120);
+    phone.watch.setInRange(true);
+    await phone.clock.advanceTime(1_000);
 
     expect(recording.getState().finished.session.strokes).toBe(60);
     expect(history.getState().sessions).toMatchObject([{ strokes: 80 }]);

@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import {
+  createWatchPhone,
   launchWatchPhone,
+  recordOnWatch,
   skiFor,
   startFromPhone,
   startFromWatch,
@@ -72,6 +74,61 @@ describe("starting", () => {
       options: { arcadeTarget: 2000 },
     });
   });
+});
+
+describe("Start on the watch while a session awaits review", () => {
+  async function startSecondSession(firstSessionSeconds) {
+    const app = await launchWatchSession(firstSessionSeconds);
+    await stopFromWatch(app.phone);
+    await startFromWatch(app.phone);
+    return app;
+  }
+
+  test("saves that session", async () => {
+    const { history } = await startSecondSession(90);
+
+    expect(history.getState().sessions).toMatchObject([{ strokes: 60 }]);
+  });
+
+  test.each([90, 10])("mirrors the new session after one of %i s", async (seconds) => {
+    const { recording } = await startSecondSession(seconds);
+
+    expect(recording.getState()).toMatchObject({ sessionState: "running", isMirror: true });
+  });
+
+  test("mirrors a session that started out of range", async () => {
+    const { phone, recording } = await launchWatchSession(90);
+    await stopFromWatch(phone);
+    phone.watch.setInRange(false);
+    await startFromWatch(phone);
+    phone.watch.setInRange(true);
+    await skiFor(phone, 4);
+
+    expect(recording.getState()).toMatchObject({ sessionState: "running", isMirror: true });
+  });
+
+  test("keeps the review when storage is full", async () => {
+    const { phone, recording } = await launchWatchSession(90);
+    await stopFromWatch(phone);
+    phone.storage.setFault("full");
+    await startFromWatch(phone);
+
+    expect(recording.getState().finished.session.strokes).toBe(60);
+    expect(phone.watch.getScreen().kind).toBe("live");
+  });
+});
+
+test("the calorie estimate takes the health store's weight", async () => {
+  async function recordKcal(weightKg) {
+    const phone = createWatchPhone();
+    phone.health.setState({ access: "granted", weightKg });
+    const { recording } = await launchWatchPhone(phone);
+    await recordOnWatch(phone, 90);
+    return recording.getState().finished.session.kcal;
+  }
+
+  // 3.78 kcal per kg and hour, for 60 kg and 90 s.
+  expect((await recordKcal(120)) - (await recordKcal(60))).toBeCloseTo(5.7, 0);
 });
 
 describe("commands", () => {
@@ -179,6 +236,17 @@ describe("a lost link", () => {
   test("delays Stop until the watch returns", async () => {
     const { phone, recording } = await launchDisconnectedSession();
     recording.getState().stop();
+    phone.watch.setInRange(true);
+    await phone.clock.advanceTime(2_000);
+
+    expect(phone.watch.getScreen().kind).toBe("done");
+  });
+
+  test("keeps a delayed Stop across a restart", async () => {
+    const { phone, recording } = await launchDisconnectedSession();
+    recording.getState().stop();
+    await phone.clock.advanceTime(0);
+    await launchWatchPhone(phone);
     phone.watch.setInRange(true);
     await phone.clock.advanceTime(2_000);
 

@@ -4,6 +4,7 @@ import { pairMonitor } from "@test/pairMonitor";
 import {
   createWatchPhone,
   launchWatchPhone,
+  recordOnWatch,
   skiFor,
   startFromWatch,
   stopFromWatch,
@@ -28,6 +29,17 @@ describe("a monitor session", () => {
     const { recording } = await launchMonitorSession();
 
     expect(recording.getState().options.source).toBe("monitor");
+  });
+
+  test("starts from the watch while another session awaits review", async () => {
+    const { phone, recording } = await launchMonitorSession();
+    await stopFromWatch(phone);
+    await startFromWatch(phone);
+
+    expect(recording.getState()).toMatchObject({
+      sessionState: "running",
+      options: { source: "monitor" },
+    });
   });
 
   test("shows the monitor's numbers on the watch", async () => {
@@ -102,6 +114,13 @@ describe("a watch recording that overlaps a monitor session", () => {
     expect(app.phone.watch.getScreen().pendingCount).toBe(0);
   });
 
+  test("marks the session as measured by a watch, for the health store", async () => {
+    const app = await launchOverlap();
+    await finishBoth(app, "save");
+
+    expect(app.history.getState().sessions[0].hasWatchHeartRate).toBe(true);
+  });
+
   test("keeps the part from before the monitor session", async () => {
     const app = await launchOverlap({ watchOnlySeconds: 120 });
     await finishBoth(app, "save");
@@ -117,5 +136,43 @@ describe("a watch recording that overlaps a monitor session", () => {
     await finishBoth(app, "discard");
 
     expect(app.history.getState().sessions).toMatchObject([{ source: "watch", strokes: 60 }]);
+  });
+});
+
+describe("a watch recording during a monitor session that was left paused", () => {
+  async function recordDuringPause() {
+    const app = await launchWithMonitor();
+    const { phone, recording } = app;
+    phone.watch.setInRange(false);
+    await recording.getState().start();
+    await skiFor(phone, 70);
+    phone.athlete.stopSkiing();
+    recording.getState().pause();
+    await phone.clock.advanceTime(11 * 60_000);
+    await recordOnWatch(phone, 90);
+    return app;
+  }
+
+  async function saveAndSync({ phone, recording, history }) {
+    recording.getState().stop();
+    await recording.getState().save();
+    phone.watch.setInRange(true);
+    await phone.clock.advanceTime(1_000);
+    return history.getState().sessions;
+  }
+
+  const EXPECTED_SESSIONS = [{ source: "watch", strokes: 60 }, { source: "monitor" }];
+
+  test("is saved whole when that session is stopped", async () => {
+    expect(await saveAndSync(await recordDuringPause())).toMatchObject(EXPECTED_SESSIONS);
+  });
+
+  test("is saved whole when that session is resumed", async () => {
+    const app = await recordDuringPause();
+    await app.phone.clock.advanceTime(10_000);
+    await app.recording.getState().resume();
+    await skiFor(app.phone, 10);
+
+    expect(await saveAndSync(app)).toMatchObject(EXPECTED_SESSIONS);
   });
 });

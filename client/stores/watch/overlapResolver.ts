@@ -1,5 +1,12 @@
-import type { Session } from "@/domain/session/session";
-import { addWatchHeartRate, excludeOverlap, isOverlapping } from "@/domain/watch/monitorOverlap";
+import type { TimeRange } from "@/domain/health/healthWorkout";
+import type { RecordedSession } from "@/domain/session/recordedSession";
+import {
+  addWatchHeartRate,
+  excludeOverlap,
+  getSessionPeriod,
+  isOverlapping,
+  listActivePeriods,
+} from "@/domain/watch/monitorOverlap";
 import type { Clock } from "@/services/clock/clock";
 import type { RecordingDocument } from "@watch/recordingDocument";
 
@@ -23,31 +30,37 @@ export function createOverlapResolver(dependencies: {
   function overlapsUnsavedSession(document: RecordingDocument): boolean {
     const { options, finished } = recording.getState();
     if (options?.source !== "monitor") return false;
-    return isOverlapping(document, {
-      startedAt: new Date(options.startedAtMs).toISOString(),
-      endedAt: finished?.session.endedAt ?? new Date(clock.getEpochMs()).toISOString(),
-    });
+    const endMs = finished ? Date.parse(finished.session.endedAt) : clock.getEpochMs();
+    return isOverlapping(document, { startMs: options.startedAtMs, endMs });
   }
 
-  async function storeHeartRate(session: Session, document: RecordingDocument): Promise<boolean> {
-    const timeline = await history.getState().loadTimeline(session);
-    if (!timeline) return true;
-    const merged = addWatchHeartRate({ session, timeline }, document);
-    const { avgHr, maxHr } = merged.session;
-    if (avgHr === session.avgHr && maxHr === session.maxHr) return true;
-    return history.getState().replaceSession(merged.session, merged.timeline);
+  async function storeHeartRate(
+    recorded: RecordedSession,
+    document: RecordingDocument,
+  ): Promise<boolean> {
+    const { session, timeline } = addWatchHeartRate(recorded, document);
+    const { avgHr, maxHr } = recorded.session;
+    if (session.avgHr === avgHr && session.maxHr === maxHr) return true;
+    return history.getState().replaceSession(session, timeline);
   }
 
   return async (document) => {
     if (!(await history.getState().loadAll()) || overlapsUnsavedSession(document)) return null;
+    const isOverlap = (period: TimeRange): boolean => isOverlapping(document, period);
     const monitorSessions = history
       .getState()
       .sessions.filter(
-        (session) => session.source === "monitor" && isOverlapping(document, session),
+        (session) => session.source === "monitor" && isOverlap(getSessionPeriod(session)),
       );
+    const overlaps: TimeRange[] = [];
     for (const session of monitorSessions) {
-      if (!(await storeHeartRate(session, document))) return null;
+      const timeline = await history.getState().loadTimeline(session);
+      if (timeline && !(await storeHeartRate({ session, timeline }, document))) return null;
+      const periods = timeline
+        ? listActivePeriods({ session, timeline })
+        : [getSessionPeriod(session)];
+      overlaps.push(...periods.filter(isOverlap));
     }
-    return monitorSessions.reduce(excludeOverlap, document);
+    return overlaps.reduce(excludeOverlap, document);
   };
 }

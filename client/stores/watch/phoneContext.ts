@@ -12,11 +12,12 @@ import type { PhoneContext } from "@watch/messages";
 export function buildPhoneContext(inputs: {
   clock: Clock;
   settings: Settings;
+  healthWeightKg: number | null;
   sync: WatchSync;
   sessions: readonly Session[];
   reviewSession: Session | undefined;
 }): PhoneContext {
-  const { clock, settings, sync, sessions, reviewSession } = inputs;
+  const { clock, settings, healthWeightKg, sync, sessions, reviewSession } = inputs;
   const today = getCalendarDay(clock.getEpochMs(), clock.getUtcOffsetMinutes());
   const isReviewCounted =
     reviewSession &&
@@ -26,12 +27,12 @@ export function buildPhoneContext(inputs: {
   return {
     wrist: settings.wrist,
     autoPause: settings.autoPause,
-    weightKg: settings.weightKg,
+    weightKg: healthWeightKg ?? settings.weightKg,
     baseline: sync.baseline,
     usualStrokeLengthM: getUsualStrokeLengthM(sessions),
     epochDay: today,
     todayDistanceM:
       getDayTotals(sessions, today).distanceM + (isReviewCounted ? reviewSession.distanceM : 0),
-    acknowledgedSessionIds: sync.receipts.map(({ sessionId }) => sessionId),
+    acknowledgedSessionIds: sync.acknowledgedSessionIds,
   };
 }

@@ -1,8 +1,15 @@
 import { canSaveSession } from "@/domain/session/minimumLength";
 import type { RecordedSession } from "@/domain/session/recordedSession";
-import { correctDistance } from "@/domain/watch/distanceCorrection";
+import { correctDistance, getWatchEstimate } from "@/domain/watch/distanceCorrection";
 import { decodeMetadata } from "@/domain/watch/sessionMetadata";
-import { addReceipt, findReceipt, type WatchSync } from "@/domain/watch/watchSync";
+import {
+  addAcknowledgement,
+  addReview,
+  findReview,
+  isAcknowledged,
+  removeReview,
+  type WatchSync,
+} from "@/domain/watch/watchSync";
 import { formatMeters } from "@/format/quantities";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
@@ -22,11 +29,12 @@ import { createOverlapResolver } from "./overlapResolver";
 type FileAction = "keepFile" | "deleteFile";
 
 function replayDocument(document: RecordingDocument, sync: WatchSync): RecordedSession {
-  const recorded = replayRecording(document, decodeMetadata(document.header.metadata));
-  const receipt = findReceipt(sync, document.header.sessionId);
-  return receipt?.correctedDistanceM
-    ? correctDistance(recorded, receipt.correctedDistanceM, receipt)
-    : recorded;
+  const { sessionId, metadata } = document.header;
+  const { session, timeline } = replayRecording(document, decodeMetadata(metadata));
+  const watchEstimate = getWatchEstimate(document, session);
+  const recorded = { session: { ...session, watchEstimate }, timeline };
+  const correctedDistanceM = findReview(sync, sessionId)?.correctedDistanceM;
+  return correctedDistanceM ? correctDistance(recorded, correctedDistanceM) : recorded;
 }
 
 /**
@@ -49,15 +57,13 @@ export function createRecordingImporter(dependencies: {
   let openedSessionId: string | null = null;
 
   async function clearReview(sessionId: string): Promise<FileAction> {
-    await storedSync.update((sync) =>
-      sync.reviewSessionId === sessionId ? { ...sync, reviewSessionId: null } : sync,
-    );
+    await storedSync.update((sync) => removeReview(sync, sessionId));
     return "deleteFile";
   }
 
   function shouldReview(sessionId: string, sync: WatchSync): boolean {
     const { sessionState, options } = recording.getState();
-    if (sync.reviewSessionId === sessionId) return sessionState === "idle";
+    if (findReview(sync, sessionId)) return sessionState === "idle";
     return options?.id === sessionId && lifecycle.isForeground();
   }
 
@@ -75,7 +81,7 @@ export function createRecordingImporter(dependencies: {
       const isOpen = recording.getState().finished?.session.id === sessionId;
       return isOpen ? "keepFile" : clearReview(sessionId);
     }
-    if (findReceipt(sync, sessionId) && sync.reviewSessionId !== sessionId) return "deleteFile";
+    if (isAcknowledged(sync, sessionId) && !findReview(sync, sessionId)) return "deleteFile";
 
     const document = await resolveOverlap(received);
     if (!document) return "keepFile";
@@ -84,10 +90,9 @@ export function createRecordingImporter(dependencies: {
     const isSaved = await history.getState().hasSession(session);
 
     if (!isSaved && shouldReview(sessionId, sync)) {
-      await storedSync.update((current) => ({
-        ...addReceipt(current, document, session),
-        reviewSessionId: sessionId,
-      }));
+      await storedSync.update((current) =>
+        addReview(addAcknowledgement(current, document), sessionId),
+      );
       // The athlete can close the mirror or start another session during the write.
       if (shouldReview(sessionId, sync)) {
         openedSessionId = sessionId;
@@ -96,7 +101,7 @@ export function createRecordingImporter(dependencies: {
       }
     }
     if (!isSaved && canSaveSession(session) && !(await saveSession(recorded))) return "keepFile";
-    await storedSync.update((current) => addReceipt(current, document, session));
+    await storedSync.update((current) => addAcknowledgement(current, document));
     recording.getState().closeMirror(sessionId);
     return clearReview(sessionId);
   }
