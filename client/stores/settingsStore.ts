@@ -2,8 +2,9 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "@/domain/settings/settings";
 import { i18n } from "@/locales/i18n";
-import type { AppStorage } from "@/services/storage/appStorage";
+import type { AppStorage, StorageProblem } from "@/services/storage/appStorage";
 import { createStoredValue } from "@/services/storage/storedValue";
+import { didResolve } from "@/utils/didResolve";
 
 import type { ToastStore } from "./toastStore";
 
@@ -41,9 +42,15 @@ export function createSettingsStore(dependencies: {
     settings: DEFAULT_SETTINGS,
     async load() {
       // Unreadable or damaged data is no first launch, and onboarding would hide Home's banner.
-      const unsubscribe = storage.onProblem(() => (changesSinceLaunch.onboarded = true));
-      set({ settings: applyChanges(await storedSettings.readOrDefault()) });
+      const problems: StorageProblem[] = [];
+      const unsubscribe = storage.onProblem((problem) => problems.push(problem));
+      const settings = await storedSettings.readOrDefault();
       unsubscribe();
+      if (problems.length > 0) changesSinceLaunch.onboarded = true;
+      set({ settings: applyChanges(settings) });
+      // A quarantined value is absent at the next launch, which then reports no problem.
+      const isQuarantined = problems.includes("invalid") || problems.includes("newerVersion");
+      if (isQuarantined) await didResolve(storedSettings.update(applyChanges));
     },
     async updateSettings(changes) {
       set({ settings: settingsSchema.parse({ ...get().settings, ...changes }) });

@@ -45,6 +45,13 @@ describe("settings", () => {
     expect(await readSettingsAfterRestart(phone)).toMatchObject({ voice: false, theme: "dark" });
   });
 
+  it("do not return to onboarding at the second launch after damage", async () => {
+    const phone = createFakePhone();
+    phone.storage.entries.set("settings", "{corrupt");
+    await launchStores(phone);
+    expect(await readSettingsAfterRestart(phone)).toMatchObject({ onboarded: true });
+  });
+
   it("are not replaced by the defaults after a failed read", async () => {
     const phone = createFakePhone();
     await updateSettings(await launchStores(phone), { weightKg: 90 });
