@@ -1,8 +1,11 @@
+import { sessionRuntime } from "@modules/session-runtime/sessionRuntime";
+
 import type { Clock } from "./clock";
 
 export const systemClock: Clock = {
   getEpochMs: () => Date.now(),
-  getMonotonicMs: () => performance.now(),
+  // performance.now() stops while a locked phone sleeps between packets.
+  getMonotonicMs: () => sessionRuntime.getMonotonicMs(),
   getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
   scheduleTimeout(callback, delayMs) {
     const timer = setTimeout(callback, delayMs);
