@@ -1,6 +1,6 @@
 /** Why a whole file is refused. `line` counts from 1. */
 export type FileProblem =
-  | { code: "empty" | "notText" | "notLogbook" | "strokeFile" | "backupFile" }
+  | { code: "empty" | "notText" | "notLogbook" | "strokeFile" | "backupFile" | "tooManyFiles" }
   | { code: "notBackup" | "newerBackup" | "incompleteBackup" }
   | { code: "unclosedQuote" | "damagedBackup"; line: number }
   | { code: "ambiguousDate"; line: number; value: string }

@@ -148,7 +148,7 @@ export function parseLogbookFile(bytes: Uint8Array): LogbookFile {
       if ("code" in result) file.unreadableRows.push({ line, problem: result });
       else file.results.push(result);
     } else if (/^[a-z]/i.test(cells.type)) {
-      file.otherMachines.push(cells.type.slice(0, MAX_QUOTED_LENGTH));
+      file.otherMachines.push(cells.type.normalize("NFC").slice(0, MAX_QUOTED_LENGTH));
     } else {
       file.unreadableRows.push({ line, problem: describeCell(row, "type") });
     }

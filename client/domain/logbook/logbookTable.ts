@@ -54,8 +54,7 @@ const REQUIRED_COLUMNS: Column[] = [
 /** Header names of the older layout. */
 const LEGACY_NAMES = new Map([["id", "logid"]]);
 
-// Papa Parse recognises a quote only directly after the delimiter, so padded forms come first.
-const DELIMITERS = [", ", "; ", ",", ";", "\t", "|"];
+const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_PREAMBLE_LINE_COUNT = 50;
 const MAX_HEADER_LENGTH = 10_000;
 const MIN_KNOWN_COLUMN_COUNT = 4;
@@ -95,12 +94,19 @@ function identifyOtherFile(text: string): FileProblem {
   return { code: keywords.includes("timesecondsdistancemeters") ? "strokeFile" : "notLogbook" };
 }
 
+/** Papa Parse recognises an opening quote only directly after the delimiter. */
+function getBody(lines: string[], { lineIndex, delimiter }: Header): string {
+  const body = lines.slice(lineIndex + 1).join("\n");
+  const isPadded = lines[lineIndex]?.includes(`${delimiter} `);
+  return isPadded ? body.replace(new RegExp(`[${delimiter}] +"`, "g"), `${delimiter}"`) : body;
+}
+
 function parseRows(lines: string[], header: Header): TableRow[] {
   const indexes = COLUMNS.map((column) => [column, getColumnIndex(header, column)] as const);
   const rows: TableRow[] = [];
   let line = header.lineIndex + 2;
 
-  Papa.parse<string[]>(lines.slice(header.lineIndex + 1).join("\n"), {
+  Papa.parse<string[]>(getBody(lines, header), {
     delimiter: header.delimiter,
     newline: "\n",
     step({ data: values, errors }) {

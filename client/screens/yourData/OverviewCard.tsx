@@ -26,8 +26,9 @@ export function OverviewCard(): ReactElement {
 
   if (!sessions) {
     const action = { label: t("common:actions.retry"), onPress: loadAll };
-    if (hasLoadFailed)
+    if (hasLoadFailed) {
       return <Banner tone="error" message={t("overview.failed")} action={action} />;
+    }
     return (
       <Card>
         <LoadingState label={t("overview.loading")} />

@@ -34,16 +34,6 @@ export function YourDataScreen({ navigation }: RootScreenProps<"YourData">): Rea
   return (
     <Screen title={t("title")} onBack={navigation.goBack} testID="your-data-screen">
       <OverviewCard />
-      <SectionLabel label={t("sections.takeOut")} />
-      <RowGroup>
-        <ListRow
-          icon="archive"
-          title={t("backup.title")}
-          subtitle={t("backup.subtitle")}
-          onPress={createBackup}
-        />
-        {hasSessions && <ExportRow kind="history" onPress={exportHistory} />}
-      </RowGroup>
       <SectionLabel label={t("sections.bringIn")} />
       <RowGroup>
         <ListRow
@@ -65,6 +55,16 @@ export function YourDataScreen({ navigation }: RootScreenProps<"YourData">): Rea
           backupLimit: formatFileSize(MAX_BACKUP_BYTES),
         })}
       </AppText>
+      <SectionLabel label={t("sections.takeOut")} />
+      <RowGroup>
+        <ListRow
+          icon="archive"
+          title={t("backup.title")}
+          subtitle={t("backup.subtitle")}
+          onPress={createBackup}
+        />
+        {hasSessions && <ExportRow kind="history" onPress={exportHistory} />}
+      </RowGroup>
       <RowGroup>
         <ListRow
           icon="trash-2"

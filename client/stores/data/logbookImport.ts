@@ -24,7 +24,8 @@ export async function reviewLogbook(
 
   for (const [index, { uri, name, sizeBytes }] of pickedFiles.entries()) {
     try {
-      assertSizeLimit(readBytes + sizeBytes, MAX_LOGBOOK_BYTES);
+      assertSizeLimit(sizeBytes, MAX_LOGBOOK_BYTES);
+      if (readBytes + sizeBytes > MAX_LOGBOOK_BYTES) throw new FileError({ code: "tooManyFiles" });
       readBytes += sizeBytes;
       logbookFiles.push({ ...parseLogbookFile(await files.readBytes(uri, 0, sizeBytes)), name });
     } catch (error) {
