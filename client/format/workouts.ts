@@ -17,7 +17,7 @@ import { formatMeters, joinQuantity, markEstimate } from "./quantities";
 import { joinDetails } from "./sessions";
 
 /** "45 s", "4 min" or "1:30". Unlike `formatDurationInWords`, it never rounds. */
-export function formatPlannedDuration(seconds: number): string {
+function formatPlannedDuration(seconds: number): string {
   const isWholeMinutes = seconds % secondsInMinute === 0 && seconds < secondsInHour;
   return seconds < secondsInMinute || isWholeMinutes
     ? formatDurationInWords(seconds)
@@ -25,7 +25,7 @@ export function formatPlannedDuration(seconds: number): string {
 }
 
 /** "500 m", "4 min" or "15 kcal" */
-export function formatGoal({ unit, amount }: SegmentGoal): string {
+function formatGoal({ unit, amount }: SegmentGoal): string {
   if (unit === "meters") return formatMeters(amount);
   if (unit === "seconds") return formatPlannedDuration(amount);
   return joinQuantity({ value: formatInteger(amount), unit: i18n.t("units.kcal") });
