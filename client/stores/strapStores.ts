@@ -45,8 +45,9 @@ export function createStrapStores(dependencies: {
   service.onReading((reading) => {
     strapReading.setState(reading);
     const isPaired = strap.getState().linkStatus === "connected";
-    if (isPaired && reading.bpm !== null)
+    if (isPaired && reading.bpm !== null) {
       recording.getState().reportHeartRate("strap", reading.bpm);
+    }
   });
 
   recording.subscribe(({ sessionState }, previousState) => {
