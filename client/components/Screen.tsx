@@ -50,6 +50,8 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
+          // A hardware keyboard can then scroll content that has no control.
+          tabIndex={0}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,

@@ -67,7 +67,8 @@ test("backup, deletion and restore", async ({ app, captureScreen }) => {
   await app.getButton(/^Delete all data/).click();
   await captureScreen("data-delete");
   await app.getButton("Delete everything").click();
-  await app.getButton("Dismiss").or(app.getText("All data deleted")).first().click();
+  await app.getText("All data deleted").waitFor();
+  await app.getText("All data deleted").waitFor({ state: "hidden" });
 
   const name = "staka-backup-2027-01-14.jsonl";
   await pickFiles(app, /^Restore a backup/, [{ name, content: content.slice(0, -99) }]);

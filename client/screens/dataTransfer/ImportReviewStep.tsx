@@ -26,7 +26,7 @@ const SKIP_ICONS: Record<SkipReason, IconName> = {
   recorded: "monitor",
   unreadable: "alert-triangle",
 };
-const MAX_UNREADABLE_ROW_COUNT = 20;
+const INITIAL_UNREADABLE_ROW_COUNT = 5;
 const MAX_MACHINE_NAME_COUNT = 6;
 
 export function ImportReviewStep({ plan, fileNames, refusedFiles }: ImportReview): ReactElement {
@@ -67,7 +67,7 @@ export function ImportReviewStep({ plan, fileNames, refusedFiles }: ImportReview
       <PreviewList
         label={t("import.skipped")}
         items={SKIP_REASONS.filter((reason) => skippedCounts[reason] > 0)}
-        maxRowCount={SKIP_REASONS.length}
+        initialRowCount={SKIP_REASONS.length}
         getRow={(reason) => ({
           icon: SKIP_ICONS[reason],
           title: t(`skipReasons.${reason}.title`),
@@ -78,7 +78,7 @@ export function ImportReviewStep({ plan, fileNames, refusedFiles }: ImportReview
       <PreviewList
         label={t("import.unreadableRows")}
         items={plan.unreadableRows}
-        maxRowCount={MAX_UNREADABLE_ROW_COUNT}
+        initialRowCount={INITIAL_UNREADABLE_ROW_COUNT}
         getRow={({ fileName, line, problem }) => ({
           title: joinDetails(t("import.line", { line }), fileNames.length > 1 && fileName),
           subtitle: formatRowProblem(problem),

@@ -1,7 +1,7 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
@@ -10,27 +10,33 @@ import { formatInteger } from "@/format/numbers";
 interface PreviewListProps<Item> {
   label: string;
   items: readonly Item[];
-  maxRowCount: number;
+  initialRowCount: number;
   getRow(item: Item): ListRowProps;
 }
 
-/** The first rows of a list that can have thousands, and a count of the rest. */
+const ROWS_PER_PAGE = 50;
+
+/** The first rows of a list that can have thousands, and a button for more. */
 export function PreviewList<Item>(props: PreviewListProps<Item>): ReactElement | null {
-  const { label, items, maxRowCount, getRow } = props;
+  const { label, items, initialRowCount, getRow } = props;
   const { t } = useTranslation("data");
+  const [rowCount, setRowCount] = useState(initialRowCount);
   if (items.length === 0) return null;
   return (
     <>
       <SectionLabel label={label} />
       <RowGroup>
-        {items.slice(0, maxRowCount).map((item, index) => (
+        {items.slice(0, rowCount).map((item, index) => (
           <ListRow key={index} {...getRow(item)} />
         ))}
       </RowGroup>
-      {items.length > maxRowCount && (
-        <AppText variant="small" color="textMuted" align="center">
-          {t("transfer.more", { formattedCount: formatInteger(items.length - maxRowCount) })}
-        </AppText>
+      {items.length > rowCount && (
+        <Button
+          label={t("transfer.more", { formattedCount: formatInteger(items.length - rowCount) })}
+          variant="text"
+          size="small"
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
       )}
     </>
   );

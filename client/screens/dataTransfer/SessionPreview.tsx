@@ -10,7 +10,7 @@ import { formatSessionTitle, joinDetails } from "@/format/sessions";
 
 import { PreviewList } from "./PreviewList";
 
-const MAX_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
 
 export function SessionPreview({ sessions }: { sessions: readonly Session[] }): ReactElement {
   const { t } = useTranslation("data");
@@ -18,7 +18,7 @@ export function SessionPreview({ sessions }: { sessions: readonly Session[] }): 
     <PreviewList
       label={t("transfer.sessions")}
       items={sessions}
-      maxRowCount={MAX_ROW_COUNT}
+      initialRowCount={INITIAL_ROW_COUNT}
       getRow={(session) => ({
         title: formatSessionTitle(session),
         subtitle: joinDetails(
