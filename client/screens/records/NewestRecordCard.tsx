@@ -18,6 +18,7 @@ import { joinDetails } from "@/format/sessions";
 import { spacing } from "@/theme/metrics";
 
 import { ShareRecordButton } from "./ShareRecordButton";
+import { useRaceSetup } from "./useRaceSetup";
 
 interface NewestRecordCardProps {
   record: NewRecord;
@@ -30,6 +31,7 @@ export function NewestRecordCard({
 }: NewestRecordCardProps): ReactElement {
   const { t } = useTranslation("records");
   const navigation = useNavigation();
+  const openRaceSetup = useRaceSetup(best.source);
   const { kind } = best;
   const quantity = isTimeKind(kind)
     ? { value: formatBestValue(best) }
@@ -59,9 +61,7 @@ export function NewestRecordCard({
             variant="accent"
             size="small"
             style={styles.raceButton}
-            onPress={() =>
-              navigation.navigate("RaceSetup", { distanceM: TIME_KIND_DISTANCES_M[kind] })
-            }
+            onPress={() => openRaceSetup(TIME_KIND_DISTANCES_M[kind])}
           />
         )}
       </View>

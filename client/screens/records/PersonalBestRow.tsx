@@ -11,23 +11,27 @@ import {
   type PersonalBest,
   type PersonalBestKind,
 } from "@/domain/personalBests/personalBest";
+import type { SessionSource } from "@/domain/session/session";
 import { MISSING_VALUE } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { formatBestDate, formatBestValue } from "@/format/records";
 import { joinDetails } from "@/format/sessions";
 
 import { RowWithAction } from "./RowWithAction";
+import { useRaceSetup } from "./useRaceSetup";
 
 interface PersonalBestRowProps {
   kind: PersonalBestKind;
+  source: SessionSource;
   best: PersonalBest | undefined;
   today: CalendarDay;
 }
 
 /** Opens the session that set the best. A time also has a button that races its distance. */
-export function PersonalBestRow({ kind, best, today }: PersonalBestRowProps): ReactElement {
+export function PersonalBestRow({ kind, source, best, today }: PersonalBestRowProps): ReactElement {
   const { t } = useTranslation("records");
   const navigation = useNavigation();
+  const openRaceSetup = useRaceSetup(source);
   const title = t(`kinds.${kind}`);
 
   const row = best ? (
@@ -54,7 +58,7 @@ export function PersonalBestRow({ kind, best, today }: PersonalBestRowProps): Re
           icon="flag"
           color="accentText"
           label={t("raceDistance", { distance: formatMeters(distanceM) })}
-          onPress={() => navigation.navigate("RaceSetup", { distanceM })}
+          onPress={() => openRaceSetup(distanceM)}
         />
       }
     >

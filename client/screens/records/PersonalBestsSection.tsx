@@ -37,6 +37,7 @@ export function PersonalBestsSection({ sessions }: { sessions: readonly Session[
           <PersonalBestRow
             key={kind}
             kind={kind}
+            source={source}
             best={getPersonalBest(sessions, kind, source)}
             today={today}
           />

@@ -30,6 +30,26 @@ describe("NewRecordsCard", () => {
     );
   });
 
+  it("groups the times of a first session beneath its milestone", async () => {
+    const fastestWindows = {
+      500: { startSeconds: 0, seconds: 115 },
+      1000: { startSeconds: 0, seconds: 234 },
+    };
+    await renderCard(buildTimeTrial("2027-01-14", 472.4, { fastestWindows }), []);
+
+    expect(screen.getByTestId("new-records")).toHaveTextContent(
+      /First session.*Your first times to beat1:55\.0500 m3:54\.01,000 m$/,
+    );
+  });
+
+  it("gives a single first time a row of its own", async () => {
+    await renderCard(buildTimeTrial("2027-01-14", 472.4, { source: "watch" }), [OLD_BEST]);
+
+    expect(screen.getByTestId("new-records")).toHaveTextContent(
+      /Fastest 2,000 m≈7:52\.4your first/,
+    );
+  });
+
   it("plays one haptic for several records", async () => {
     const phone = await renderCard(buildTimeTrial("2027-01-14", 472.4), []);
 

@@ -2,6 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { buildTimeTrial } from "@test/builders/history";
 import { pressControl, renderAppWithSessions } from "@test/historyActions";
+import { pairMonitor } from "@test/pairMonitor";
+import { renderApp } from "@test/renderApp";
+import { storeSessions } from "@test/storeSessions";
+import { createWatchPhone } from "@test/watchActions";
 
 const SESSIONS = [
   buildTimeTrial("2027-01-14", 472.4, { title: "January test" }),
@@ -51,6 +55,22 @@ describe("Records", () => {
     await pressControl(phone, "button", buttonName);
 
     expect(screen.getByRole("radio", { name: expectedDistance })).toBeChecked();
+  });
+
+  it("races the watch's record from the Watch list, although a monitor is paired", async () => {
+    const phone = createWatchPhone();
+    await pairMonitor(phone);
+    await storeSessions(
+      phone,
+      SESSIONS.map((session) => ({ session, timeline: null })),
+    );
+    await renderApp(phone);
+    await pressControl(phone, "tab", "Records");
+    await pressControl(phone, "radio", "Watch");
+
+    await pressControl(phone, "button", "Race it");
+
+    expect(screen.getByTestId("ghost-card")).toHaveTextContent(/≈7:40\.0Your best/);
   });
 
   it("shows the meters to the next milestone", async () => {
