@@ -40,6 +40,11 @@ test("check 7: deleting a session removes its workout", async () => {
   expect(phone.health.listWorkouts()).toEqual([]);
 });
 
+test("the banner says that allowing access adds later sessions only", async () => {
+  await renderHome({ access: "denied" });
+  expect(screen.getByText(/add the sessions you save from then on/)).toBeOnTheScreen();
+});
+
 test.each([
   ["denied", "Sessions are saved in Staka only"],
   ["unavailable", "Sessions are saved in Staka only"],
