@@ -114,6 +114,14 @@ describe("Summary", () => {
     expect(screen.getByText(/with 100 strokes/)).toBeOnTheScreen();
   });
 
+  it("gives way to Live Session when the watch starts again", async () => {
+    const phone = await renderWatchSession(90);
+    await act(() => stopFromWatch(phone));
+    await act(() => startFromWatch(phone));
+
+    expect(screen.getByRole("button", { name: "Hold to stop" })).toBeOnTheScreen();
+  });
+
   it("returns to Home when the wait for the watch is closed", async () => {
     const phone = await renderWatchSession(10);
     phone.watch.setInRange(false);

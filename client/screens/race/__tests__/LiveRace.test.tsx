@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createFakePhone } from "@test/fakePhone";
 import { launchStores } from "@test/launchStores";
 import { pairMonitor } from "@test/pairMonitor";
+import { launchPairedPhone, skiSession } from "@test/recordingActions";
 import { advanceTime, renderApp } from "@test/renderApp";
 import { pressButton, stopSession } from "@test/renderSession";
 import { createWatchPhone } from "@test/watchActions";
@@ -88,4 +89,36 @@ it("races with a watch, and marks the margin as an estimate", async () => {
   await advanceTime(phone, 150_000);
 
   expect(screen.getByText(/ s and ≈\d+ m ahead over 500 m\.$/)).toBeOnTheScreen();
+});
+
+describe("a race against a friend", () => {
+  /** The athlete finishes 500 m in 125 s. The race is reopened from its checkpoint. */
+  async function renderFriendResult(friendSeconds) {
+    const app = await launchPairedPhone();
+    const ghost = { kind: "friend", nickname: "Swift Lynx 42", seconds: friendSeconds };
+    await skiSession(app, 130, { arcadeTarget: 500, ghost });
+    app.phone.athlete.stopSkiing();
+    await renderApp(app.phone);
+    await pressButton(app.phone, "Review");
+    return app.phone;
+  }
+
+  it.each([
+    [140, "You beat Swift Lynx 42"],
+    [110, "Swift Lynx 42 won"],
+  ])("with a time of %i s ends with the heading %s", async (friendSeconds, name) => {
+    await renderFriendResult(friendSeconds);
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+  });
+
+  it("keeps the friend as the opponent of Race again", async () => {
+    const phone = await renderFriendResult(110);
+    await advanceTime(phone, 1_000);
+
+    await pressButton(phone, "Race again");
+
+    expect(screen.getByText("On your marks")).toBeOnTheScreen();
+    expect(screen.getAllByText(/Swift Lynx 42/)).not.toEqual([]);
+  });
 });

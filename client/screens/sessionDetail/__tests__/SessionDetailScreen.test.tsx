@@ -1,8 +1,17 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen } from "@testing-library/react-native";
 
 import { buildSessionOn } from "@test/builders/history";
 import { recordSession } from "@test/builders/recordSession";
+import { createFakePhone } from "@test/fakePhone";
 import { pressControl, renderAppWithSessions } from "@test/historyActions";
+import { advanceTime } from "@test/renderApp";
+import { renderComponent } from "@test/renderComponent";
+
+import { SessionDetailScreen } from "../SessionDetailScreen";
+
+const Stack = createNativeStackNavigator();
 
 function recordTest(script = {}) {
   return recordSession({ startedAt: "2027-01-14T06:00:00.000Z", title: "2k test", ...script });
@@ -60,6 +69,25 @@ describe("Session Detail", () => {
     await pressControl(phone, "button", "Try again");
 
     expect(screen.getByText("Even pacing")).toBeOnTheScreen();
+  });
+
+  it("says so when no session has the route's ID", async () => {
+    const phone = createFakePhone();
+    renderComponent(
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen
+            name="SessionDetail"
+            component={SessionDetailScreen}
+            initialParams={{ sessionId: "unknown" }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>,
+      phone,
+    );
+    await advanceTime(phone, 0);
+
+    expect(screen.getByText("Session not found")).toBeOnTheScreen();
   });
 
   it("closes after its session is deleted", async () => {
