@@ -40,6 +40,7 @@ for (const [outcome, notice] of [
 
 test("offline, Pro lasts 7 days past the last check", async ({ app }) => {
   await app.openApp(["pro"], { speed: 0 });
+  await app.openTab("Settings");
   await app.controlPhone((phone) => phone.network.setAirplaneMode(true));
 
   for (const [skippedMs, status] of [

@@ -1,6 +1,6 @@
 import type { Metric } from "./metrics";
 import { getRange, smoothValues, type Range, type Series } from "./series";
-import { clamp } from "../session/arithmetic";
+import { clamp, findFirstIndex } from "../session/arithmetic";
 import { PACE_DISTANCE_M } from "../session/pace";
 import type { Gap, SampleColumns, Timeline } from "../session/timeline";
 import { getWorkSegments } from "../session/timelineLookup";
@@ -73,7 +73,7 @@ function readValues({ samples, segments, gaps }: Timeline, metric: Metric): Floa
 
 /** `values` rise with effort. Their peaks count, unless they are next to a start or a stop. */
 function getEffortRange(timeline: Timeline, values: Float64Array, radius: number): Range | null {
-  const settledValues = omitTransients(timeline, values, TRANSIENT_SECONDS + radius).sort();
+  const settledValues = listSettledValues(timeline, values, TRANSIENT_SECONDS + radius);
   const min = settledValues[Math.floor(settledValues.length * OUTLIER_FRACTION)];
   const max = settledValues.at(-1);
   if (min === undefined || max === undefined) return getRange(values);
@@ -82,7 +82,12 @@ function getEffortRange(timeline: Timeline, values: Float64Array, radius: number
   return getRange(values.filter((value) => value >= min - extension && value <= max + extension));
 }
 
-function omitTransients(timeline: Timeline, values: Float64Array, seconds: number): Float64Array {
+/** The values that are more than `seconds` from a start, a stop or a pause, in ascending order. */
+function listSettledValues(
+  timeline: Timeline,
+  values: Float64Array,
+  seconds: number,
+): Float64Array {
   const transitions = [
     ...getWorkSegments(timeline).flatMap(({ start, end }) => [start, end]),
     ...timeline.pauses.map(({ position }) => position),
@@ -92,7 +97,10 @@ function omitTransients(timeline: Timeline, values: Float64Array, seconds: numbe
     const second = Math.round(transition.seconds);
     remainingValues.fill(NaN, Math.max(0, second - seconds), second + seconds + 1);
   }
-  return remainingValues.filter((value) => !Number.isNaN(value));
+  // A typed array sorts NaN last.
+  remainingValues.sort();
+  const count = findFirstIndex(values.length, (index) => Number.isNaN(remainingValues[index]));
+  return remainingValues.subarray(0, count);
 }
 
 export function listRestRanges({ segments }: Timeline): Range[] {

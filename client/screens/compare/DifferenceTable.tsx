@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChartKey } from "@/components/charts/ChartKey";
@@ -13,7 +13,7 @@ import type { ComparedSession } from "./comparedSessions";
 import { TableHeader, TableRow } from "./TableRow";
 
 /** Each session's averages, with their differences from those of the last item. */
-export function DifferenceTable({
+export const DifferenceTable = memo(function DifferenceTable({
   items,
 }: {
   items: readonly ComparedSession[];
@@ -60,4 +60,4 @@ export function DifferenceTable({
       </RowGroup>
     </>
   );
-}
+});

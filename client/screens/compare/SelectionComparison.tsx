@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { Deferred } from "@/components/Deferred";
 import { RowGroup } from "@/components/RowGroup";
 import {
   getDefaultSelection,
@@ -84,7 +85,14 @@ export function SelectionComparison({
       ) : (
         <SideBySideSections sessions={selection} />
       )}
-      <TrendSection sessions={sessions} range={range} filter={filter} onFilterChange={setFilter} />
+      <Deferred>
+        <TrendSection
+          sessions={sessions}
+          range={range}
+          filter={filter}
+          onFilterChange={setFilter}
+        />
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -39,7 +39,7 @@ function findCaveat(sessions: readonly Session[]): "mixedSources" | "mixedKinds"
   return new Set(sessions.map(getSessionKind)).size > 1 ? "mixedKinds" : null;
 }
 
-export function TrendSection({
+export const TrendSection = memo(function TrendSection({
   sessions,
   range,
   filter,
@@ -100,7 +100,7 @@ export function TrendSection({
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

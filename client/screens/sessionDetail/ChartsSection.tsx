@@ -4,12 +4,16 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ChartKey, ChartLegend } from "@/components/charts/ChartKey";
+import { Deferred } from "@/components/Deferred";
 import { METRICS } from "@/domain/analysis/metrics";
 import { listPauseSeconds, listRestRanges } from "@/domain/analysis/metricSeries";
 import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
 
 import { MetricChartCard } from "./MetricChartCard";
+
+/** The cards that can be on screen when it opens. */
+const VISIBLE_CARD_COUNT = 2;
 
 /** A chart of each metric. They share one cursor. */
 export function ChartsSection(props: { session: Session; timeline: Timeline }): ReactElement {
@@ -18,6 +22,9 @@ export function ChartsSection(props: { session: Session; timeline: Timeline }): 
   const cursor = { x: cursorSeconds, onChange: setCursorSeconds };
   const pauseCount = listPauseSeconds(props.timeline).length;
   const restCount = listRestRanges(props.timeline).length;
+  const cards = METRICS.map((metric) => (
+    <MetricChartCard key={metric} metric={metric} cursor={cursor} {...props} />
+  ));
 
   return (
     <>
@@ -40,9 +47,8 @@ export function ChartsSection(props: { session: Session; timeline: Timeline }): 
           />
         )}
       </ChartLegend>
-      {METRICS.map((metric) => (
-        <MetricChartCard key={metric} metric={metric} cursor={cursor} {...props} />
-      ))}
+      {cards.slice(0, VISIBLE_CARD_COUNT)}
+      <Deferred>{cards.slice(VISIBLE_CARD_COUNT)}</Deferred>
     </>
   );
 }

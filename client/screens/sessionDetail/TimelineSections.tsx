@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { Deferred } from "@/components/Deferred";
 import { TimeInZones } from "@/components/heartRate/TimeInZones";
 import { RaceResultCard } from "@/components/race/RaceResultCard";
 import { IntervalTable } from "@/components/session/IntervalTable";
@@ -24,14 +25,10 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
   const timeline = result.status === "loaded" ? result.timeline : null;
   const raceResult = getRaceResult(session, timeline);
 
-  return (
+  // For a subscriber these follow the charts, and start below the screen.
+  const tables = (
     <>
-      {raceResult && (
-        <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
-      )}
-      {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
-      {timeline && isPro && <ChartsSection session={session} timeline={timeline} />}
-      {result.status !== "loading" && isPro && <SimilarSessionSection session={session} />}
+      {isPro && <SimilarSessionSection session={session} />}
       {timeline && <IntervalTable session={session} timeline={timeline} />}
       {timeline && <RepeatWorkoutButton session={session} timeline={timeline} />}
       {timeline && <SplitTable timeline={timeline} />}
@@ -39,6 +36,17 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
       {timeline && !isPro && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
       {timeline && <ExportSection session={session} />}
+    </>
+  );
+
+  return (
+    <>
+      {raceResult && (
+        <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
+      )}
+      {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
+      {timeline && isPro && <ChartsSection session={session} timeline={timeline} />}
+      {isPro ? result.status !== "loading" && <Deferred>{tables}</Deferred> : tables}
     </>
   );
 }
