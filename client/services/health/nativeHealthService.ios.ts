@@ -38,8 +38,14 @@ type WriteType = (typeof WRITE_TYPES)[number];
 
 /** The library copies a workout's metadata onto its samples, so this key finds all of them. */
 const SESSION_ID_KEY = "HKExternalUUID";
-/** The description of an NSError with the code `HKError.errorInvalidArgument`. */
-const INVALID_ARGUMENT_PATTERN = /Domain=com\.apple\.healthkit Code=3\b/;
+/** Values of `HKError.Code`. */
+const INVALID_ARGUMENT_CODE = 3;
+const NO_DATA_CODE = 11;
+
+/** Nitro passes only the description of an NSError to JavaScript. */
+function hasErrorCode(error: unknown, code: number): boolean {
+  return String(error).includes(`Domain=com.apple.healthkit Code=${code} `);
+}
 
 /** `DISTANCE_TYPE` needs iOS 18. */
 function listAvailableTypes(): WriteType[] {
@@ -69,7 +75,14 @@ async function deleteWorkout(sessionId: string): Promise<void> {
     value: sessionId,
   };
   // Deleting a workout leaves its samples.
-  for (const type of listAuthorizedTypes()) await deleteObjects(type, { metadata });
+  for (const type of listAuthorizedTypes()) {
+    try {
+      await deleteObjects(type, { metadata });
+    } catch (error) {
+      // HealthKit can report a filter that matches nothing as an error.
+      if (!hasErrorCode(error, NO_DATA_CODE)) throw error;
+    }
+  }
 }
 
 async function buildSamples(workout: HealthWorkout): Promise<QuantitySampleForSaving[]> {
@@ -126,7 +139,7 @@ export function createNativeHealthService(clock: Clock): HealthService {
     },
     saveWorkout,
     deleteWorkout,
-    isInvalidDataError: (error) => INVALID_ARGUMENT_PATTERN.test(String(error)),
+    isInvalidDataError: (error) => hasErrorCode(error, INVALID_ARGUMENT_CODE),
     subscribeHeartRate(listener) {
       let subscription: { remove(): void } | undefined;
       let isSubscribed = true;

@@ -152,6 +152,21 @@ test.each([
   expect(service.isInvalidDataError(new Error(message))).toBe(expected);
 });
 
+test("a first save succeeds when HealthKit reports nothing to delete", async () => {
+  healthKit.deleteObjects.mockRejectedValue(
+    new Error('Error Domain=com.apple.healthkit Code=11 "No data available"'),
+  );
+  expect(await service.saveWorkout(buildWorkout())).toBe("uuid-1");
+});
+
+test("nothing is saved when the earlier workout cannot be deleted", async () => {
+  healthKit.deleteObjects.mockRejectedValue(
+    new Error('Error Domain=com.apple.healthkit Code=6 "Protected health data is inaccessible"'),
+  );
+  await expect(service.saveWorkout(buildWorkout())).rejects.toThrow("Code=6");
+  expect(healthKit.saveWorkoutSample).not.toHaveBeenCalled();
+});
+
 test("nothing is queried before permission was requested", async () => {
   healthKit.getRequestStatusForAuthorization.mockResolvedValue(1);
   service.subscribeHeartRate(() => {});
