@@ -1,5 +1,6 @@
 package app.staka.watch.platform
 
+import android.annotation.SuppressLint
 import android.content.Context
 import android.util.Log
 import androidx.health.services.client.ExerciseUpdateCallback
@@ -28,6 +29,7 @@ private val EXERCISE_TYPES =
  * A Health Services exercise, which measures heart rate with the screen off. Its calories are not
  * used, because they include basal energy.
  */
+@SuppressLint("RestrictedApi") // ExerciseTrackedStatus is restricted, but a public property returns its values.
 class HeartRateExercise(context: Context, private val onHeartRate: (Double) -> Unit) : ExerciseUpdateCallback {
     private val client = HealthServices.getClient(context).exerciseClient
 

@@ -29,7 +29,7 @@ class MotionSensor(context: Context, private val onSample: (MotionSample) -> Uni
     fun start() {
         if (isStarted || !isAvailable) return
         isStarted = true
-        // Sensor axes stay with the case, so a watch worn with the crown on the left turns x and y by 180°.
+        // With the crown on the left, Wear OS rotates the display by 180° while the sensor axes stay with the case.
         val isReversed = displayManager.getDisplay(Display.DEFAULT_DISPLAY).rotation == Surface.ROTATION_180
         axisSign = if (isReversed) -1.0 else 1.0
         sensorManager.registerListener(this, gravitySensor, SAMPLE_INTERVAL_MICROSECONDS)
