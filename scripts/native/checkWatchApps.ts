@@ -8,6 +8,8 @@ const { ios, android, version } = appConfig.expo;
 
 const WATCHOS_DIRECTORY = "watch/watchos/StakaWatch";
 const FONT_DIRECTORY = `${WATCHOS_DIRECTORY}/Resources/Fonts`;
+const WEAROS_DIRECTORY = "watch/wearos/app/src/main";
+const DATA_LAYER_PATHS = ['MESSAGE_PATH = "/staka/message"', 'RECORDING_PATH = "/staka/recording"'];
 
 /** Text that each file must contain after `expo prebuild`. */
 const EXPECTED_CONTENTS: Record<string, string[]> = {
@@ -32,6 +34,23 @@ const EXPECTED_CONTENTS: Record<string, string[]> = {
   "watch/wearos/app/build.gradle.kts": [
     `applicationId = "${android.package}"`,
     `versionName = "${version}"`,
+  ],
+  // Both ends of the Wear OS link declare the same paths, capabilities and URI.
+  "modules/wear-link/android/src/main/java/app/staka/wearlink/DataLayer.kt": [
+    ...DATA_LAYER_PATHS,
+    '"staka_watch"',
+    '"staka://watch"',
+  ],
+  "modules/wear-link/android/src/main/res/values/wear.xml": [">staka_phone<"],
+  [`${WEAROS_DIRECTORY}/kotlin/app/staka/watch/platform/PhoneLink.kt`]: [
+    ...DATA_LAYER_PATHS,
+    '"staka_phone"',
+  ],
+  [`${WEAROS_DIRECTORY}/res/values/wear.xml`]: [">staka_watch<"],
+  [`${WEAROS_DIRECTORY}/AndroidManifest.xml`]: [
+    'android:path="/staka/message"',
+    'android:path="/staka_phone"',
+    'android:scheme="staka" android:host="watch"',
   ],
 };
 
