@@ -15,7 +15,7 @@ export class FileError extends Error {
 
 /** Ten years of daily training are 0.6 MB. The limit is for the files of one import together. */
 export const MAX_LOGBOOK_BYTES = 10_000_000;
-/** Ten years of a daily hour are 0.25 GB, and Android stores at most 1 GB. */
+/** Ten years of a daily hour are 0.27 GB, and Android stores at most 1 GB. */
 export const MAX_BACKUP_BYTES = 2_000_000_000;
 
 export function assertSizeLimit(sizeBytes: number, limitBytes: number): void {

@@ -7,6 +7,12 @@ const amountSchema = z.number().nonnegative();
 
 const fastestWindowSchema = z.object({ startSeconds: amountSchema, seconds: amountSchema });
 
+const fastestWindowsSchema = z.object({
+  500: fastestWindowSchema.optional(),
+  1000: fastestWindowSchema.optional(),
+  2000: fastestWindowSchema.optional(),
+});
+
 export const sessionSchema = z.object({
   id: z.string().min(1),
   startedAt: z.iso.datetime(),
@@ -37,11 +43,10 @@ export const sessionSchema = z.object({
   maxHr: amountSchema.nullable(),
   hasWatchHeartRate: z.boolean().optional(),
   dragFactor: amountSchema.nullable(),
-  fastestWindows: z.object({
-    500: fastestWindowSchema.optional(),
-    1000: fastestWindowSchema.optional(),
-    2000: fastestWindowSchema.optional(),
-  }),
+  // Validated without a copy: V8 gives an object built with these integer keys a 24 KB array.
+  fastestWindows: z.custom<Session["fastestWindows"]>(
+    (windows) => fastestWindowsSchema.safeParse(windows).success,
+  ),
   title: z.string(),
   note: z.string(),
   healthWorkoutId: z.string().nullable(),
