@@ -7,6 +7,7 @@ import { createApp } from "./app";
 import type { Config } from "./config";
 import { connectDatabase } from "./db/connection";
 import { createPostgresRepository } from "./db/postgresRepository";
+import { createHttpServer } from "./httpServer";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
@@ -27,7 +28,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     logger,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   });
-  const server = app.listen(config.PORT, config.HOST);
+  const server = createHttpServer(app).listen(config.PORT, config.HOST);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, "listening");
 

@@ -61,7 +61,7 @@ export function createRival(context: ServiceContext): Rival {
         if (getCurrentDate() < dueAt) continue;
         pendingChallenges.delete(challenge);
         if (getCurrentDate() >= challenge.endsAt) continue;
-        await repository.setOpponent(challenge.code, RIVAL_DEVICE_ID);
+        await repository.setOpponent(challenge.code, RIVAL_DEVICE_ID, getCurrentDate());
         await submitTime(challenge, paceSeconds);
       }
     },

@@ -15,9 +15,10 @@ describe("parseConfig", () => {
 
   it.each([
     ["PORT", "65536"],
+    ["PORT", ""],
     ["TRUSTED_PROXY_COUNT", "true"],
     ["DATABASE_URL", "mysql://localhost/staka"],
-  ])("names %s when it is %s", (name, value) => {
+  ])("names %s when it is %j", (name, value) => {
     expect(() => parseConfig({ DATABASE_URL, [name]: value })).toThrow(name);
   });
 });

@@ -80,6 +80,14 @@ describe("concurrent requests to two instances", () => {
     expect(await createClient("Fox", 0).getChallenges()).toHaveLength(1);
   });
 
+  it("create no more than 20 open challenges for one device", async () => {
+    await runConcurrently(30, (index) =>
+      createClient("Fox", index).postChallenge({ requestId: `request-${index}` }),
+    );
+
+    expect(await createClient("Fox", 0).getChallenges()).toHaveLength(20);
+  });
+
   it("let only one device join a challenge", async () => {
     const { code } = await createClient("Fox", 0).createChallenge();
 

@@ -85,6 +85,19 @@ describe("during a database restart", () => {
   });
 });
 
+describe("before the migrations have run", () => {
+  afterEach(async () => {
+    await database.queryRows("alter table hidden_devices rename to devices");
+    await server.stop();
+  });
+
+  it("/health reports a failure", async () => {
+    await database.queryRows("alter table devices rename to hidden_devices");
+
+    expect((await fox.agent.get("/health")).status).toBe(500);
+  });
+});
+
 describe("stop", () => {
   it("completes a request in progress", async () => {
     const { response, releaseLock } = await startBlockedSubmission();

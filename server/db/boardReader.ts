@@ -15,24 +15,28 @@ export type BoardReader = (deviceId: string) => Promise<BoardSnapshot>;
  * each execution, which takes longer than running it.
  */
 export function prepareBoardReader(database: Database, board: Board): BoardReader {
-  const isOwn = sql`${bestScores.deviceId} = ${sql.placeholder("deviceId")}`;
-  const columns = sql`${bestScores.nickname}, ${bestScores.sortKey} as "sortKey", ${isOwn} as "isOwn"`;
-  const boardRows = sql`${bestScores}
-    where ${and(eq(bestScores.kind, board.kind), eq(bestScores.source, board.source))}`;
+  const deviceId = sql.placeholder("deviceId");
+  const isOnBoard = and(eq(bestScores.kind, board.kind), eq(bestScores.source, board.source));
 
-  const topRows = sql`select ${columns} from ${boardRows}
-    order by ${bestScores.sortKey}, ${bestScores.achievedAt}, ${bestScores.deviceId}
-    limit ${MAXIMUM_LEADERBOARD_LIMIT}`;
-  const ownRow = sql`select ${columns}, ${buildRankSql(board, bestScores.sortKey)} as rank
-    from ${boardRows} and ${isOwn}`;
-  const snapshot = sql`(select
-    (select coalesce(json_agg(top_row), '[]') from (${topRows}) top_row) as top_rows,
-    (select to_json(own_row) from (${ownRow}) own_row) as own_row,
-    ${buildEntryCountSql(board)} as entry_count) snapshot`;
+  // One array per column: serializing each row to a JSON object triples the statement's cost.
+  const topColumns = sql`
+    select json_agg(nickname) as nicknames, json_agg(sort_key) as sort_keys,
+      array_position(array_agg(device_id), ${deviceId}) - 1 as own_index
+    from (select nickname, sort_key, device_id from ${bestScores} where ${isOnBoard}
+      order by sort_key, achieved_at, device_id limit ${MAXIMUM_LEADERBOARD_LIMIT}) top_rows`;
+  const ownRow = sql`
+    select json_build_object('nickname', nickname, 'sortKey', sort_key, 'isOwn', true,
+      'rank', ${buildRankSql(board, bestScores.sortKey)})
+    from ${bestScores} where ${isOnBoard} and device_id = ${deviceId}`;
+  const snapshot = sql`(
+    select top_columns.*, (${ownRow}) as own_row, ${buildEntryCountSql(board)} as entry_count
+    from (${topColumns}) top_columns) snapshot`;
 
   const statement = database
     .select({
-      topRows: sql<BoardSnapshot["topRows"]>`top_rows`,
+      nicknames: sql<string[]>`coalesce(nicknames, '[]')`,
+      sortKeys: sql<number[]>`coalesce(sort_keys, '[]')`,
+      ownIndex: sql<number | null>`own_index`,
       ownRow: sql<BoardSnapshot["ownRow"]>`own_row`,
       entryCount: sql<number>`entry_count`,
     })
@@ -42,6 +46,11 @@ export function prepareBoardReader(database: Database, board: Board): BoardReade
   return async (deviceId) => {
     const [row] = await statement.execute({ deviceId });
     if (!row) throw new Error(`The statement for board ${board.kind} returned no row.`);
-    return row;
+    const topRows = row.sortKeys.map((sortKey, index) => ({
+      nickname: row.nicknames[index] ?? "",
+      sortKey,
+      isOwn: index === row.ownIndex,
+    }));
+    return { topRows, ownRow: row.ownRow, entryCount: row.entryCount };
   };
 }

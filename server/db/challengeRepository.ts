@@ -1,8 +1,11 @@
-import { and, desc, eq, isNull, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { drizzle } from "drizzle-orm/node-postgres";
 
-import type { Database } from "./connection";
+import { lockDevice } from "./bestScores";
+import { runTransaction, type Database, type Transaction } from "./connection";
 import {
   MAXIMUM_LISTED_CHALLENGE_COUNT,
+  MAXIMUM_OPEN_CHALLENGE_COUNT,
   type ChallengeRepository,
   type Participant,
   type StoredChallenge,
@@ -19,6 +22,21 @@ function buildParticipantSql(deviceId: SQLWrapper): SQL {
   return sql`select json_build_object(
       'deviceId', ${devices.id}, 'nickname', ${devices.nickname}, 'bestSortKey', (${bestSortKey}))
     from ${devices} where ${devices.id} = ${deviceId}`;
+}
+
+function matchParticipant(deviceId: string): SQL | undefined {
+  return or(eq(challenges.creatorId, deviceId), eq(challenges.opponentId, deviceId));
+}
+
+/** Locks the device, so that the result holds until the transaction ends. */
+async function canAddChallenge(
+  transaction: Transaction,
+  deviceId: string,
+  now: Date,
+): Promise<boolean> {
+  if (!(await lockDevice(transaction, deviceId))) return false;
+  const isOpen = and(matchParticipant(deviceId), gt(challenges.endsAt, now));
+  return (await drizzle(transaction).$count(challenges, isOpen)) < MAXIMUM_OPEN_CHALLENGE_COUNT;
 }
 
 export function createChallengeRepository(database: Database): ChallengeRepository {
@@ -45,9 +63,11 @@ export function createChallengeRepository(database: Database): ChallengeReposito
   }
 
   return {
-    async insertChallenge(challenge) {
-      await database.insert(challenges).values(challenge).onConflictDoNothing();
-    },
+    insertChallenge: (challenge) =>
+      runTransaction(database, async (transaction) => {
+        if (!(await canAddChallenge(transaction, challenge.creatorId, challenge.startsAt))) return;
+        await drizzle(transaction).insert(challenges).values(challenge).onConflictDoNothing();
+      }),
 
     async findChallenge(code) {
       const [challenge] = await selectChallenges(eq(challenges.code, code));
@@ -61,12 +81,16 @@ export function createChallengeRepository(database: Database): ChallengeReposito
       return challenge ?? null;
     },
 
-    listChallenges: (deviceId) =>
-      selectChallenges(or(eq(challenges.creatorId, deviceId), eq(challenges.opponentId, deviceId))),
+    listChallenges: (deviceId) => selectChallenges(matchParticipant(deviceId)),
 
-    async setOpponent(code, opponentId) {
-      await database.update(challenges).set({ opponentId }).where(matchUnansweredChallenge(code));
-    },
+    setOpponent: (code, opponentId, now) =>
+      runTransaction(database, async (transaction) => {
+        if (!(await canAddChallenge(transaction, opponentId, now))) return;
+        await drizzle(transaction)
+          .update(challenges)
+          .set({ opponentId })
+          .where(matchUnansweredChallenge(code));
+      }),
 
     async deleteUnansweredChallenge(code, creatorId) {
       await database

@@ -1,11 +1,12 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-import { Pool } from "pg";
+import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
 
 import { describeError } from "./errors";
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+/** The connection of an open transaction. */
+export type Transaction = PoolClient;
 
 // A stalled database yields a 503 within the app's request timeout of 8 s.
 const CONNECTION_TIMEOUT_MS = 2000;
@@ -34,17 +35,22 @@ export function connectDatabase(databaseUrl: string, poolSize: number, logger: L
   return drizzle(pool);
 }
 
-/** `database.transaction` never releases its client if BEGIN fails, as it can during a restart. */
+/**
+ * Used instead of `database.transaction`, which cannot reuse prepared statements and never releases
+ * its client if BEGIN fails, as it can during a restart.
+ */
 export async function runTransaction(
   database: Database,
   operation: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
   const client = await database.$client.connect();
   try {
-    await drizzle(client).transaction(operation);
+    await client.query("begin");
+    await operation(client);
+    await client.query("commit");
     client.release();
   } catch (error) {
-    // Destroys the connection, whose state is unknown after a timeout.
+    // Destroys the connection, whose state is unknown after a timeout. That also rolls back.
     client.release(true);
     throw error;
   }

@@ -5,7 +5,7 @@ import { createChallengeRepository } from "./challengeRepository";
 import type { Database } from "./connection";
 import { createDeviceRepository } from "./deviceRepository";
 import type { Repository } from "./repository";
-import { rateLimitCounters } from "./schema";
+import { devices, rateLimitCounters } from "./schema";
 import { createScoreRepository } from "./scoreRepository";
 
 export function createPostgresRepository(database: Database): Repository {
@@ -15,7 +15,7 @@ export function createPostgresRepository(database: Database): Repository {
     ...createChallengeRepository(database),
 
     async checkConnection() {
-      await database.execute(sql`select 1`);
+      await database.execute(sql`select from ${devices} limit 0`);
     },
 
     async incrementCounter(key, now, windowMs) {

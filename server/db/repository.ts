@@ -3,6 +3,7 @@ import type { ScoreKind } from "@shared/plausibility";
 import type { ScoreSource } from "@shared/scores";
 
 export const MAXIMUM_LISTED_CHALLENGE_COUNT = 100;
+export const MAXIMUM_OPEN_CHALLENGE_COUNT = 20;
 
 export interface Board {
   kind: ScoreKind;
@@ -71,21 +72,27 @@ export interface ScoreRepository {
 }
 
 export interface ChallengeRepository {
-  /** Does nothing if `code` exists, or if the creator has used `requestId`. */
+  /**
+   * Does nothing if `code` exists, if the creator has used `requestId`, or if the creator has
+   * `MAXIMUM_OPEN_CHALLENGE_COUNT` open challenges at `startsAt`.
+   */
   insertChallenge(challenge: NewChallenge): Promise<void>;
   findChallenge(code: string): Promise<StoredChallenge | null>;
   findChallengeByRequest(creatorId: string, requestId: string): Promise<StoredChallenge | null>;
   /** The device's newest `MAXIMUM_LISTED_CHALLENGE_COUNT` challenges, newest first. */
   listChallenges(deviceId: string): Promise<StoredChallenge[]>;
-  /** Does nothing if the challenge has an opponent. */
-  setOpponent(code: string, opponentId: string): Promise<void>;
+  /**
+   * Does nothing if the challenge has an opponent, or if `opponentId` has
+   * `MAXIMUM_OPEN_CHALLENGE_COUNT` open challenges at `now`.
+   */
+  setOpponent(code: string, opponentId: string, now: Date): Promise<void>;
   /** Does nothing if the challenge has an opponent or another creator. */
   deleteUnansweredChallenge(code: string, creatorId: string): Promise<void>;
 }
 
 /** All state of the server. Each method is atomic. */
 export interface Repository extends DeviceRepository, ScoreRepository, ChallengeRepository {
-  /** Rejects if the storage is unreachable. */
+  /** Rejects if the storage is unreachable or has no schema. */
   checkConnection(): Promise<void>;
   /** Counts a hit in the fixed window of `key`. A window starts at its first hit. */
   incrementCounter(key: string, now: Date, windowMs: number): Promise<RateLimitCounter>;

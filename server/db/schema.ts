@@ -39,6 +39,13 @@ export const scores = pgTable(
   { ...scoreColumns, sessionId: text("session_id").notNull() },
   (table) => [
     primaryKey({ columns: [table.deviceId, table.sessionId, table.kind] }),
+    index("scores_best_index").on(
+      table.deviceId,
+      table.kind,
+      table.source,
+      table.sortKey,
+      table.achievedAt,
+    ),
     index("scores_period_index").on(table.deviceId, table.kind, table.source, table.achievedAt),
   ],
 );

@@ -15,9 +15,8 @@ import { ApiError } from "../apiError";
 import { createChallengeView } from "./challengeView";
 import type { ServiceContext } from "./context";
 import { ensureDevice } from "./deviceService";
-import type { StoredChallenge } from "../db/repository";
+import { MAXIMUM_OPEN_CHALLENGE_COUNT, type StoredChallenge } from "../db/repository";
 
-const MAXIMUM_OPEN_CHALLENGE_COUNT = 20;
 const MAXIMUM_CODE_ATTEMPT_COUNT = 5;
 
 function generateCode(): string {
@@ -26,13 +25,14 @@ function generateCode(): string {
   ).join("");
 }
 
-async function assertBelowOpenLimit(context: ServiceContext, deviceId: string): Promise<void> {
+function createOpenLimitError(): ApiError {
+  const message = `A device can have at most ${MAXIMUM_OPEN_CHALLENGE_COUNT} open challenges.`;
+  return new ApiError("too_many_challenges", message);
+}
+
+async function countOpenChallenges(context: ServiceContext, deviceId: string): Promise<number> {
   const challenges = await listChallenges(context, deviceId);
-  const openCount = challenges.filter((challenge) => challenge.status === "open").length;
-  if (openCount >= MAXIMUM_OPEN_CHALLENGE_COUNT) {
-    const message = `A device can have at most ${MAXIMUM_OPEN_CHALLENGE_COUNT} open challenges.`;
-    throw new ApiError("too_many_challenges", message);
-  }
+  return challenges.filter((challenge) => challenge.status === "open").length;
 }
 
 /** Returns the challenge if `deviceId` can join it or has joined it, and throws otherwise. */
@@ -69,10 +69,6 @@ export async function createChallenge(
 ): Promise<Challenge> {
   const { repository, getCurrentDate } = context;
   const now = getCurrentDate();
-  const existingChallenge = await repository.findChallengeByRequest(creatorId, request.requestId);
-  if (existingChallenge) return createChallengeView(existingChallenge, creatorId, now);
-
-  await assertBelowOpenLimit(context, creatorId);
   await ensureDevice(repository, creatorId);
 
   // Counted in hours, so that the server's daylight saving time has no effect.
@@ -81,6 +77,8 @@ export async function createChallenge(
     await repository.insertChallenge({ ...request, ...period, creatorId, code: generateCode() });
     const challenge = await repository.findChallengeByRequest(creatorId, request.requestId);
     if (challenge) return createChallengeView(challenge, creatorId, now);
+    const openCount = await countOpenChallenges(context, creatorId);
+    if (openCount >= MAXIMUM_OPEN_CHALLENGE_COUNT) throw createOpenLimitError();
   }
   throw new Error(`${MAXIMUM_CODE_ATTEMPT_COUNT} generated challenge codes were all in use.`);
 }
@@ -111,11 +109,11 @@ export async function joinChallenge(
 ): Promise<Challenge> {
   let challenge = await getJoinableChallenge(context, deviceId, code);
   if (!challenge.opponent) {
-    await assertBelowOpenLimit(context, deviceId);
     await ensureDevice(context.repository, deviceId);
-    await context.repository.setOpponent(code, deviceId);
+    await context.repository.setOpponent(code, deviceId, context.getCurrentDate());
     // Throws if a concurrent request set another opponent first.
     challenge = await getJoinableChallenge(context, deviceId, code);
+    if (!challenge.opponent) throw createOpenLimitError();
   }
   return createChallengeView(challenge, deviceId, context.getCurrentDate());
 }

@@ -4,6 +4,7 @@ import { MAXIMUM_LEADERBOARD_LIMIT } from "@shared/scores";
 
 import {
   MAXIMUM_LISTED_CHALLENGE_COUNT,
+  MAXIMUM_OPEN_CHALLENGE_COUNT,
   type Board,
   type NewChallenge,
   type Participant,
@@ -64,6 +65,11 @@ export function createInMemoryRepository(): Repository {
     );
   }
 
+  function canAddChallenge(deviceId: string, now: Date): boolean {
+    const openRows = listChallengeRows(deviceId).filter((row) => row.endsAt > now);
+    return devices.has(deviceId) && openRows.length < MAXIMUM_OPEN_CHALLENGE_COUNT;
+  }
+
   function findRowByRequest(creatorId: string, requestId: string): ChallengeRow | undefined {
     return [...challenges.values()].find(
       (row) => row.creatorId === creatorId && row.requestId === requestId,
@@ -113,6 +119,7 @@ export function createInMemoryRepository(): Repository {
     async insertChallenge(challenge) {
       const { code, creatorId, requestId } = challenge;
       if (challenges.has(code) || findRowByRequest(creatorId, requestId)) return;
+      if (!canAddChallenge(creatorId, challenge.startsAt)) return;
       challenges.set(code, { ...challenge, opponentId: null });
     },
 
@@ -132,9 +139,9 @@ export function createInMemoryRepository(): Repository {
         .slice(0, MAXIMUM_LISTED_CHALLENGE_COUNT)
         .map(resolveChallenge),
 
-    async setOpponent(code, opponentId) {
+    async setOpponent(code, opponentId, now) {
       const row = challenges.get(code);
-      if (row) row.opponentId ??= opponentId;
+      if (row && canAddChallenge(opponentId, now)) row.opponentId ??= opponentId;
     },
 
     async deleteUnansweredChallenge(code, creatorId) {

@@ -94,6 +94,14 @@ export function describeChallengeApi(getRepository) {
       expect(getFailure(await owl.joinChallenge(code))).toEqual([409, "challenge_taken"]);
     });
 
+    it("refuses a device with 20 open challenges", async () => {
+      for (let index = 1; index <= 20; index++) {
+        await elk.createChallenge({ requestId: `${index}` });
+      }
+
+      expect(getFailure(await elk.joinChallenge(code))).toEqual([409, "too_many_challenges"]);
+    });
+
     it("refuses a challenge that has ended", async () => {
       server.setDate(ENDS_AT);
 

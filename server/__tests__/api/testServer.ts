@@ -8,6 +8,7 @@ import { challengeListResponseSchema, challengeSchema } from "@shared/challenges
 import { leaderboardResponseSchema } from "@shared/scores";
 
 import { createApp } from "../../app";
+import { createHttpServer } from "../../httpServer";
 
 export const NOW = "2027-01-14T07:00:00.000Z";
 
@@ -61,7 +62,7 @@ export async function startTestServer(repository, { trustedProxyCount = 1 } = {}
     logger: pino({ base: null }, { write: (line) => logLines.push(line) }),
     trustedProxyCount,
   });
-  const server = app.listen(0, "127.0.0.1");
+  const server = createHttpServer(app).listen(0, "127.0.0.1");
   await once(server, "listening");
   onTestFinished(() => void server.close());
 

@@ -59,4 +59,5 @@ ALTER TABLE "scores" ADD CONSTRAINT "scores_device_id_devices_id_fk" FOREIGN KEY
 CREATE INDEX "best_scores_order_index" ON "best_scores" USING btree ("kind","source","sort_key","achieved_at","device_id");--> statement-breakpoint
 CREATE INDEX "challenges_opponent_index" ON "challenges" USING btree ("opponent_id");--> statement-breakpoint
 CREATE INDEX "rate_limit_counters_expiry_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "scores_best_index" ON "scores" USING btree ("device_id","kind","source","sort_key","achieved_at");--> statement-breakpoint
 CREATE INDEX "scores_period_index" ON "scores" USING btree ("device_id","kind","source","achieved_at");
