@@ -43,7 +43,8 @@ export function CursorOverlay({
       .runOnJS(true)
       .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
       .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
-      .onUpdate((event) => onChange(unscaleX(plot, event.x)));
+      .onUpdate((event) => onChange(unscaleX(plot, event.x)))
+      .onEnd((event) => onChange(unscaleX(plot, event.x)));
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SCROLL_DISTANCE)
