@@ -8,6 +8,8 @@ import type { StepProps } from "@/screens/onboarding/StepLayout";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { WristStep } from "@/screens/onboarding/WristStep";
 
+import { useScreenAnimations } from "./useScreenAnimations";
+
 /** The questions that follow the welcome, in order. */
 const ONBOARDING_STEPS: ComponentType<StepProps>[] = [HealthStep, LeaderboardStep, WristStep];
 
@@ -18,9 +20,10 @@ function getStepRouteName(index: number): string {
 }
 
 export function OnboardingStack(): ReactElement {
+  const animations = useScreenAnimations();
   const [, updateSettings] = useSettings();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: animations.push }}>
       <Stack.Screen name="Welcome">
         {({ navigation }) => (
           <WelcomeScreen onStart={() => navigation.navigate(getStepRouteName(0))} />

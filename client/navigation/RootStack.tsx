@@ -27,13 +27,15 @@ import { YourDataScreen } from "@/screens/yourData/YourDataScreen";
 import { OnboardingStack } from "./OnboardingStack";
 import type { RootStackParamList } from "./routes";
 import { Tabs } from "./Tabs";
+import { useScreenAnimations } from "./useScreenAnimations";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
+  const animations = useScreenAnimations();
   const isOnboarded = useAppStore("settings", (state) => state.settings.onboarded);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: animations.push }}>
       {isOnboarded ? (
         <Stack.Screen name="Tabs" component={Tabs} />
       ) : (
@@ -49,7 +51,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Workout" component={WorkoutScreen} />
       <Stack.Screen name="YourData" component={YourDataScreen} />
       <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
-      <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
+      <Stack.Group screenOptions={{ animation: animations.modal }}>
         <Stack.Screen name="PairMonitor" component={PairMonitorScreen} />
         <Stack.Screen name="PairStrap" component={PairStrapScreen} />
         <Stack.Screen
@@ -68,7 +70,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen
           name="CompareSessionPicker"
           component={SessionPickerScreen}
-          options={{ animation: "slide_from_bottom" }}
+          options={{ animation: animations.modal }}
         />
         <Stack.Screen name="Progress" component={ProgressScreen} />
       </Stack.Group>

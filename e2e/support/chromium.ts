@@ -9,7 +9,7 @@ export function findChromiumPath(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
-      directories.map((directory) => path.join(directory, name)),
+      directories.map((directory: string) => path.join(directory, name)),
     ).find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
   return executablePath;

@@ -45,9 +45,15 @@ export function createFakeProcess(phoneClock: Clock): FakeProcess {
     return Object.fromEntries(members) as Service;
   }
 
+  function bindScheduler(scheduleTimer: Clock["scheduleTimeout"]): Clock["scheduleTimeout"] {
+    return (callback, delayMs) =>
+      isTerminated ? () => {} : trackSubscription(scheduleTimer(callback, delayMs));
+  }
+
   return {
     clock: {
-      ...bindService(phoneClock),
+      scheduleTimeout: bindScheduler(phoneClock.scheduleTimeout),
+      scheduleInterval: bindScheduler(phoneClock.scheduleInterval),
       getEpochMs: phoneClock.getEpochMs,
       getUtcOffsetMinutes: phoneClock.getUtcOffsetMinutes,
       getMonotonicMs: () => phoneClock.getMonotonicMs() - startMs,
