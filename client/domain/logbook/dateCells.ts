@@ -11,7 +11,7 @@ export type LocalMs = number;
 const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface DateCell {
+interface DateCell {
   line: number;
   text: string;
 }

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/EmptyState";
 import type { Totals } from "@/domain/history/totals";
 
+import { Outcome } from "./Outcome";
 import { StepLayout } from "./StepLayout";
 import { TotalsCard } from "./TotalsCard";
 
@@ -24,12 +24,13 @@ export function FinishedStep(props: { task: "import" | "restore"; totals: Totals
       action={{ label: t("transfer.openHistory"), onPress: openHistory }}
       closeLabel="done"
     >
-      <EmptyState
+      <Outcome
         icon="check"
         title={t(`transfer.finished.${task}`)}
         message={t(hasSessions ? "transfer.updated" : "transfer.upToDate")}
-      />
-      {hasSessions && <TotalsCard label={t("transfer.added")} totals={totals} />}
+      >
+        {hasSessions && <TotalsCard label={t("transfer.added")} totals={totals} />}
+      </Outcome>
     </StepLayout>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/EmptyState";
 import { useAppStore } from "@/hooks/useAppStore";
 import type { Transfer } from "@/stores/data/transfer";
 
+import { Outcome } from "./Outcome";
 import { RefusedFileBanners } from "./RefusedFileBanners";
 import { StepLayout } from "./StepLayout";
 
@@ -26,16 +26,15 @@ export function ProblemStep(
   return (
     <StepLayout task={transfer.task} action={{ label, onPress: retryTask }} closeLabel="close">
       {transfer.step === "refused" ? (
-        <>
-          <EmptyState
-            icon="file"
-            title={t(`transfer.refused.${transfer.task}`)}
-            message={t("transfer.unchanged")}
-          />
+        <Outcome
+          icon="file"
+          title={t(`transfer.refused.${transfer.task}`)}
+          message={t("transfer.unchanged")}
+        >
           <RefusedFileBanners files={transfer.refusedFiles} />
-        </>
+        </Outcome>
       ) : (
-        <EmptyState
+        <Outcome
           icon="alert-circle"
           title={t(`transfer.failedTitle.${transfer.task}`)}
           message={t(`transfer.failed.${transfer.task}`)}
