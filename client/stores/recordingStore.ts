@@ -27,6 +27,8 @@ import type { ToastStore } from "./toastStore";
 
 export type RecordingStore = StoreApi<RecordingState>;
 
+const CHECKPOINT_RETRY_DELAY_MS = 2_000;
+
 const IDLE_STATE = {
   sessionState: "idle",
   options: null,
@@ -50,6 +52,7 @@ export function createRecordingStore(dependencies: {
   const checkpoints = createCheckpointRepository(storage);
   let runner: RecordingRunner | null = null;
   let healthWeightKg: number | null = null;
+  let removeWatchReview = (): Promise<unknown> => Promise.resolve();
   // Until the stored checkpoint has been read, a new session would overwrite it.
   let isCheckpointLoaded = false;
 
@@ -66,7 +69,8 @@ export function createRecordingStore(dependencies: {
     discard: () => runExclusively("isClosing", discardSession),
     openMirror,
     closeMirror,
-    openReview(finished) {
+    openReview(finished, removeStoredReview) {
+      removeWatchReview = removeStoredReview;
       runner?.dispatch({ type: "stop" });
       store.setState({ sessionState: "finished", finished, isMirror: false });
     },
@@ -111,10 +115,21 @@ export function createRecordingStore(dependencies: {
     if (recording.options.source === "watch") return;
     const isWritten = await didResolve(checkpoints.writeRecording(recording));
     store.setState({ hasCheckpointFailed: !isWritten });
+    if (!isWritten && recording.state === "finished") scheduleCheckpointRetry(recording);
   }
 
-  async function removeCheckpoint({ id, source }: Session): Promise<boolean> {
-    return source === "watch" || didResolve(checkpoints.removeRecording(id));
+  /** A finished recording has no runner, which would request its next checkpoint. */
+  function scheduleCheckpointRetry(recording: Recording): void {
+    clock.scheduleTimeout(() => {
+      const { finished, isClosing } = store.getState();
+      if (finished?.session.id !== recording.options.id) return;
+      if (isClosing) scheduleCheckpointRetry(recording);
+      else void writeCheckpoint(recording);
+    }, CHECKPOINT_RETRY_DELAY_MS);
+  }
+
+  function removeUnsavedCopy({ id, source }: Session): Promise<boolean> {
+    return didResolve(source === "watch" ? removeWatchReview() : checkpoints.removeRecording(id));
   }
 
   function runRecording(initialRecording: Recording): void {
@@ -143,27 +158,30 @@ export function createRecordingStore(dependencies: {
     store.setState(IDLE_STATE);
   }
 
-  async function reopenStoredRecording(): Promise<void> {
+  /** Resolves to false when a watch session is open, which the stored one must not replace. */
+  async function reopenStoredRecording(): Promise<boolean> {
     const recording = await checkpoints.readRecording(clock.getEpochMs());
-    if (!recording) return;
+    if (!recording) return true;
     // A crash can fall between saving a session and removing its checkpoint.
     const isSaved = await history.getState().hasSession(buildRecordedSession(recording).session);
     if (isSaved) await checkpoints.removeRecording(recording.options.id);
+    else if (store.getState().sessionState !== "idle") return false;
     else if (recording.state === "finished") publishRecording(recording);
     else runRecording(recording);
+    return true;
   }
 
   async function loadCheckpoint(): Promise<void> {
-    isCheckpointLoaded ||= await didResolve(reopenStoredRecording());
+    isCheckpointLoaded ||= await reopenStoredRecording().catch(() => false);
   }
 
   async function startSession(options: StartOptions): Promise<boolean> {
-    await loadCheckpoint();
-    if (!isCheckpointLoaded) return reportFailure(i18n.t("recording:storageUnreadable"));
     closeMirror(store.getState().finished?.session.id);
+    await loadCheckpoint();
     const { sessionState } = store.getState();
     if (sessionState === "finished") return reportFailure(i18n.t("recording:reviewPending"));
     if (sessionState !== "idle") return false;
+    if (!isCheckpointLoaded) return reportFailure(i18n.t("recording:storageUnreadable"));
 
     const source = getSource(options.source ?? DEFAULT_SOURCE);
     const context = { clock, random, healthWeightKg, settings: settings.getState().settings };
@@ -196,8 +214,8 @@ export function createRecordingStore(dependencies: {
     const { finished, isMirror } = store.getState();
     if (!finished || isMirror || !canSaveSession(finished.session)) return false;
     if (!(await history.getState().saveSession(finished.session, finished.timeline))) return false;
-    // If this fails, the next launch finds the session in the history and removes the checkpoint.
-    await removeCheckpoint(finished.session);
+    // If this fails, the next launch finds the session in the history and removes the copy.
+    await removeUnsavedCopy(finished.session);
     store.setState(IDLE_STATE);
     return true;
   }
@@ -205,7 +223,7 @@ export function createRecordingStore(dependencies: {
   async function discardSession(): Promise<boolean> {
     const { finished, isMirror } = store.getState();
     if (!finished || isMirror) return false;
-    const isRemoved = await removeCheckpoint(finished.session);
+    const isRemoved = await removeUnsavedCopy(finished.session);
     if (!isRemoved) return reportFailure(i18n.t("recording:discardFailed"));
     store.setState(IDLE_STATE);
     return true;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { RecordedSession } from "@/domain/session/recordedSession";
 import type { Session } from "@/domain/session/session";
 import { correctDistance, getCorrectionRange } from "@/domain/watch/distanceCorrection";
 import {
@@ -7,6 +8,7 @@ import {
   EMPTY_WATCH_SYNC,
   isAcknowledged,
   removeMeasurements,
+  removeReview,
   setStoppedSession,
   type WatchSync,
   watchSyncSchema,
@@ -82,6 +84,7 @@ export function createWatchStore(dependencies: {
   const importRecordings = createRecordingImporter({
     ...dependencies,
     storedSync: { read: readSync, update: updateSync },
+    openReview,
   });
 
   const store = createStore<WatchState>((set, get) => ({
@@ -130,6 +133,11 @@ export function createWatchStore(dependencies: {
     return readSync();
   }
 
+  function openReview(recorded: RecordedSession): void {
+    const { id } = recorded.session;
+    recording.getState().openReview(recorded, () => updateSync((sync) => removeReview(sync, id)));
+  }
+
   function getContext(): PhoneContext | null {
     const { sync } = store.getState();
     if (!sync) return null;
@@ -157,9 +165,7 @@ export function createWatchStore(dependencies: {
       if (!(await replaceSession(corrected.session, corrected.timeline))) return false;
     }
     await updateSync((sync) => addCorrection(sync, corrected.session));
-    if (recording.getState().finished?.session.id === session.id) {
-      recording.getState().openReview(corrected);
-    }
+    if (recording.getState().finished?.session.id === session.id) openReview(corrected);
     return true;
   }
 

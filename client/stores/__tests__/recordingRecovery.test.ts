@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { launchStores } from "@test/launchStores";
 import { launchFinishedPhone, launchSkiingPhone } from "@test/recordingActions";
+import { recordOnWatch } from "@test/watchActions";
 
 /** Without the monitor, a recovered session holds only what the checkpoint held. */
 async function restartWithoutMonitor(phone) {
@@ -82,6 +83,18 @@ describe("a restart during a session", () => {
     expect(recording.getState().sessionState).toBe("paused");
   });
 
+  it("does not let one that is read late replace a watch session in review", async () => {
+    const { phone } = await launchSkiingPhone(70);
+    phone.storage.setFault("unreadable");
+    phone.watch.setPaired(true);
+    const { recording, settings } = await launchStores(phone);
+    phone.storage.setFault("none");
+    await settings.getState().updateSettings({ onboarded: true });
+    await recordOnWatch(phone, 90);
+    await recording.getState().start();
+    expect(recording.getState().finished?.session.source).toBe("watch");
+  });
+
   it("quarantines a corrupt chunk and keeps the session", async () => {
     const { phone, recording } = await launchSkiingPhone(130);
     phone.storage.entries.set(`recording:chunk:${recording.getState().options.id}:0`, "{corrupt");
@@ -138,5 +151,26 @@ describe("checkpoints", () => {
     phone.storage.setFault("none");
     await phone.clock.advanceTime(5_000);
     expect((await restartWithoutMonitor(phone)).live.movingSeconds).toBeGreaterThan(269);
+  });
+
+  it("catch up after a session that was stopped with full storage", async () => {
+    const { phone, recording } = await launchSkiingPhone(20);
+    phone.storage.setFault("full");
+    await phone.clock.advanceTime(100_000);
+    recording.getState().stop();
+    await phone.clock.advanceTime(10_000);
+    phone.storage.setFault("none");
+    await phone.clock.advanceTime(5_000);
+    expect((await restartWithoutMonitor(phone)).finished?.session.movingSeconds).toBe(120);
+  });
+
+  it("are not retried after Discard", async () => {
+    const { phone, recording } = await launchSkiingPhone(20);
+    phone.storage.setFault("full");
+    recording.getState().stop();
+    await recording.getState().discard();
+    phone.storage.setFault("none");
+    await phone.clock.advanceTime(5_000);
+    expect((await restartWithoutMonitor(phone)).sessionState).toBe("idle");
   });
 });

@@ -57,6 +57,23 @@ describe("a recording that the phone was showing", () => {
     expect(phone.watch.transport.files.size).toBe(0);
   });
 
+  test("does not return after a crash right after Discard", async () => {
+    const app = await launchReview();
+    await app.recording.getState().discard();
+    const { recording } = await launchWatchPhone(app.phone);
+
+    expect(recording.getState().sessionState).toBe("idle");
+  });
+
+  test("stays in review, with a message, when its Discard cannot be stored", async () => {
+    const { phone, recording, toast } = await launchReview();
+    phone.storage.setFault("full");
+
+    expect(await recording.getState().discard()).toBe(false);
+    expect(recording.getState().sessionState).toBe("finished");
+    expect(toast.getState().toast.message).toMatch(/^Couldn’t discard/);
+  });
+
   test("is saved when the app is in the background", async () => {
     const { phone, recording, history } = await launchWatchPhone();
     phone.lifecycle.setForeground(false);

@@ -46,8 +46,11 @@ export interface RecordingState {
   openMirror(options: RecordingOptions): void;
   /** Returns to "idle" if the session is the mirror of `sessionId`. */
   closeMirror(sessionId: string): void;
-  /** Makes a watch's own recording the `finished` session. The caller keeps it durable. */
-  openReview(recorded: RecordedSession): void;
+  /**
+   * Makes a watch's own recording the `finished` session. The caller keeps it durable, until `save`
+   * or `discard` calls `removeStoredReview`, which rejects when storage fails.
+   */
+  openReview(recorded: RecordedSession, removeStoredReview: () => Promise<unknown>): void;
   reportHeartRate(source: HeartRateSource, bpm: number): void;
   /** Active energy that a watch has measured since the session's start. */
   reportActiveEnergy(kcal: number): void;

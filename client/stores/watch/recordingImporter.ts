@@ -49,17 +49,11 @@ export function createRecordingImporter(dependencies: {
   history: HistoryStore;
   recording: RecordingStore;
   toast: ToastStore;
+  openReview(recorded: RecordedSession): void;
 }): () => Promise<void> {
-  const { link, lifecycle, storedSync, history, recording, toast } = dependencies;
+  const { link, lifecycle, storedSync, history, recording, toast, openReview } = dependencies;
   const resolveOverlap = createOverlapResolver(dependencies);
   const runSerially = createSerialExecutor();
-  /** The session that this process has passed to `openReview`. */
-  let openedSessionId: string | null = null;
-
-  async function clearReview(sessionId: string): Promise<FileAction> {
-    await storedSync.update((sync) => removeReview(sync, sessionId));
-    return "deleteFile";
-  }
 
   function shouldReview(sessionId: string, sync: WatchSync): boolean {
     const { sessionState, options } = recording.getState();
@@ -76,11 +70,9 @@ export function createRecordingImporter(dependencies: {
 
   async function importDocument(received: RecordingDocument): Promise<FileAction> {
     const { sessionId } = received.header;
+    const { finished, isMirror } = recording.getState();
+    if (finished?.session.id === sessionId && !isMirror) return "keepFile";
     const sync = await storedSync.read();
-    if (sessionId === openedSessionId) {
-      const isOpen = recording.getState().finished?.session.id === sessionId;
-      return isOpen ? "keepFile" : clearReview(sessionId);
-    }
     if (isAcknowledged(sync, sessionId) && !findReview(sync, sessionId)) return "deleteFile";
 
     const document = await resolveOverlap(received);
@@ -95,15 +87,16 @@ export function createRecordingImporter(dependencies: {
       );
       // The athlete can close the mirror or start another session during the write.
       if (shouldReview(sessionId, sync)) {
-        openedSessionId = sessionId;
-        recording.getState().openReview(recorded);
+        openReview(recorded);
         return "keepFile";
       }
     }
     if (!isSaved && canSaveSession(session) && !(await saveSession(recorded))) return "keepFile";
-    await storedSync.update((current) => addAcknowledgement(current, document));
+    await storedSync.update((current) =>
+      removeReview(addAcknowledgement(current, document), sessionId),
+    );
     recording.getState().closeMirror(sessionId);
-    return clearReview(sessionId);
+    return "deleteFile";
   }
 
   async function importAll(): Promise<void> {
