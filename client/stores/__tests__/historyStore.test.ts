@@ -128,7 +128,7 @@ describe("saving a session", () => {
     phone.storage.setFault("full");
     expect(await history.getState().saveSession(session, timeline)).toBe(false);
     expect(getIds(history)).toEqual([]);
-    expect(toast.getState().toast.message).toMatch("Couldn't save this session");
+    expect(toast.getState().toast.message).toMatch("Couldn’t save this session");
   });
 });
 

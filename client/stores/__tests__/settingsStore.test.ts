@@ -32,7 +32,7 @@ describe("settings", () => {
     const stores = await launchStores(phone);
     phone.storage.setFault("full");
     await updateSettings(stores, { voice: false });
-    expect(stores.toast.getState().toast.message).toMatch("Couldn't save this setting");
+    expect(stores.toast.getState().toast.message).toMatch("Couldn’t save this setting");
   });
 
   it("store a change that failed with the next one", async () => {
