@@ -43,8 +43,7 @@ export function CursorOverlay({
       .runOnJS(true)
       .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
       .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
-      .onUpdate((event) => onChange(unscaleX(plot, event.x)))
-      .onEnd((event) => onChange(unscaleX(plot, event.x)));
+      .onUpdate((event) => onChange(unscaleX(plot, event.x)));
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SCROLL_DISTANCE)
@@ -62,10 +61,7 @@ export function CursorOverlay({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={[styles.overlay, { left: plotLeft, top: plotTop, width: plot.width }]}
-      >
+      <View collapsable={false} style={[styles.overlay, { left: plotLeft, top: plotTop }]}>
         {left !== null && (
           <View style={[styles.line, { left, height: plot.height }]} testID="chart-cursor">
             {dots.map(({ index, top, color }) => (
@@ -79,7 +75,7 @@ export function CursorOverlay({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { position: "absolute", bottom: 0 },
+  overlay: { position: "absolute", right: 0, bottom: 0 },
   line: {
     position: "absolute",
     width: sizes.border,
