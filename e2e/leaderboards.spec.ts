@@ -131,6 +131,8 @@ test("a cancelled challenge leaves the list", async ({ app }) => {
   await app.openApp(["joined"], { speed: 0 });
   await openChallengeSheet(app);
   await app.getButton("Your challenges").click();
+  // The first sheet stays in the page while it fades out.
+  await expect(app.getButton("Create challenge")).toBeHidden();
   await app.getButton("Challenge a friend").click();
   await app.getButton("Create challenge").click();
 

@@ -72,6 +72,7 @@ export function createLeaderboardStore(dependencies: {
     async load() {
       const [membership] = await Promise.all([storedMembership.readOrDefault(), queue.load()]);
       set(membership);
+      await didResolve(access.detectMissingToken());
     },
     synchronize,
     suggestNickname,

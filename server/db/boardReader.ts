@@ -15,19 +15,19 @@ export type BoardReader = (deviceId: string) => Promise<BoardSnapshot>;
  * each execution, which takes longer than running it.
  */
 export function prepareBoardReader(database: Database, board: Board): BoardReader {
-  const deviceId = sql.placeholder("deviceId");
+  const callerId = sql.placeholder("deviceId");
   const isOnBoard = and(eq(bestScores.kind, board.kind), eq(bestScores.source, board.source));
 
-  // One array per column: serializing each row to a JSON object triples the statement's cost.
+  // One array per column: serializing each row to a JSON object doubles the cost of the list.
   const topColumns = sql`
     select json_agg(nickname) as nicknames, json_agg(sort_key) as sort_keys,
-      array_position(array_agg(device_id), ${deviceId}) - 1 as own_index
+      array_position(array_agg(device_id), ${callerId}) - 1 as own_index
     from (select nickname, sort_key, device_id from ${bestScores} where ${isOnBoard}
       order by sort_key, achieved_at, device_id limit ${MAXIMUM_LEADERBOARD_LIMIT}) top_rows`;
   const ownRow = sql`
     select json_build_object('nickname', nickname, 'sortKey', sort_key, 'isOwn', true,
       'rank', ${buildRankSql(board, bestScores.sortKey)})
-    from ${bestScores} where ${isOnBoard} and device_id = ${deviceId}`;
+    from ${bestScores} where ${isOnBoard} and device_id = ${callerId}`;
   const snapshot = sql`(
     select top_columns.*, (${ownRow}) as own_row, ${buildEntryCountSql(board)} as entry_count
     from (${topColumns}) top_columns) snapshot`;

@@ -45,15 +45,18 @@ export function ServerNotices({ query }: { query: StoredQueryResult<unknown> }):
           action={isOnline ? retryAction : undefined}
         />
       )}
-      {pendingSubmissionCount + pendingWithdrawalCount > 0 && (
+      {pendingSubmissionCount > 0 && (
         <Banner
           tone="info"
           icon="upload-cloud"
-          message={
-            pendingWithdrawalCount > 0
-              ? t("pendingWithdrawals", { count: pendingWithdrawalCount })
-              : t("pendingScores", { count: pendingSubmissionCount })
-          }
+          message={t("pendingScores", { count: pendingSubmissionCount })}
+        />
+      )}
+      {pendingWithdrawalCount > 0 && (
+        <Banner
+          tone="info"
+          icon="clock"
+          message={t("pendingWithdrawals", { count: pendingWithdrawalCount })}
         />
       )}
       {refusal !== null && (

@@ -26,7 +26,7 @@ const STANDING_ICONS: Record<ChallengeStanding, IconName> = {
 };
 
 export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
-  const { t } = useTranslation("challenges");
+  const { t } = useTranslation(["challenges", "common"]);
   const navigation = useNavigation();
   const { clock } = useAppContext().services;
   const { code, opponent, endsAt } = challenge;
@@ -39,7 +39,11 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElem
       title={
         opponent ? t("versus", { distance, nickname: opponent.nickname }) : t("name", { distance })
       }
-      subtitle={joinDetails(result, formatChallengePeriod(endsAt, clock))}
+      subtitle={joinDetails(
+        result,
+        t(`common:sources.${challenge.source}`),
+        formatChallengePeriod(endsAt, clock),
+      )}
       onPress={() => navigation.navigate("Challenge", { code })}
     />
   );

@@ -35,7 +35,7 @@ export function LeaderboardsScreen({
   const footer = ownEntry ? (
     <OwnEntryCard entry={ownEntry} entryCount={entryCount} kind={kind} source={source} />
   ) : (
-    <UnrankedCard kind={kind} />
+    <UnrankedCard kind={kind} source={source} />
   );
   const kindOptions = SCORE_KINDS.map((value) => ({
     value,

@@ -8,7 +8,6 @@ import { isTimeKind, TIME_KIND_DISTANCES_M } from "@/domain/personalBests/person
 import { formatInteger } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { createStylesHook } from "@/theme/createStylesHook";
-import type { ScoreKind } from "@shared/plausibility";
 
 import { useEntryText, type EntryProps } from "./useEntryText";
 
@@ -37,7 +36,7 @@ export function OwnEntryCard(props: EntryProps & { entryCount: number }): ReactE
   );
 }
 
-export function UnrankedCard({ kind }: { kind: ScoreKind }): ReactElement {
+export function UnrankedCard({ kind, source }: Omit<EntryProps, "entry">): ReactElement {
   const { t } = useTranslation("leaderboards");
   return (
     <Card accessible padded={false}>
@@ -45,8 +44,8 @@ export function UnrankedCard({ kind }: { kind: ScoreKind }): ReactElement {
         title={t("unranked.title")}
         subtitle={
           isTimeKind(kind)
-            ? t("unranked.time", { distance: formatMeters(TIME_KIND_DISTANCES_M[kind]) })
-            : t("unranked.total")
+            ? t(`unranked.${source}.time`, { distance: formatMeters(TIME_KIND_DISTANCES_M[kind]) })
+            : t(`unranked.${source}.total`)
         }
       />
     </Card>

@@ -28,6 +28,8 @@ import type { TokenStorage } from "./tokenStorage";
 
 /** The routes of docs/api.md. The first request generates the token. */
 export interface LeaderboardService {
+  /** Makes no request. */
+  hasToken(): Promise<boolean>;
   submitScores(request: SubmitScoresRequest): Promise<void>;
   withdrawScores(sessionId: string): Promise<void>;
   getLeaderboard(kind: ScoreKind, source: ScoreSource): Promise<LeaderboardResponse>;
@@ -85,6 +87,7 @@ export function createLeaderboardService(dependencies: {
   }
 
   return {
+    hasToken: async () => (await runTokenAccess(() => tokenStorage.readToken())) !== null,
     submitScores: (body) =>
       sendWrite({ method: "POST", path: "/scores", body, schema: noContentSchema }),
     withdrawScores(sessionId) {

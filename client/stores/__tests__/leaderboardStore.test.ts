@@ -1,9 +1,10 @@
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { QueryObserver } from "@tanstack/react-query";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildTimeTrial } from "@test/builders/history";
 import { recordSession } from "@test/builders/recordSession";
 import { launchStores } from "@test/launchStores";
-import { createLeaderboardServer } from "@test/leaderboardServer";
+import { createLeaderboardServer, createMemberPhone } from "@test/leaderboardServer";
 
 const { timeline: TIMELINE } = recordSession();
 const MONDAY = buildTimeTrial("2027-01-11", 470);
@@ -177,6 +178,32 @@ describe("after joining", () => {
     await flushQueue();
 
     expect(phone.server.requests).not.toContain("POST /scores");
+  });
+
+  it("keeps the nickname on a new phone, whose system backup holds no token", async () => {
+    await phone.tokenStorage.deleteToken();
+    stores = await launchStores(phone);
+
+    await saveSession(MONDAY);
+
+    expect(await readBoard()).toEqual([["Otter", 470]]);
+  });
+
+  it("shows the friend whose joining made a cancellation fail", async () => {
+    const { queryClient, challengesQuery, createChallenge, cancelChallenge } = getState().queries;
+    const { code } = await createChallenge({ requestId: "a", distanceM: 500, source: "monitor" });
+    const observer = new QueryObserver(queryClient, challengesQuery);
+    onTestFinished(observer.subscribe(() => undefined));
+    await observer.refetch();
+    const friendPhone = await createMemberPhone(server, "Lynx", 400);
+    await friendPhone.startProcess().leaderboard.joinChallenge(code);
+
+    await expect(cancelChallenge(code)).rejects.toThrow("challenge_taken");
+
+    await vi.waitFor(() => {
+      const [challenge] = observer.getCurrentResult().data.body.challenges;
+      expect(challenge.opponent?.nickname).toBe("Lynx");
+    }, 5000);
   });
 
   it("restores the accepted nickname when one that was chosen offline is refused", async () => {

@@ -10,6 +10,11 @@ interface ServerAccess {
   getConnectedService(): LeaderboardService;
   /** Also throws for an athlete who has not joined. */
   getMemberService(): LeaderboardService;
+  /**
+   * A system backup carries the membership to a new phone, but not the token. The server sees a new
+   * device, so this marks the nickname as pending.
+   */
+  detectMissingToken(): Promise<void>;
   /** Sends a pending deletion, then a pending nickname. Rejects when one must be retried. */
   sendMembership(): Promise<void>;
 }
@@ -59,6 +64,10 @@ export function createServerAccess(dependencies: {
   return {
     getConnectedService,
     getMemberService,
+    async detectMissingToken() {
+      if (leaderboard === null || getMembership().acceptedNickname === null) return;
+      if (!(await leaderboard.hasToken())) await updateMembership({ acceptedNickname: null });
+    },
     async sendMembership() {
       if (getMembership().isDeletionPending) {
         await getOnlineService().deleteDevice();

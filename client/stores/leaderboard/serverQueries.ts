@@ -1,6 +1,7 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { getErrorCode } from "@/domain/leaderboard/requestError";
 import type { Clock } from "@/services/clock/clock";
 import type { LeaderboardService } from "@/services/leaderboard/leaderboardService";
 import type { AppStorage } from "@/services/storage/appStorage";
@@ -133,7 +134,12 @@ export function createServerQueries(dependencies: {
       return challenge;
     },
     async cancelChallenge(code) {
-      await (await prepareService()).cancelChallenge(code);
+      try {
+        await (await prepareService()).cancelChallenge(code);
+      } catch (error) {
+        if (getErrorCode(error) === "challenge_taken") void refreshResults();
+        throw error;
+      }
       await replaceChallenge(code, null);
     },
     async clearResults() {

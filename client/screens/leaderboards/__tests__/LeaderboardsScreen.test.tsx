@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { buildTimeTrial } from "@test/builders/history";
+import { recordSession } from "@test/builders/recordSession";
 import { pressControl } from "@test/historyActions";
+import { launchStores } from "@test/launchStores";
 import { createLeaderboardServer, createMemberPhone, WAIT_OPTIONS } from "@test/leaderboardServer";
 import { launchApp, renderApp } from "@test/renderApp";
 
@@ -36,6 +39,42 @@ it("shows the last result offline after a restart", async () => {
 
   expect(await screen.findByText("Last updated: Today, 07:00", {}, WAIT_OPTIONS)).toBeOnTheScreen();
   expect(screen.getByTestId("own-entry")).toHaveTextContent(/7:52\.4/);
+});
+
+it("shows waiting scores beside a waiting withdrawal", async () => {
+  const phone = await createMemberPhone(createLeaderboardServer(), "Otter", 472.4);
+  phone.network.setAirplaneMode(true);
+  const { saveSession, deleteSession } = (await launchStores(phone)).history.getState();
+  const { timeline } = recordSession();
+  const deletedSession = buildTimeTrial("2027-01-12", 480);
+  await saveSession(buildTimeTrial("2027-01-11", 470), timeline);
+  await saveSession(deletedSession, timeline);
+  await deleteSession(deletedSession);
+  await renderApp(phone);
+
+  await openLeaderboards(phone);
+
+  expect(screen.getByText(/1 deleted session are waiting to be removed/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 session are waiting to be sent/)).toBeOnTheScreen();
+});
+
+it("names the source that an unranked athlete needs", async () => {
+  const { server, phone } = await openRankedBoard();
+  await server
+    .createPhone()
+    .startProcess()
+    .leaderboard.submitScores({
+      sessionId: "session-1",
+      source: "watch",
+      achievedAt: "2027-01-11T07:00:00Z",
+      scores: [{ kind: "t2000", value: 450 }],
+    });
+
+  await pressControl(phone, "radio", "Watch");
+
+  expect(await screen.findByText(/^Save a/, {}, WAIT_OPTIONS)).toHaveTextContent(
+    /^Save a watch session of 2,000\sm or more\.$/,
+  );
 });
 
 it("loads a board again after an error", async () => {
