@@ -98,7 +98,8 @@ export function createLeaderboardStore(dependencies: {
     },
     leave: () =>
       applyLocalChange(async ({ nickname }) => {
-        if (nickname !== null) {
+        // The token can outlive the membership: the iOS keychain survives a reinstall.
+        if (nickname !== null || (await leaderboard?.hasToken())) {
           await updateMembership({ ...NO_MEMBERSHIP, isDeletionPending: true });
         }
         await didResolve(clearLocalData());

@@ -21,21 +21,30 @@ export function ChallengeActions({ challenge }: { challenge: Challenge }): React
   const sharing = useSharing();
   const showToast = useAppStore("toast", (state) => state.showToast);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
   const { code, distanceM, source } = challenge;
   const distance = formatMeters(distanceM);
   const friendGhost = getOpponentGhost(challenge);
   const needsOpponent = getStanding(challenge) === "noOpponent";
   const isOpen = challenge.status === "open";
 
-  function shareInvitation(): void {
+  async function shareInvitation(): Promise<void> {
     const text = t("invite.text", { distance, code, link: createChallengeLink(code) });
-    sharing.shareText(text).catch(() => showToast("error", t("invite.failed")));
+    setIsSharing(true);
+    await sharing.shareText(text).catch(() => showToast("error", t("invite.failed")));
+    setIsSharing(false);
   }
 
   return (
     <>
       {needsOpponent && (
-        <Button label={t("invite.action")} icon="share" size="large" onPress={shareInvitation} />
+        <Button
+          label={t("invite.action")}
+          icon="share"
+          size="large"
+          loading={isSharing}
+          onPress={() => void shareInvitation()}
+        />
       )}
       {!isOpen && <Button label={t("rematch")} size="large" onPress={() => setIsSheetOpen(true)} />}
       {(isOpen || friendGhost) && (

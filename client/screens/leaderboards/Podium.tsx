@@ -72,5 +72,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.tile,
     backgroundColor: colors.controlFill,
   },
-  topStep: { backgroundColor: colors.podiumGold },
+  topStep: { backgroundColor: colors.goldFill },
 }));

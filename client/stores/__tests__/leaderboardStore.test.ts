@@ -237,6 +237,16 @@ describe("leaving", () => {
     expect(await readBoard()).toEqual([]);
   });
 
+  it("erases the scores when only the token is left, as after a reinstall", async () => {
+    phone.storage.entries.clear();
+    stores = await launchStores(phone);
+
+    await getState().leave();
+    await flushQueue();
+
+    expect(await readBoard()).toEqual([]);
+  });
+
   it("discards queued scores", async () => {
     phone.network.setAirplaneMode(true);
     await saveSession(TUESDAY);

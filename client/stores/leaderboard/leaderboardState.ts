@@ -18,7 +18,7 @@ export interface LeaderboardState extends Membership {
   createRequestId(): string;
   /** Joins, or changes the nickname. If the server is unreachable, the nickname is sent later. */
   saveNickname(nickname: string): Promise<"saved" | "storageFailed" | NicknameErrorCode>;
-  /** Works offline, and sends nothing for an athlete who has not joined. False if storage fails. */
+  /** Works offline, and sends nothing from a phone without a token. False if storage fails. */
   leave(): Promise<boolean>;
   dismissRefusal(): Promise<void>;
 }
