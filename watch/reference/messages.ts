@@ -119,11 +119,15 @@ export function getNextSequence(previousSequence: number, epochMs: number): numb
   return Math.max(previousSequence + 1, Math.floor(epochMs));
 }
 
-/** The returned function accepts a message only if it is newer than all others of its type. */
+/** A sequence further behind comes from a sender that restarted after its clock was set back. */
+const MAX_MESSAGE_DELAY_MS = 60_000;
+
+/** The returned function refuses a duplicate, and a message that another of its type has overtaken. */
 export function createSequenceFilter(): (message: PhoneMessage | WatchMessage) => boolean {
   const sequenceByType = new Map<string, number>();
   return ({ type, sequence }) => {
-    if (sequence <= (sequenceByType.get(type) ?? -1)) return false;
+    const delayMs = (sequenceByType.get(type) ?? -1) - sequence;
+    if (delayMs >= 0 && delayMs <= MAX_MESSAGE_DELAY_MS) return false;
     sequenceByType.set(type, sequence);
     return true;
   };

@@ -169,6 +169,12 @@ export const VECTOR_SCENARIOS: Record<string, WatchAction[]> = {
     { type: "appendFile", fileName: "unreadable.jsonl", text: "{}" },
     relaunchAfter(5),
   ],
+  phoneClockSetBack: [
+    receiveMonitorStatus(3_600_000, { distanceM: 100 }),
+    receiveMonitorStatus(3_540_000, { distanceM: 200 }),
+    receiveMonitorStatus(3_539_999, { distanceM: 300 }),
+    receiveMonitorStatus(3_539_999, { distanceM: 400 }),
+  ],
   invalidMessages: [
     receiveText("not JSON"),
     receiveText('{"version":2,"type":"future"}'),

@@ -29,6 +29,11 @@ test("the filter refuses a duplicate", () => {
   expect(messages.map(createSequenceFilter())).toEqual([true, false]);
 });
 
+test("the filter follows a sender that restarted after its clock was set back", () => {
+  const messages = [3_600_000, 1_000, 1_000].map((sequence) => ({ type: "start", sequence }));
+  expect(messages.map(createSequenceFilter())).toEqual([true, true, false]);
+});
+
 test("the filter accepts a command that a status has overtaken", () => {
   const messages = [
     { type: "monitorStatus", sequence: 2 },

@@ -6,6 +6,9 @@ private const val START_TIMEOUT_MS = 3_000L
 private const val MIRROR_STALE_MS = 5_000L
 private const val MIRROR_TIMEOUT_MS = 600_000L
 
+/** A sequence further behind comes from a phone that restarted after its clock was set back. */
+private const val MAX_MESSAGE_DELAY_MS = 60_000L
+
 private data class DisplayedSession(val sessionId: String, val stats: LiveStats)
 
 private class HeartRateReading(val hr: Int, val receivedAtMs: Long)
@@ -101,7 +104,8 @@ class WatchController(private val platform: WatchPlatform) {
             return
         }
         if (problem != WatchProblem.STORAGE_FAILED) problem = null
-        if (message.sequence <= sequenceByType.getOrDefault(message.type, -1)) return
+        val delayMs = sequenceByType.getOrDefault(message.type, -1) - message.sequence
+        if (delayMs in 0..MAX_MESSAGE_DELAY_MS) return
         sequenceByType[message.type] = message.sequence
         applyMessage(message.body, text)
     }
