@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { spacing } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
@@ -30,6 +31,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
+  useVoiceOverAnnouncement(tone === "error" ? [title, message].join("\n").trim() : undefined);
   return (
     <Card style={styles.banner}>
       <View style={styles.icon}>

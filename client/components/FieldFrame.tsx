@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { useFontScale } from "@/hooks/useFontScale";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { createStylesHook } from "@/theme/createStylesHook";
 import { controlHeights, radii, sizes, spacing } from "@/theme/metrics";
 import { getTypeStyle, type TextVariant } from "@/theme/typography";
@@ -32,6 +33,7 @@ export function FieldFrame(props: FieldFrameProps): ReactElement {
   const { label, hint, errorMessage, isFocused, children } = props;
   const styles = useStyles();
   const hasError = errorMessage !== undefined;
+  useVoiceOverAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color="textMuted">

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { useFontScale } from "@/hooks/useFontScale";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { spacing } from "@/theme/metrics";
 import { getTypeStyle } from "@/theme/typography";
 
@@ -19,11 +20,7 @@ export function FeedbackLine({ runningFeedback }: { runningFeedback?: Feedback }
   const { text, icon, color, isUrgent } = useFeedback(runningFeedback);
   const typeStyle = getTypeStyle("bodyStrong", Math.min(useFontScale(), MAX_FONT_SCALE));
   const height = LINE_COUNT * typeStyle.lineHeight + spacing.sm;
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (isUrgent && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
-  }, [isUrgent, text]);
+  useVoiceOverAnnouncement(isUrgent ? text : undefined);
 
   return (
     <Card
