@@ -57,6 +57,15 @@ describe("Home", () => {
     expect(phone.watch.getScreen().stats.segment.remainingAmount).toBe(500);
   });
 
+  it("leaves a session in progress that started yesterday out of today's distance", async () => {
+    const phone = createWatchPhone();
+    phone.clock.setEpochMs(Date.parse("2027-01-14T23:59:30Z"));
+    await renderWatchSession(40, phone);
+    await pressButton(phone, "Minimise session");
+
+    expect(screen.getByTestId("today-distance")).toHaveTextContent("0 m");
+  });
+
   it("asks for an update when the watch has another version", async () => {
     const phone = createWatchPhone();
     await renderApp(phone);
