@@ -14,9 +14,9 @@ import { Card } from "./Card";
 import { ProgressRing } from "./ProgressRing";
 
 const RINGS = [
-  { kind: "distanceM", icon: "flag", color: "accentText" },
-  { kind: "kcal", icon: "zap", color: "heartRate" },
-  { kind: "minutes", icon: "clock", color: "strokeRate" },
+  { kind: "distanceM", icon: "flag", color: "accent" },
+  { kind: "kcal", icon: "zap", color: "caloriesRing" },
+  { kind: "minutes", icon: "clock", color: "minutesRing" },
 ] as const;
 
 interface GoalRingsCardProps {
@@ -68,7 +68,7 @@ export function GoalRingsCard({
             <View>
               <AppText variant="numberTiny">{valueText}</AppText>
               <AppText variant="caption" color="textMuted">
-                {unit}
+                {t(`rings.captions.${kind}`)}
               </AppText>
             </View>
           </View>

@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type PressableProps } from "react-native";
 
+import { splitQuantity } from "@/format/quantities";
 import { useFontScale } from "@/hooks/useFontScale";
 import { sizes, spacing } from "@/theme/metrics";
 import type { ColorToken } from "@/theme/palettes";
-import { LARGE_FONT_SCALE } from "@/theme/typography";
+import { LARGE_FONT_SCALE, STACKED_FONT_SCALE } from "@/theme/typography";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { PressableOpacity } from "./PressableOpacity";
+import { ValueWithUnit } from "./ValueWithUnit";
 
 export interface ListRowProps extends Omit<PressableProps, "style" | "children"> {
   title: string;
@@ -19,7 +21,7 @@ export interface ListRowProps extends Omit<PressableProps, "style" | "children">
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** Set in the number font. */
+  /** Set in the number font, and its unit in small text. */
   value?: string;
   valueCaption?: string;
   trailing?: ReactNode;
@@ -42,15 +44,32 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const isPressable = Boolean(pressableProps.onPress);
-  // Large text needs the width of the icon tile when the row also has a value.
-  const isIconHidden = useFontScale() >= LARGE_FONT_SCALE && value !== undefined;
+  const fontScale = useFontScale();
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
+  // Large text needs the width of the icon tile.
+  const isIconHidden = fontScale >= LARGE_FONT_SCALE;
+  const valueView = value !== undefined && (
+    <View style={isStacked ? styles.stackedValue : styles.value}>
+      <ValueWithUnit {...splitQuantity(value)} />
+      {valueCaption !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {valueCaption}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <>
       {icon && !isIconHidden && <IconTile icon={icon} color={titleColor} />}
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={isStacked ? 4 : 2}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {titleBadge}
@@ -60,17 +79,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isStacked && valueView}
       </View>
-      {value !== undefined && (
-        <View style={styles.value}>
-          <AppText variant="numberSmall">{value}</AppText>
-          {valueCaption !== undefined && (
-            <AppText variant="caption" color="textMuted">
-              {valueCaption}
-            </AppText>
-          )}
-        </View>
-      )}
+      {!isStacked && valueView}
       {trailing}
       {(hasChevron ?? isPressable) && <Icon name="chevron-right" color="textSubtle" />}
     </>
@@ -100,4 +111,5 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   title: { flexShrink: 1 },
   value: { alignItems: "flex-end", gap: spacing.xxs },
+  stackedValue: { flexDirection: "row", alignItems: "baseline", gap: spacing.md },
 });

@@ -5,7 +5,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from "@/theme/metrics";
+import { useIsScrolled } from "@/hooks/useIsScrolled";
+import { sizes, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -18,6 +19,8 @@ interface ScreenProps extends ScreenHeaderProps {
   layout?: "scroll" | "fixed" | "bare";
   /** Pinned to the bottom, and above the keyboard while that is open. */
   footer?: ReactNode;
+  /** Draws the line beneath the header, when the list of a "bare" layout has left its top. */
+  isListScrolled?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
   testID?: string;
@@ -26,6 +29,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   layout = "scroll",
   footer,
+  isListScrolled = false,
   contentStyle,
   children,
   testID,
@@ -34,8 +38,10 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, trackScroll] = useIsScrolled();
   // The tab bar covers the bottom inset of the screens above it.
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const canScroll = layout !== "fixed";
   const contentInset = footer ? 0 : bottomInset;
 
   return (
@@ -46,10 +52,17 @@ export function Screen({
       testID={testID}
     >
       <ScreenHeader {...headerProps} />
+      <View
+        style={[
+          styles.headerLine,
+          (isScrolled || isListScrolled) && { backgroundColor: colors.divider },
+        ]}
+      />
       {layout === "scroll" ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
+          onScroll={trackScroll}
           // A hardware keyboard can then scroll content that has no control.
           tabIndex={0}
           style={styles.fill}
@@ -75,11 +88,18 @@ export function Screen({
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
+          {canScroll && (
+            <LinearGradient
+              colors={[`${colors.backgroundBottom}00`, colors.backgroundBottom]}
+              style={styles.footerFade}
+            />
+          )}
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
-              { paddingBottom: bottomInset + spacing.md, backgroundColor: colors.backgroundBottom },
+              { paddingBottom: bottomInset + spacing.md },
+              canScroll && { backgroundColor: colors.backgroundBottom },
             ]}
           >
             {footer}
@@ -93,5 +113,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  headerLine: { height: sizes.border, marginTop: -sizes.border },
+  // Content that continues beneath the footer fades out.
+  footerFade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: "none" },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

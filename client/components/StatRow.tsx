@@ -26,7 +26,7 @@ export function Stat({ value, label, color, testID }: StatProps): ReactElement {
         align="center"
         testID={testID}
       />
-      <AppText variant="small" color="textMuted" align="center">
+      <AppText variant="unit" color="textMuted" align="center">
         {label}
       </AppText>
     </View>

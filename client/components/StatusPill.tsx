@@ -29,8 +29,10 @@ export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement
   const toneColor = TONE_COLORS[tone];
 
   if (icon) {
-    const leading = <Icon name={icon} size="small" color="textInverse" />;
-    return <Pill label={label} color="textInverse" fill={toneColor} leading={leading} />;
+    const color = tone === "warning" ? "textOnAccent" : "textInverse";
+    const fill = tone === "warning" ? "goldFill" : toneColor;
+    const leading = <Icon name={icon} size="small" color={color} />;
+    return <Pill label={label} color={color} fill={fill} leading={leading} />;
   }
   const dot = <View style={[styles.dot, { backgroundColor: colors[toneColor] }]} />;
   return <Pill label={label} leading={dot} />;

@@ -19,7 +19,7 @@ export interface ValueWithUnitProps {
 }
 
 export function getUnitVariant(variant: NumberVariant): TextVariant {
-  return variant === "numberXLarge" || variant === "numberHero" ? "body" : "small";
+  return variant === "numberXLarge" || variant === "numberHero" ? "unitLarge" : "unit";
 }
 
 /** One line of text: a monospaced number, then a small unit on the same baseline. */

@@ -20,6 +20,12 @@ export function joinQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }
 
+/** The inverse of `joinQuantity`. Text that is not one value and one unit is returned whole. */
+export function splitQuantity(text: string): { value: string; unit?: string } {
+  const [, value = text, unit] = /^(\S+) ([a-z]+)$/.exec(text) ?? [];
+  return { value, unit };
+}
+
 export function markEstimate(value: string, isEstimated: boolean): string {
   return isEstimated ? `≈${value}` : value;
 }

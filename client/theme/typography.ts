@@ -11,6 +11,9 @@ export const NUMBER_GLYPH_WIDTH_EM = 0.6;
 /** The system text size from which a layout gives up decoration to make room for text. */
 export const LARGE_FONT_SCALE = 1.15;
 
+/** The system text size from which a row puts its value beneath its title. */
+export const STACKED_FONT_SCALE = 1.5;
+
 interface TypeStyle {
   fontFamily: string;
   fontSize: number;
@@ -36,6 +39,8 @@ const TEXT_VARIANTS = {
   bodyStrong: { ...strong, fontSize: 15, lineHeight: 22, maxScale: 2 },
   small: { ...regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
   smallStrong: { ...strong, fontSize: 13, lineHeight: 18, maxScale: 1.5 },
+  unit: { ...regular, fontSize: 13, lineHeight: 18, maxScale: 1.3 },
+  unitLarge: { ...regular, fontSize: 15, lineHeight: 22, maxScale: 1.3 },
   caption: { ...regular, fontSize: 12, lineHeight: 16, maxScale: 1.2 },
   captionStrong: { ...strong, fontSize: 12, lineHeight: 16, maxScale: 1.2 },
   button: { ...strong, fontSize: 16, lineHeight: 22, maxScale: 1.5 },

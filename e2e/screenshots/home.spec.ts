@@ -38,6 +38,7 @@ test("Home in imperial units", async ({ app, captureScreen }) => {
 
 test("Home with storage problems", async ({ app, captureScreen }) => {
   await app.openApp(["firstWeek", "imperial"]);
+  await expect(app.getText("Last session")).toBeVisible();
   await app.controlPhone((phone) => void phone.storage.entries.set("settings", "{"));
   await app.restartApp();
   await expect(app.getText("Some saved data is damaged")).toBeVisible();

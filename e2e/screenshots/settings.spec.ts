@@ -3,7 +3,7 @@ import { test } from "../support/fixtures";
 test("settings and its editors", async ({ app, page, captureScreen }) => {
   await app.openApp(["paired", "healthConnected"]);
   await app.openTab("Settings");
-  await captureScreen("settings", { height: 1700 });
+  await captureScreen("settings", { height: 2000 });
   await app.getButton(/^Forget PM5/).click();
   await captureScreen("settings-forget-monitor");
   await app.getButton("Cancel").click();
@@ -30,7 +30,7 @@ test("values from the health store, and privacy", async ({ app, captureScreen })
   });
   await app.restartApp();
   await app.openTab("Settings");
-  await captureScreen("settings-health-values", { height: 1800 });
+  await captureScreen("settings-health-values", { height: 2050 });
   await app.getButton(/^Privacy/).click();
   await captureScreen("privacy", { height: 1900 });
 });

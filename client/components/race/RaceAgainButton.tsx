@@ -33,7 +33,8 @@ export function RaceAgainButton({ session, race }: { session: Session; race: Rac
     <View style={styles.container}>
       <Button
         label={t("again.action")}
-        variant="accent"
+        variant="outline"
+        size="small"
         icon="rotate-ccw"
         onPress={() => (canSave ? void raceAgain() : setIsConfirming(true))}
       />

@@ -8,11 +8,13 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { splitQuantity } from "@/format/quantities";
 import { durationsMs, spacing } from "@/theme/metrics";
 
 import { AppText } from "../AppText";
 import type { IconName } from "../Icon";
 import { IconTile } from "../IconTile";
+import { ValueWithUnit } from "../ValueWithUnit";
 
 interface AchievementRowProps {
   /** Staggers the animations of a card's rows. */
@@ -47,7 +49,7 @@ export function AchievementRow({
   return (
     <View accessible style={styles.row}>
       <Animated.View style={iconStyle}>
-        <IconTile icon={icon} color="textInverse" fill="personalBest" />
+        <IconTile icon={icon} color="textOnAccent" fill="goldFill" />
       </Animated.View>
       <View style={styles.text}>
         <AppText variant="label" color="personalBest">
@@ -57,7 +59,7 @@ export function AchievementRow({
       </View>
       {value !== undefined && (
         <View style={styles.value}>
-          <AppText variant="numberSmall">{value}</AppText>
+          <ValueWithUnit {...splitQuantity(value)} />
           <AppText variant="caption" color="textMuted">
             {caption}
           </AppText>

@@ -24,11 +24,10 @@ interface SplitRowProps {
 // Fixed columns keep the bars aligned; the widths hold "42,000 m" and "40 spm".
 const DISTANCE_COLUMN_EM = 4.3;
 const RATE_COLUMN_EM = 3.7;
-const MAX_FONT_SCALE = 1.3;
 
 export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): ReactElement {
   const { t } = useTranslation(["summary", "common"]);
-  const captionStyle = getTypeStyle("small", Math.min(useFontScale(), MAX_FONT_SCALE));
+  const captionStyle = getTypeStyle("unit", useFontScale());
   const isFull = isFullSplit(split);
   const distance = isFull
     ? formatMeters((split.index + 1) * PACE_DISTANCE_M)

@@ -1,6 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { formatMeters, getSpeedQuantity, getTotalQuantity, getWeightQuantity } from "../quantities";
+import {
+  formatMeters,
+  getSpeedQuantity,
+  getTotalQuantity,
+  getWeightQuantity,
+  splitQuantity,
+} from "../quantities";
 
 describe("formatMeters", () => {
   it("rounds and groups thousands", () => {
@@ -42,5 +48,15 @@ describe("getWeightQuantity", () => {
     ["imperial", { value: "165.3", unit: "lb" }],
   ])("converts 75 kg to %s units", (units, expected) => {
     expect(getWeightQuantity(75, units)).toEqual(expected);
+  });
+});
+
+describe("splitQuantity", () => {
+  it("separates a value from its unit", () => {
+    expect(splitQuantity("≈5,000 m")).toEqual({ value: "≈5,000", unit: "m" });
+  });
+
+  it.each(["7:52.4", "1 h 5 min"])("returns %s whole", (text) => {
+    expect(splitQuantity(text)).toEqual({ value: text });
   });
 });

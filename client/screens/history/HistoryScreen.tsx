@@ -9,6 +9,7 @@ import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import type { Session } from "@/domain/session/session";
 import { useAllSessions } from "@/hooks/useAllSessions";
+import { useIsScrolled } from "@/hooks/useIsScrolled";
 
 import { SessionList } from "./SessionList";
 
@@ -19,6 +20,7 @@ export function HistoryScreen(): ReactElement {
   // The session outlasts the sheet's visibility, so that its name stays while the sheet closes.
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isScrolled, trackScroll] = useIsScrolled();
   const hasSessions = sessions !== null && sessions.length > 0;
 
   const requestDeletion = useCallback((session: Session) => {
@@ -29,7 +31,8 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen
       title={t("title")}
-      layout={hasSessions ? "bare" : "fixed"}
+      layout={hasSessions ? "bare" : "scroll"}
+      isListScrolled={hasSessions && isScrolled}
       headerRight={
         hasSessions && (
           <IconButton
@@ -51,7 +54,9 @@ export function HistoryScreen(): ReactElement {
           }}
         />
       )}
-      {hasSessions && <SessionList sessions={sessions} onDelete={requestDeletion} />}
+      {hasSessions && (
+        <SessionList sessions={sessions} onDelete={requestDeletion} onScroll={trackScroll} />
+      )}
       {sessionToDelete && (
         <DeleteSessionSheet
           session={sessionToDelete}

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { useMemo, useRef, type ReactElement } from "react";
+import { FlatList, StyleSheet, type ScrollViewProps } from "react-native";
 
 import { listHistoryDays } from "@/domain/history/historyDays";
 import type { Session } from "@/domain/session/session";
@@ -10,7 +11,7 @@ import { spacing } from "@/theme/metrics";
 import { DaySection } from "./DaySection";
 import { WeeklyChartCard } from "./WeeklyChartCard";
 
-interface SessionListProps {
+interface SessionListProps extends Pick<ScrollViewProps, "onScroll"> {
   sessions: readonly Session[];
   /** Must keep its identity between renders, or every visible day renders again. */
   onDelete: (session: Session) => void;
@@ -21,13 +22,17 @@ const INITIAL_DAY_COUNT = 5;
 /** In screen heights. */
 const WINDOW_SIZE = 5;
 
-export function SessionList({ sessions, onDelete }: SessionListProps): ReactElement {
+export function SessionList({ sessions, onDelete, onScroll }: SessionListProps): ReactElement {
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const days = useMemo(() => listHistoryDays(sessions, firstWeekday), [sessions, firstWeekday]);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
+      ref={listRef}
+      onScroll={onScroll}
       data={days}
       keyExtractor={(day) => String(day.totals.startDay)}
       renderItem={({ item }) => <DaySection day={item} today={today} onDelete={onDelete} />}

@@ -10,7 +10,6 @@ import { PendingReviewCard } from "./PendingReviewCard";
 import { RecentTraining } from "./RecentTraining";
 import { StartCard } from "./StartCard";
 import { StorageProblemBanner } from "./StorageProblemBanner";
-import { WorkoutsRow } from "./WorkoutsRow";
 
 export function HomeScreen(): ReactElement {
   return (
@@ -21,7 +20,6 @@ export function HomeScreen(): ReactElement {
       <StartCard />
       <HealthBanner />
       <TodayRings />
-      <WorkoutsRow />
       <RecentTraining />
     </Screen>
   );

@@ -11,13 +11,15 @@ import { useAppStore } from "@/hooks/useAppStore";
 import type { InputSource } from "@/hooks/useInputSource";
 import { spacing } from "@/theme/metrics";
 
+import { ActionTile } from "./ActionTile";
+
 interface StartActionsProps {
   source: InputSource;
   isRecording: boolean;
 }
 
 export function StartActions({ source, isRecording }: StartActionsProps): ReactElement {
-  const { t } = useTranslation("home");
+  const { t } = useTranslation(["home", "workouts"]);
   const navigation = useNavigation();
   const start = useAppStore("recording", (state) => state.start);
   // `useSessionRouting` opens Live Session, and the store reports a failure.
@@ -53,21 +55,21 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
       </AppText>
       {!isRecording && (
         <View style={styles.secondaryActions}>
-          <Button
+          <ActionTile
             label={t("arcadeRace")}
-            variant="outline"
-            size="small"
             icon="flag"
             disabled={!hasSource}
-            style={styles.secondaryAction}
             onPress={() => navigation.navigate("RaceSetup")}
           />
-          <Button
+          <ActionTile
+            label={t("workouts:title")}
+            icon="repeat"
+            onPress={() => navigation.navigate("Workouts")}
+          />
+          <ActionTile
             label={t("pairMonitor")}
-            variant={hasSource ? "outline" : "primary"}
-            size="small"
             icon="bluetooth"
-            style={styles.secondaryAction}
+            isPrimary={!hasSource}
             onPress={() => navigation.navigate("PairMonitor")}
           />
         </View>
@@ -79,7 +81,5 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  // With large text the buttons wrap onto a line each.
-  secondaryActions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  secondaryAction: { flexGrow: 1 },
+  secondaryActions: { flexDirection: "row", gap: spacing.sm },
 });

@@ -14,6 +14,8 @@ interface FillingNumberProps extends Omit<ValueWithUnitProps, "value" | "variant
   /** The font is sized for at least this many characters, so shorter values do not resize it. */
   reservedLength: number;
   maxHeight: number;
+  /** Shown in place of `MISSING_VALUE`. */
+  placeholder?: string;
 }
 
 const LINE_HEIGHT_EM = 1.1;
@@ -27,10 +29,13 @@ export function FillingNumber({
   selectText,
   reservedLength,
   maxHeight,
+  placeholder = MISSING_VALUE,
   ...valueProps
 }: FillingNumberProps): ReactElement {
   const { variant, unit } = valueProps;
-  const value = useLiveValue(selectText) ?? MISSING_VALUE;
+  const liveText = useLiveValue(selectText) ?? MISSING_VALUE;
+  const isMissing = liveText === MISSING_VALUE;
+  const value = isMissing ? placeholder : liveText;
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const unitFontSize = getTypeStyle(getUnitVariant(variant), useFontScale()).fontSize;
   const unitWidth = unit ? (unit.length + 1) * UNIT_GLYPH_WIDTH_EM * unitFontSize : 0;
@@ -59,7 +64,7 @@ export function FillingNumber({
           fontSize > 0 && { fontSize, lineHeight, height: lineHeight, letterSpacing },
         ]}
         {...valueProps}
-        color={value === MISSING_VALUE ? "textSubtle" : valueProps.color}
+        color={isMissing ? "textSubtle" : valueProps.color}
       />
     </View>
   );

@@ -17,6 +17,7 @@ interface HeroMetricProps {
 }
 
 const MAX_NUMBER_HEIGHT = 170;
+const TIME_PLACEHOLDER = "-:--";
 
 const selectPauseTimeText: LiveSelector = (live) => formatDuration(live.pausedSeconds);
 
@@ -43,6 +44,7 @@ export function HeroMetric(props: HeroMetricProps): ReactElement {
         align="center"
         reservedLength={4}
         maxHeight={MAX_NUMBER_HEIGHT}
+        placeholder={TIME_PLACEHOLDER}
         testID="live-hero"
         {...numberProps}
       />

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { spacing } from "@/theme/metrics";
 
 export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
   return (
-    <View>
+    <View style={styles.heading}>
       <AppText role="heading" variant="title">
         {title}
       </AppText>
@@ -13,3 +14,7 @@ export function StepHeading({ title, message }: { title: string; message: string
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
+});

@@ -12,7 +12,13 @@ import { formatMeters } from "@/format/quantities";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useBoard, useIsMember } from "@/hooks/useServerQueries";
 
-export function CompetitionSection({ source }: { source: SessionSource }): ReactElement {
+interface CompetitionSectionProps {
+  source: SessionSource;
+  /** Another link that shares the card. */
+  leadingRow?: ReactElement;
+}
+
+export function CompetitionSection({ source, leadingRow }: CompetitionSectionProps): ReactElement {
   const { t } = useTranslation(["leaderboards", "challenges"]);
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -33,6 +39,7 @@ export function CompetitionSection({ source }: { source: SessionSource }): React
   return (
     <>
       <RowGroup>
+        {leadingRow}
         <ListRow
           icon="globe"
           title={t("title")}

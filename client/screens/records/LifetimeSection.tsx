@@ -38,7 +38,7 @@ export function LifetimeSection({ sessions }: { sessions: readonly Session[] }):
           </AppText>
           {nextMilestone && (
             <View accessible style={styles.nextMilestone}>
-              <ProgressBar progress={nextMilestone.fraction} color="personalBest" />
+              <ProgressBar progress={nextMilestone.fraction} color="accent" />
               <View style={styles.captions}>
                 <AppText variant="smallStrong">
                   {t("lifetime.next", { milestone: formatMilestone(nextMilestone.distanceM) })}

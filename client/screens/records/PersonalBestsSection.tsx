@@ -42,14 +42,13 @@ export function PersonalBestsSection({ sessions }: { sessions: readonly Session[
             today={today}
           />
         ))}
-        <ProgressLink source={source} />
       </RowGroup>
       {source === "watch" && (
         <AppText variant="small" color="textMuted" align="center">
           {t("watchNotice")}
         </AppText>
       )}
-      <CompetitionSection source={source} />
+      <CompetitionSection source={source} leadingRow={<ProgressLink source={source} />} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/Banner";
+import { AppText } from "@/components/AppText";
 import { EmptyState } from "@/components/EmptyState";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
@@ -37,6 +37,7 @@ export function SessionDetailScreen({
     );
   }
 
+  const hasNote = session.note !== "";
   return (
     <Screen
       title={t("detail.title")}
@@ -47,11 +48,14 @@ export function SessionDetailScreen({
       <HeadingSection session={session} />
       <SessionTotals session={session} />
       {session.distanceEstimated && (
-        <Banner tone="info" icon="watch" message={t("detail.estimatedNotice")} />
+        <AppText variant="small" color="textMuted" align="center">
+          {t("detail.estimatedNotice")}
+        </AppText>
       )}
       <DistanceCorrectionCard session={session} />
+      {hasNote && <NoteSection session={session} />}
       <TimelineSections session={session} />
-      <NoteSection session={session} />
+      {!hasNote && <NoteSection session={session} />}
       <DeleteSection session={session} />
     </Screen>
   );

@@ -15,9 +15,9 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t("tabs.Settings")} testID="settings-screen">
+      <ConnectionsSection />
       <AthleteSection />
       <SessionSection />
-      <ConnectionsSection />
       <GoalsSection />
       <LeaderboardSection />
       <SubscriptionSection />

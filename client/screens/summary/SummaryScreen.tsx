@@ -49,6 +49,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       {!canSave && (
         <Banner tone="warning" title={t("tooShort.title")} message={t("tooShort.message")} />
       )}
+      {canSave && <NewRecordsCard session={session} />}
       {raceResult && (
         <RaceResultCard
           result={raceResult}
@@ -59,9 +60,8 @@ export function SummaryScreen({ navigation }: RootScreenProps<"Summary">): React
       {raceResult && <RaceAgainButton session={session} race={raceResult} />}
       <SessionTotals session={session} />
       <DistanceCorrectionCard session={session} />
-      {canSave && <NewRecordsCard session={session} />}
-      <IntervalTable session={session} timeline={timeline} />
       {canSave && <HealthBanner offersConnection />}
+      <IntervalTable session={session} timeline={timeline} />
       <SplitTable timeline={timeline} />
       <TimeInZones timeline={timeline} />
     </Screen>

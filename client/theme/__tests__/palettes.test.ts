@@ -58,7 +58,11 @@ describe.each([
     expect(findLowContrastTokens("textInverse", TEXT_TOKENS)).toEqual([]);
   });
 
-  it("gives textOnAccent 4.5:1 on the accent", () => {
-    expect(getContrastRatio(palette.textOnAccent, palette.accent)).toBeGreaterThanOrEqual(4.5);
+  it.each(["accent", "goldFill"])("gives textOnAccent 4.5:1 on %s", (fill) => {
+    expect(getContrastRatio(palette.textOnAccent, palette[fill])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(["accent", "caloriesRing", "minutesRing"])("gives a ring in %s 3:1 on a card", (ring) => {
+    expect(getContrastRatio(palette[ring], palette.cardBottom)).toBeGreaterThanOrEqual(3);
   });
 });
