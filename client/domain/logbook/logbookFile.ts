@@ -1,3 +1,4 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { secondsInWeek } from "date-fns/constants";
 
 import { parseDateCells, type LocalMs } from "./dateCells";
@@ -129,7 +130,8 @@ function parseResult(
 
 /** Parses a Concept2 Logbook season CSV. Throws `FileError` when the whole file is unusable. */
 export function parseLogbookFile(bytes: Uint8Array): LogbookFile {
-  const rows = parseLogbookTable(new TextDecoder().decode(bytes)).filter(isWorkoutRow);
+  // Reads UTF-8, or UTF-16 after its byte order mark. The phone's TextDecoder has only UTF-8.
+  const rows = parseLogbookTable(legacyHookDecode(bytes)).filter(isWorkoutRow);
   const decimalSeparator = detectDecimalSeparator(
     rows.flatMap(({ cells }) => NUMBER_COLUMNS.map((column) => cells[column])),
   );

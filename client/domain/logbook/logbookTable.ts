@@ -131,7 +131,7 @@ function parseRows(lines: string[], header: Header): TableRow[] {
 export function parseLogbookTable(text: string): TableRow[] {
   const content = text.trimEnd();
   const lines = content.split(/\r*\n|\r/);
-  // In UTF-16 each second byte of the header is NUL, which `normalizeKeyword` would drop.
+  // UTF-16 without a byte order mark has NULs in its header, which `normalizeKeyword` would drop.
   const header = lines[0]?.includes("\0") ? undefined : findHeader(lines);
   if (!header) throw new FileError(identifyOtherFile(content));
 

@@ -90,6 +90,14 @@ describe("a file that was saved again", () => {
   test.each(Object.entries(variants))("gives the same result with %s", (_name, variant) => {
     expect(parseText(variant)).toEqual(parseText(text));
   });
+
+  test.each([
+    ["little-endian", (bytes) => bytes],
+    ["big-endian", (bytes) => bytes.swap16()],
+  ])("gives the same result in %s UTF-16", (_name, applyByteOrder) => {
+    const bytes = applyByteOrder(Buffer.from(`\ufeff${variants.tabs}`, "utf16le"));
+    expect(parseLogbookFile(bytes)).toEqual(parseText(text));
+  });
 });
 
 describe("numbers", () => {
