@@ -4,8 +4,8 @@ import Papa from "papaparse";
 import { listExportSamples, type ExportSample } from "./exportSamples";
 import { roundTo } from "../session/arithmetic";
 import { getAveragePaceSeconds, getPaceSeconds } from "../session/pace";
+import type { RecordedSession } from "../session/recordedSession";
 import { RACE_DISTANCES_M, type Session } from "../session/session";
-import type { Timeline } from "../session/timeline";
 
 type Columns<Row> = Record<string, (row: Row) => string | number | null>;
 
@@ -22,6 +22,10 @@ function formatCsv<Row>(columns: Columns<Row>, rows: readonly Row[]): string {
 
 function roundToTenths(value: number | null | undefined): number | null {
   return typeof value === "number" ? roundTo(value, 1) : null;
+}
+
+function formatEstimateFlag({ distanceEstimated }: Session): string {
+  return distanceEstimated ? "yes" : "no";
 }
 
 /** "2027-01-14 07:12:30", on the athlete's clock where the session was recorded. */
@@ -49,7 +53,7 @@ const HISTORY_COLUMNS: Columns<Session> = {
   Source: ({ source, logbookId }) => (logbookId === null ? source : "logbook"),
   Mode: ({ mode }) => mode,
   "Distance (m)": ({ distanceM }) => roundToTenths(distanceM),
-  "Distance estimated": ({ distanceEstimated }) => (distanceEstimated ? "yes" : "no"),
+  "Distance estimated": formatEstimateFlag,
   "Moving time (s)": ({ movingSeconds }) => movingSeconds,
   "Work distance (m)": ({ workDistanceM }) => roundToTenths(workDistanceM),
   "Work time (s)": ({ workSeconds }) => roundToTenths(workSeconds),
@@ -72,8 +76,9 @@ const HISTORY_COLUMNS: Columns<Session> = {
   "Session ID": ({ id }) => id,
 };
 
-export function formatSamplesCsv(timeline: Timeline): string {
-  return formatCsv(SAMPLE_COLUMNS, listExportSamples(timeline));
+export function formatSamplesCsv({ session, timeline }: RecordedSession): string {
+  const columns = { ...SAMPLE_COLUMNS, "Distance estimated": () => formatEstimateFlag(session) };
+  return formatCsv(columns, listExportSamples(timeline));
 }
 
 export function formatHistoryCsv(sessions: readonly Session[]): string {

@@ -40,8 +40,8 @@ export async function shareSession(
 ): Promise<void> {
   const timeline = await dependencies.history.getState().loadTimeline(session);
   if (!timeline) throw new Error(`Session ${session.id} has no timeline`);
-  const content =
-    type === "fit" ? await encodeFitActivity({ session, timeline }) : formatSamplesCsv(timeline);
+  const recorded = { session, timeline };
+  const content = type === "fit" ? await encodeFitActivity(recorded) : formatSamplesCsv(recorded);
   await shareContent(dependencies, { name: getSessionFileName(session, type), type }, content);
 }
 

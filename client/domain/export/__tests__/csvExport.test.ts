@@ -11,8 +11,9 @@ function parseCsv(text: string) {
 }
 
 test("the samples have one row per second", () => {
-  const { timeline } = recordSession({ seconds: 60, paceSeconds: 125, spm: 40 });
-  const rows = parseCsv(formatSamplesCsv(timeline));
+  const rows = parseCsv(
+    formatSamplesCsv(recordSession({ seconds: 60, paceSeconds: 125, spm: 40 })),
+  );
   expect(rows).toHaveLength(61);
   expect(rows[30]).toEqual({
     "Moving time (s)": "30",
@@ -23,7 +24,14 @@ test("the samples have one row per second", () => {
     "Power (W)": "179",
     "Heart rate (bpm)": "",
     Segment: "work",
+    "Distance estimated": "no",
   });
+});
+
+test("the samples of a watch session are marked as estimated", () => {
+  const { timeline } = recordSession();
+  const session = buildSession({ source: "watch", distanceEstimated: true });
+  expect(parseCsv(formatSamplesCsv({ session, timeline }))[0]["Distance estimated"]).toBe("yes");
 });
 
 test("the history has the start in the session's own time zone", () => {
