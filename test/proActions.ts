@@ -21,11 +21,11 @@ const TEST_RECORDS = [
 
 /** Launches the whole app with two 2,000 m tests saved, by default, and opens History. */
 export async function renderHistory({
-  isPro = false,
+  hasSubscription = false,
   records = TEST_RECORDS,
 } = {}): Promise<FakePhone> {
   const phone = createFakePhone();
-  phone.billing.setState({ activePlan: isPro ? "yearly" : null });
+  phone.billing.setState({ activePlan: hasSubscription ? "yearly" : null });
   await storeSessions(phone, records);
   await renderApp(phone);
   await pressControl(phone, "tab", "History");

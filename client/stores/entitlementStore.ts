@@ -19,7 +19,7 @@ import type { Unsubscribe } from "@/utils/emitter";
 
 export interface EntitlementState {
   /** The only value that unlocks a Pro feature. */
-  isPro: boolean;
+  hasSubscription: boolean;
   /** The result of the last successful check. It can be active and too old to count. */
   entitlement: Entitlement | null;
   /** Reads the cache, and starts a check without waiting for it. */
@@ -51,7 +51,7 @@ export function createEntitlementStore(dependencies: {
   let lastAppliedCheckId = 0;
 
   const store = createStore<EntitlementState>(() => ({
-    isPro: false,
+    hasSubscription: false,
     entitlement: null,
     async load() {
       const loadedCache = await storedCache.readOrDefault();
@@ -66,7 +66,7 @@ export function createEntitlementStore(dependencies: {
     cache = advanceCacheTime(nextCache, clock.getEpochMs(), elapsedMs);
     cacheMonotonicMs = clock.getMonotonicMs();
     const remainingMs = getRemainingAccessMs(cache, clock.getEpochMs());
-    store.setState({ isPro: remainingMs > 0, entitlement: cache.entitlement });
+    store.setState({ hasSubscription: remainingMs > 0, entitlement: cache.entitlement });
 
     cancelExpiry?.();
     if (remainingMs > 0) cancelExpiry = clock.scheduleTimeout(() => void refresh(), remainingMs);

@@ -85,14 +85,14 @@ export function createPaywallStore(dependencies: {
     const outcome = await billing.purchase(productId).catch(() => "failed" as const);
     if (outcome !== "success") return outcome;
     await entitlement.getState().refresh();
-    return entitlement.getState().isPro ? null : "notActive";
+    return entitlement.getState().hasSubscription ? null : "notActive";
   }
 
   async function restorePurchases(): Promise<PaywallNotice | null> {
     const outcome = await billing.restore().catch(() => "failed" as const);
     if (outcome === "cancelled") return null;
     if (outcome === "failed" || !(await entitlement.getState().refresh())) return "restoreFailed";
-    return entitlement.getState().isPro ? null : "nothingToRestore";
+    return entitlement.getState().hasSubscription ? null : "nothingToRestore";
   }
 
   async function runOperation(
@@ -113,10 +113,10 @@ export function createPaywallStore(dependencies: {
     const { status, loadProducts } = store.getState();
     if (status !== "idle") void loadProducts();
   });
-  entitlement.subscribe(({ isPro }, previous) => {
+  entitlement.subscribe(({ hasSubscription }, previous) => {
     const { status, notice } = store.getState();
     const isAwaited = status !== "idle" || notice === "pending";
-    if (!isPro || previous.isPro || !isAwaited) return;
+    if (!hasSubscription || previous.hasSubscription || !isAwaited) return;
     store.setState({ notice: null });
     toast.getState().showToast("success", i18n.t("pro:unlocked"));
   });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { useIsPro } from "@/hooks/useIsPro";
+import { useHasSubscription } from "@/hooks/useHasSubscription";
 
 import { Paywall } from "./Paywall";
 
 /** Wraps each Pro route. Without Pro the paywall takes the screen's place, until a purchase. */
 export function ProGuard({ children }: { children: ReactElement }): ReactElement {
-  return useIsPro() ? children : <Paywall />;
+  return useHasSubscription() ? children : <Paywall />;
 }

@@ -7,7 +7,7 @@ import { IntervalTable } from "@/components/session/IntervalTable";
 import { SplitTable } from "@/components/session/SplitTable";
 import { getRaceResult } from "@/domain/race/result";
 import type { Session } from "@/domain/session/session";
-import { useIsPro } from "@/hooks/useIsPro";
+import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useTimeline } from "@/hooks/useTimeline";
 
 import { ChartsSection } from "./ChartsSection";
@@ -20,7 +20,7 @@ import { SimilarSessionSection } from "./SimilarSessionSection";
 
 /** The sections that need the session's samples, which load after the screen opens. */
 export function TimelineSections({ session }: { session: Session }): ReactElement {
-  const isPro = useIsPro();
+  const hasSubscription = useHasSubscription();
   const result = useTimeline(session);
   const timeline = result.status === "loaded" ? result.timeline : null;
   const raceResult = getRaceResult(session, timeline);
@@ -28,12 +28,12 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
   // For a subscriber these follow the charts, and start below the screen.
   const tables = (
     <>
-      {isPro && <SimilarSessionSection session={session} />}
+      {hasSubscription && <SimilarSessionSection session={session} />}
       {timeline && <IntervalTable session={session} timeline={timeline} />}
       {timeline && <RepeatWorkoutButton session={session} timeline={timeline} />}
       {timeline && <SplitTable timeline={timeline} />}
       {timeline && <TimeInZones timeline={timeline} />}
-      {timeline && !isPro && <LockedCharts />}
+      {timeline && !hasSubscription && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
       {timeline && <ExportSection session={session} />}
     </>
@@ -45,8 +45,8 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
         <RaceResultCard result={raceResult} isEstimated={session.distanceEstimated} hasHeading />
       )}
       {result.status !== "loaded" && <MissingTimelineNotice session={session} result={result} />}
-      {timeline && isPro && <ChartsSection session={session} timeline={timeline} />}
-      {isPro ? result.status !== "loading" && <Deferred>{tables}</Deferred> : tables}
+      {timeline && hasSubscription && <ChartsSection session={session} timeline={timeline} />}
+      {hasSubscription ? result.status !== "loading" && <Deferred>{tables}</Deferred> : tables}
     </>
   );
 }

@@ -17,13 +17,14 @@ export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation("pro");
   const navigation = useNavigation();
   const { clock } = useAppContext().services;
-  const { isPro, entitlement } = useAppStore("entitlement", (state) => state);
+  const { hasSubscription, entitlement } = useAppStore("entitlement", (state) => state);
   const openManagementPage = useAppStore("paywall", (state) => state.openManagementPage);
   const productId = entitlement?.productId ?? null;
   const plan = findPlan(productId);
 
   function formatStatus(): string {
-    if (!isPro || !plan) return t(entitlement?.active ? "settings.unconfirmed" : "settings.free");
+    if (!hasSubscription || !plan)
+      return t(entitlement?.active ? "settings.unconfirmed" : "settings.free");
     // The date is in the past during a grace period, and after a renewal while offline.
     const expiresAtMs = entitlement?.expiresAt ? Date.parse(entitlement.expiresAt) : 0;
     const date = formatDay(
@@ -39,10 +40,10 @@ export function SubscriptionSection(): ReactElement {
   return (
     <SettingsSection title={t("settings.title")}>
       <ListRow
-        icon={isPro ? "check-circle" : "lock"}
+        icon={hasSubscription ? "check-circle" : "lock"}
         title={t("name")}
         subtitle={formatStatus()}
-        onPress={isPro ? undefined : () => navigation.navigate("Paywall")}
+        onPress={hasSubscription ? undefined : () => navigation.navigate("Paywall")}
       />
       {productId !== null && (
         <ListRow

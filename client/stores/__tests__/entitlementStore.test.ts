@@ -32,14 +32,14 @@ async function relaunchAfter(phone, closedMs) {
 
 describe("checks", () => {
   it("is locked without a subscription", async () => {
-    expect((await launchEntitlement(createFakePhone())).getState().isPro).toBe(false);
+    expect((await launchEntitlement(createFakePhone())).getState().hasSubscription).toBe(false);
   });
 
   it("finds a subscription at launch", async () => {
     const { entitlement } = await launchSubscriber();
 
     expect(entitlement.getState()).toMatchObject({
-      isPro: true,
+      hasSubscription: true,
       entitlement: {
         productId: "app.staka.tracker.pro.yearly",
         lastChecked: "2027-01-14T07:00:00.000Z",
@@ -54,7 +54,7 @@ describe("checks", () => {
     phone.lifecycle.setForeground(true);
     await phone.clock.advanceTime(0);
 
-    expect(entitlement.getState().isPro).toBe(false);
+    expect(entitlement.getState().hasSubscription).toBe(false);
   });
 
   it("follows a refund that the store reports while the app is open", async () => {
@@ -62,7 +62,7 @@ describe("checks", () => {
     phone.billing.changeSubscription(null);
     await phone.clock.advanceTime(0);
 
-    expect(entitlement.getState().isPro).toBe(false);
+    expect(entitlement.getState().hasSubscription).toBe(false);
   });
 
   it("stays locked after an expiry and an offline launch", async () => {
@@ -71,7 +71,7 @@ describe("checks", () => {
     await phone.clock.advanceTime(0);
     phone.network.setAirplaneMode(true);
 
-    expect((await relaunchAfter(phone, 0)).getState().isPro).toBe(false);
+    expect((await relaunchAfter(phone, 0)).getState().hasSubscription).toBe(false);
   });
 
   it("ignores a slow check that a later one has overtaken", async () => {
@@ -87,7 +87,7 @@ describe("checks", () => {
     phone.billing.changeSubscription("monthly");
     await phone.clock.advanceTime(5000);
 
-    expect(entitlement.getState().isPro).toBe(true);
+    expect(entitlement.getState().hasSubscription).toBe(true);
   });
 
   it("unlocks although the cache cannot be written", async () => {
@@ -97,7 +97,7 @@ describe("checks", () => {
     phone.billing.changeSubscription("monthly");
     await phone.clock.advanceTime(0);
 
-    expect(entitlement.getState().isPro).toBe(true);
+    expect(entitlement.getState().hasSubscription).toBe(true);
   });
 });
 
@@ -105,20 +105,20 @@ describe("cache", () => {
   it("unlocks offline 1 ms before 7 days have passed", async () => {
     const { phone } = await launchOfflineSubscriber();
 
-    expect((await relaunchAfter(phone, 7 * DAY_MS - 1)).getState().isPro).toBe(true);
+    expect((await relaunchAfter(phone, 7 * DAY_MS - 1)).getState().hasSubscription).toBe(true);
   });
 
   it("locks offline once 7 days have passed", async () => {
     const { phone } = await launchOfflineSubscriber();
 
-    expect((await relaunchAfter(phone, 7 * DAY_MS)).getState().isPro).toBe(false);
+    expect((await relaunchAfter(phone, 7 * DAY_MS)).getState().hasSubscription).toBe(false);
   });
 
   it("is not renewed by an offline launch", async () => {
     const { phone } = await launchOfflineSubscriber();
     await relaunchAfter(phone, 6 * DAY_MS);
 
-    expect((await relaunchAfter(phone, DAY_MS)).getState().isPro).toBe(false);
+    expect((await relaunchAfter(phone, DAY_MS)).getState().hasSubscription).toBe(false);
   });
 
   it("locks at the limit while the app stays open", async () => {
@@ -126,7 +126,7 @@ describe("cache", () => {
     const entitlement = await relaunchAfter(phone, 7 * DAY_MS - MINUTE_MS);
     await phone.clock.advanceTime(MINUTE_MS);
 
-    expect(entitlement.getState().isPro).toBe(false);
+    expect(entitlement.getState().hasSubscription).toBe(false);
   });
 
   it("unlocks again when the connection returns", async () => {
@@ -135,7 +135,7 @@ describe("cache", () => {
     phone.network.setAirplaneMode(false);
     await phone.clock.advanceTime(0);
 
-    expect(entitlement.getState().isPro).toBe(true);
+    expect(entitlement.getState().hasSubscription).toBe(true);
   });
 
   it.each(["unavailable", "unresponsive"])("is kept when the store is %s", async (fault) => {
@@ -143,7 +143,7 @@ describe("cache", () => {
     phone.billing.setState({ fault, activePlan: null });
 
     expect((await relaunchAfter(phone, DAY_MS)).getState()).toMatchObject({
-      isPro: true,
+      hasSubscription: true,
       entitlement: { lastChecked: "2027-01-14T07:00:00.000Z" },
     });
   });
@@ -155,7 +155,7 @@ describe("a clock that is set back", () => {
     await relaunchAfter(phone, 8 * DAY_MS);
     phone.clock.setEpochMs(Date.parse("2027-01-15T07:00:00Z"));
 
-    expect((await relaunchAfter(phone, 0)).getState().isPro).toBe(false);
+    expect((await relaunchAfter(phone, 0)).getState().hasSubscription).toBe(false);
   });
 
   it("suspends the cache", async () => {
@@ -163,14 +163,14 @@ describe("a clock that is set back", () => {
     await relaunchAfter(phone, 6 * DAY_MS);
     phone.clock.setEpochMs(Date.parse("2027-01-15T07:00:00Z"));
 
-    expect((await relaunchAfter(phone, 0)).getState().isPro).toBe(false);
+    expect((await relaunchAfter(phone, 0)).getState().hasSubscription).toBe(false);
   });
 
   it("is tolerated for a correction of one minute", async () => {
     const { phone } = await launchOfflineSubscriber();
     phone.clock.setEpochMs(Date.parse("2027-01-14T06:59:00Z"));
 
-    expect((await relaunchAfter(phone, 0)).getState().isPro).toBe(true);
+    expect((await relaunchAfter(phone, 0)).getState().hasSubscription).toBe(true);
   });
 
   it("does not hide the time for which the app was in the background", async () => {
@@ -180,13 +180,13 @@ describe("a clock that is set back", () => {
     phone.clock.setEpochMs(Date.parse("2027-01-14T08:00:00Z"));
     phone.lifecycle.setForeground(true);
 
-    expect(entitlement.getState().isPro).toBe(false);
+    expect(entitlement.getState().hasSubscription).toBe(false);
   });
 
   it("locks no subscriber who is online", async () => {
     const { phone } = await launchSubscriber();
     phone.clock.setEpochMs(Date.parse("2026-01-01T00:00:00Z"));
 
-    expect((await relaunchAfter(phone, 0)).getState().isPro).toBe(true);
+    expect((await relaunchAfter(phone, 0)).getState().hasSubscription).toBe(true);
   });
 });

@@ -10,7 +10,7 @@ const IMPORTED_RECORDS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
 }));
 
 async function openCompare(records) {
-  const phone = await renderHistory({ isPro: true, records });
+  const phone = await renderHistory({ hasSubscription: true, records });
   await pressControl(phone, "button", "Compare");
   return phone;
 }

@@ -95,7 +95,7 @@ it.each([
 });
 
 it("replaces an open Pro screen when the subscription expires", async () => {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "button", "Compare");
   await pressControl(phone, "button", "Add a session");
   await changePhone(phone, () => phone.billing.changeSubscription(null));
@@ -106,7 +106,7 @@ it("replaces an open Pro screen when the subscription expires", async () => {
 });
 
 it("keeps the splits when the subscription expires", async () => {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "button", /^New test/);
   await changePhone(phone, () => phone.billing.changeSubscription(null));
 
@@ -115,7 +115,7 @@ it("keeps the splits when the subscription expires", async () => {
 });
 
 it("shows the plan in Settings, with a link to the store", async () => {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "tab", "Settings");
   fireEvent.press(screen.getByRole("link", { name: /Manage subscription/ }));
 

@@ -4,7 +4,7 @@ import { pressControl } from "@test/historyActions";
 import { renderHistory } from "@test/proActions";
 
 async function openProgress() {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "tab", "Records");
   await pressControl(phone, "button", /^Progress/);
   return phone;

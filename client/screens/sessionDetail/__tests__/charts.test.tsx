@@ -6,7 +6,7 @@ import { renderHistory } from "@test/proActions";
 
 async function openSession(script) {
   const records = script && [recordSession({ title: "New test", ...script })];
-  const phone = await renderHistory({ isPro: true, records });
+  const phone = await renderHistory({ hasSubscription: true, records });
   await pressControl(phone, "button", /^New test/);
 }
 
