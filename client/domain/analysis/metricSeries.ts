@@ -45,11 +45,16 @@ export function buildMetricSeries(
     metric === "heartRate" ? getRange(values) : getEffortRange(timeline, values, radius);
   if (range === null) return null;
 
-  const x = axis === "distance" ? distanceM : distanceM.map((_, second) => second);
+  const x = axis === "distance" ? listDistances(timeline) : distanceM.map((_, second) => second);
   if (metric !== "pace") return { x, y: values, range };
   // Speed is averaged first: the mean of paces would overweight the slow seconds.
   const toPace = (speedMps: number): number => PACE_DISTANCE_M / speedMps;
   return { x, y: values.map(toPace), range: { min: toPace(range.max), max: toPace(range.min) } };
+}
+
+/** The last sample stands for the finish, which lies up to a second beyond it. */
+function listDistances({ samples, segments }: Timeline): number[] {
+  return [...samples.distanceM.slice(0, -1), segments.at(-1)?.end.distanceM ?? 0];
 }
 
 /** A window of 5 s, about three strokes, grows to 21 s where a pixel spans as much anyway. */
@@ -79,7 +84,7 @@ function getEffortRange(timeline: Timeline, values: Float64Array, radius: number
   if (min === undefined || max === undefined) return getRange(values);
 
   const extension = (max - min) * RANGE_EXTENSION_FRACTION;
-  return getRange(values.filter((value) => value >= min - extension && value <= max + extension));
+  return getRange(values, { min: min - extension, max: max + extension });
 }
 
 /** The values that are more than `seconds` from a start, a stop or a pause, in ascending order. */

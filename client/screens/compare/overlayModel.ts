@@ -24,7 +24,7 @@ export interface OverlayOptions {
 interface Overlay {
   lines: (ComparedSession & { series: MetricSeries })[];
   model: ChartModel;
-  /** The last x with a sample. A session's exact distance lies up to a second beyond it. */
+  /** The end of the longest line, which the rounded end of the axis can exceed. */
   lastX: number;
 }
 

@@ -21,6 +21,13 @@ describe("values", () => {
     expect([x[30], x[60]]).toEqual([120, 240]);
   });
 
+  it("has a value at the exact distance of a piece that ends between two samples", () => {
+    const plan = [buildPlannedSegment("work", 250, "meters")];
+    const series = buildMetricSeries(recordTimeline({ plan }), "pace", "distance");
+
+    expect(getValueAt(series, 250)).toBe(125);
+  });
+
   it("averages speed, not pace, within each stroke", () => {
     const timeline = recordTimeline({ seconds: 60 });
     timeline.samples.speedMps.splice(28, 5, 2, 6, 4, 2, 6);
