@@ -1,6 +1,12 @@
 import { expect, test } from "../support/fixtures";
 import { skiAtPace } from "../support/raceActions";
-import { openPairedApp, restFor, skiFor, stopSession } from "../support/sessionActions";
+import {
+  openPairedApp,
+  restFor,
+  skiFor,
+  startSession,
+  stopSession,
+} from "../support/sessionActions";
 import {
   fillDuration,
   getField,
@@ -106,6 +112,27 @@ test("a piece with a goal time", async ({ app, page, captureScreen }) => {
   await captureScreen("interval-single");
   await skiAtPace(app, 120, 150);
   await captureScreen("interval-single-summary");
+});
+
+test("intervals programmed on the PM5, after a warm-up", async ({ app, page, captureScreen }) => {
+  await openPairedApp(app);
+  await startSession(app);
+  await skiAtPace(app, 160, 180);
+  await restFor(app, 15);
+  await app.controlPhone((phone) =>
+    phone.monitor.programWorkout({
+      goal: { unit: "meters", amount: 250 },
+      intervals: { count: 4, restSeconds: 30 },
+    }),
+  );
+  await restFor(app, 5);
+  await skiAtPace(app, 120, 40);
+  await captureScreen("interval-monitor");
+  await skiFor(app, 32);
+  await captureScreen("interval-monitor-rest");
+  await skiAtPace(app, 118, 130);
+  await stopSession(app, page);
+  await captureScreen("interval-monitor-summary", { height: 1300 });
 });
 
 test("calorie intervals with a watch", async ({ app, captureScreen }) => {

@@ -20,9 +20,9 @@ const COLUMN_FLEX: Record<Column, number> = {
   number: 28,
   time: 64,
   distance: 64,
-  pace: 67,
-  spm: 35,
-  hr: 38,
+  pace: 62,
+  spm: 39,
+  hr: 39,
 };
 
 const COLUMN_COLORS: Partial<Record<Column, ColorToken>> = { spm: "strokeRate", hr: "heartRate" };

@@ -4,18 +4,18 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { CollapsibleRowGroup } from "@/components/CollapsibleRowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
-import { getAveragePaceSeconds } from "@/domain/session/pace";
 import type { RecordedSession } from "@/domain/session/recordedSession";
 import type { TimelinePoint } from "@/domain/session/timeline";
 import {
   findFastestInterval,
   getIntervalResults,
+  getIntervalTotal,
   getRestTotal,
   type IntervalResult,
 } from "@/domain/workouts/intervalResults";
 import { countWorkSegments, getRecordedPlan } from "@/domain/workouts/plan";
 import { formatDuration } from "@/format/durations";
-import { formatInteger } from "@/format/numbers";
+import { formatInteger, MISSING_VALUE } from "@/format/numbers";
 import { formatMeters, joinQuantity } from "@/format/quantities";
 import { joinDetails } from "@/format/sessions";
 import { formatLead } from "@/format/workouts";
@@ -62,33 +62,37 @@ export function IntervalTable({ session, timeline }: RecordedSession): ReactElem
   const isEstimated = session.distanceEstimated;
   const hasHeartRate = session.avgHr !== null;
   const fastest = hasSeveral ? findFastestInterval(results) : undefined;
-  const rows = results.map((result) => (
-    <IntervalRow
-      key={result.number}
-      heading={{
-        text: String(result.number),
-        label: t("table.interval", { number: result.number }),
-      }}
-      values={result}
-      details={formatDetails(result, result === fastest, isEstimated)}
-      hasHeartRate={hasHeartRate}
-      isEstimated={isEstimated}
-      isHighlighted={result === fastest}
-    />
-  ));
+  const rows = results.map((result, index) => {
+    const { number } = result;
+    const freeName = t(index === 0 ? "table.warmUp" : "table.freeSkiing");
+    const heading =
+      number === null
+        ? { text: MISSING_VALUE, label: "" }
+        : { text: String(number), label: t("table.interval", { number }) };
+    return (
+      <IntervalRow
+        key={index}
+        heading={heading}
+        values={result}
+        details={joinDetails(
+          number === null && freeName,
+          formatDetails(result, result === fastest, isEstimated),
+        )}
+        hasHeartRate={hasHeartRate}
+        isEstimated={isEstimated}
+        isHighlighted={result === fastest}
+      />
+    );
+  });
+  const total = getIntervalTotal(timeline);
+  const hasFreeSkiing = results.some(({ number }) => number === null);
   const totalRow = (
     <IntervalRow
       heading={{ text: "", label: t("table.totalLabel") }}
-      values={{
-        seconds: session.workSeconds,
-        distanceM: session.workDistanceM,
-        paceSeconds: getAveragePaceSeconds(session),
-        spm: session.avgSpm,
-        hr: session.avgHr,
-      }}
+      values={total}
       details={joinDetails(
-        t("table.workOnly"),
-        formatPower(session.avgPowerW),
+        t(hasFreeSkiing ? "table.intervalsOnly" : "table.workOnly"),
+        formatPower(total.powerW),
         formatRest(getRestTotal(timeline), isEstimated),
       )}
       hasHeartRate={hasHeartRate}
@@ -110,7 +114,7 @@ export function IntervalTable({ session, timeline }: RecordedSession): ReactElem
       <CollapsibleRowGroup
         header={<IntervalHeaderRow hasHeartRate={hasHeartRate} />}
         rows={rows}
-        expandLabel={t("table.showAll", { count: results.length })}
+        expandLabel={t("table.showAll", { count: session.intervalCount })}
         footer={hasSeveral ? totalRow : undefined}
       />
     </>

@@ -25,11 +25,16 @@ export function addHeartRate(
   return isPlausible ? { ...heartRates, [source]: { bpm: Math.round(bpm), atMs } } : heartRates;
 }
 
-/** The unexpired reading of the source with the highest priority. */
-export function getHeartRate(heartRates: HeartRates, nowMs: number): number | null {
+/** The source with the highest priority that has an unexpired reading. */
+export function getHeartRateSource(heartRates: HeartRates, nowMs: number): HeartRateSource | null {
   for (const source of HEART_RATE_SOURCES) {
     const reading = heartRates[source];
-    if (reading && nowMs - reading.atMs <= EXPIRY_MS) return reading.bpm;
+    if (reading && nowMs - reading.atMs <= EXPIRY_MS) return source;
   }
   return null;
+}
+
+export function getHeartRate(heartRates: HeartRates, nowMs: number): number | null {
+  const source = getHeartRateSource(heartRates, nowMs);
+  return source && (heartRates[source]?.bpm ?? null);
 }

@@ -1,12 +1,13 @@
 import { clamp, roundTo } from "@/domain/session/arithmetic";
 import { getPaceSeconds } from "@/domain/session/pace";
-import type { PlannedSegment, SegmentKind } from "@/domain/session/plannedSegment";
+import type { PlannedSegment, SegmentGoal, SegmentKind } from "@/domain/session/plannedSegment";
 import type { SessionState } from "@/domain/session/sessionState";
 
-import { getHeartRate } from "./heartRate";
+import { getHeartRate, getHeartRateSource } from "./heartRate";
 import { getSplitProgress } from "./liveSplit";
 import { getKcal } from "./measuredEnergy";
 import type { Recording } from "./recording";
+import type { HeartRateSource } from "./recordingEvent";
 import { getSegmentAmount, getSegmentLength, getWorkTotal } from "./segments";
 import {
   type CurrentValues,
@@ -21,9 +22,13 @@ export interface LiveSegment {
   intervalNumber: number;
   planIndex: number | null;
   plan: PlannedSegment | null;
+  /** Whether the monitor runs this interval or rest. */
+  isMonitorInterval: boolean;
+  /** Of the plan or the monitor. */
+  goal: SegmentGoal | null;
   seconds: number;
   distanceM: number;
-  /** In the unit of the plan's goal. */
+  /** In the unit of `goal`. */
   remaining: number | null;
   /** From 0 to 1. */
   progress: number | null;
@@ -50,6 +55,7 @@ export interface LiveValues extends CurrentValues {
   /** Whether the source has measured power in this session. */
   hasPower: boolean;
   hr: number | null;
+  hrSource: HeartRateSource | null;
   kcal: number;
   dragFactor: number | null;
   completedSplitCount: number;
@@ -62,10 +68,18 @@ export interface LiveValues extends CurrentValues {
   lastInterval: Recording["lastInterval"];
 }
 
+/** A monitor's interval follows the monitor's counters, which can have started before the session. */
+function getCoveredAmount(recording: Recording, unit: SegmentGoal["unit"]): number {
+  const { segment, distanceCounter: counter } = recording;
+  const isCounted = segment.monitorInterval && segment.kind === "work" && counter?.phase === "work";
+  if (!isCounted) return getSegmentAmount(recording, unit);
+  return unit === "meters" ? counter.distanceM : (counter.elapsedSeconds ?? 0);
+}
+
 function getLiveSegment(recording: Recording): LiveSegment {
-  const { kind, intervalNumber, planIndex, plan } = recording.segment;
-  const progress =
-    plan && clamp(getSegmentAmount(recording, plan.goal.unit) / plan.goal.amount, 0, 1);
+  const { kind, intervalNumber, planIndex, plan, monitorInterval } = recording.segment;
+  const goal = plan?.goal ?? monitorInterval?.goal ?? null;
+  const progress = goal && clamp(getCoveredAmount(recording, goal.unit) / goal.amount, 0, 1);
   const { seconds, distanceM } = getSegmentLength(recording);
   return {
     seconds,
@@ -74,7 +88,9 @@ function getLiveSegment(recording: Recording): LiveSegment {
     intervalNumber,
     planIndex,
     plan,
-    remaining: plan && roundTo(plan.goal.amount * (1 - (progress ?? 0)), 3),
+    isMonitorInterval: monitorInterval !== undefined,
+    goal,
+    remaining: goal && roundTo(goal.amount * (1 - (progress ?? 0)), 3),
     progress,
   };
 }
@@ -105,6 +121,7 @@ export function getLiveValues(recording: Recording): LiveValues {
     avgPaceSeconds: getPaceSeconds(work.seconds, work.distanceM),
     hasPower: strokeValues.hasPower,
     hr: getHeartRate(recording.heartRates, nowMs),
+    hrSource: getHeartRateSource(recording.heartRates, nowMs),
     kcal: getKcal(recording),
     dragFactor: strokeValues.dragFactor,
     completedSplitCount: recording.split.completedCount,

@@ -1,6 +1,7 @@
 import { createDistanceCounter } from "./distanceCounter";
 import { addHeartRate } from "./heartRate";
 import { applyDistanceReading } from "./monitorDistance";
+import { applyRestCountdown } from "./monitorIntervals";
 import type { MonitorSample } from "./monitorSample";
 import { applyEarlyTotal, applyMonitorTotal } from "./monitorTotals";
 import { noteActivity } from "./pauses";
@@ -51,6 +52,7 @@ export function applyMonitorSample(recording: Recording, sample: MonitorSample):
   }
   if (next.state === "finished") return next;
   next = applyMonitorTotal(next, sample);
+  if (sample.remainingRestSeconds) next = applyRestCountdown(next, sample.remainingRestSeconds);
   // The counters of an ended workout stand still until the athlete presses Menu.
   if (next.distanceCounter?.phase === "ended") next = applyEarlyTotal(next);
   next = applyStrokes(next, sample);

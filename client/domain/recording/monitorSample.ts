@@ -44,6 +44,8 @@ export interface MonitorSample {
   isIntervalWorkout?: boolean;
   /** The programmed length of the current piece or work interval; absent in a free workout. */
   workoutGoal?: { unit: "meters" | "seconds"; amount: number };
+  /** Absent outside a rest, and in a rest without a set length. */
+  remainingRestSeconds?: number;
   splitTotal?: SplitTotal;
   workoutTotal?: WorkoutTotal;
   driveLengthM?: number;

@@ -34,9 +34,9 @@ function extendPreviousSegment(recording: Recording, tailM: number): Recording {
 }
 
 function addLateTail(recording: Recording, tailM: number): Recording {
-  const { isMonitorInterval, intervalNumber } = recording.segment;
+  const { monitorInterval, intervalNumber } = recording.segment;
   const hasJustStarted = getSegmentLength(recording).seconds <= TOTAL_WINDOW_MS / 1000;
-  return isMonitorInterval && intervalNumber > 1 && hasJustStarted
+  return monitorInterval && intervalNumber > 1 && hasJustStarted
     ? extendPreviousSegment(recording, tailM)
     : advance(recording, { seconds: 0, distanceM: tailM });
 }

@@ -1,10 +1,11 @@
-import { getMean, roundTo } from "@/domain/session/arithmetic";
+import { roundTo } from "@/domain/session/arithmetic";
 import { findFastestWindows } from "@/domain/session/fastestWindow";
-import { getStrokeRate } from "@/domain/session/pace";
+import { getIntervalSegments } from "@/domain/session/intervalSegments";
 import type { RecordedSession } from "@/domain/session/recordedSession";
+import { getSegmentAverages } from "@/domain/session/segmentAverages";
 import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
-import { getLength, getWorkSegments, sliceColumn } from "@/domain/session/timelineLookup";
+import { getWorkSegments } from "@/domain/session/timelineLookup";
 
 import { getKcal } from "./measuredEnergy";
 import type { Recording } from "./recording";
@@ -19,33 +20,27 @@ type WorkSummary = Pick<
 function buildTimeline(recording: Recording): Timeline {
   const { segmentStarts, ...entries } = mergeChunks([...recording.chunks, recording.openChunk]);
   const starts = [...segmentStarts, recording.segment];
-  const segments = starts.map(({ kind, start, plan, strokesBefore }, index) => {
+  const segments = starts.map(({ kind, start, plan, monitorInterval, strokesBefore }, index) => {
     const next = starts[index + 1];
     const strokes = (next?.strokesBefore ?? recording.strokes) - strokesBefore;
-    return { kind, start, end: next?.start ?? recording.position, strokes, plan };
+    const end = next?.start ?? recording.position;
+    return { kind, start, end, strokes, plan, ...(monitorInterval && { monitorInterval }) };
   });
   return { ...entries, segments, unfinishedPlan: getUnfinishedPlan(recording) };
 }
 
 function summarizeWork(timeline: Timeline): WorkSummary {
-  const segments = getWorkSegments(timeline);
-  const lengths = segments.map(getLength);
-  const seconds = lengths.reduce((sum, length) => sum + length.seconds, 0);
-  const distanceM = lengths.reduce((sum, length) => sum + length.distanceM, 0);
-  const strokes = segments.reduce((sum, segment) => sum + segment.strokes, 0);
-  const getWorkMean = (column: (number | null)[], decimalCount: number): number | null => {
-    const mean = getMean(
-      segments.flatMap(({ start, end }) => sliceColumn(column, start.seconds, end.seconds)),
-    );
-    return mean === null ? null : roundTo(mean, decimalCount);
-  };
+  const { seconds, distanceM, spm, powerW, hr } = getSegmentAverages(
+    timeline,
+    getWorkSegments(timeline),
+  );
   return {
     workSeconds: roundTo(seconds, 3),
     workDistanceM: roundTo(distanceM, 3),
-    intervalCount: Math.max(1, lengths.filter((length) => length.distanceM > 0).length),
-    avgSpm: roundTo(getStrokeRate(seconds, strokes), 1),
-    avgPowerW: getWorkMean(timeline.samples.powerW, 1),
-    avgHr: getWorkMean(timeline.samples.hr, 0),
+    intervalCount: Math.max(1, getIntervalSegments(timeline).length),
+    avgSpm: roundTo(spm, 1),
+    avgPowerW: powerW && roundTo(powerW, 1),
+    avgHr: hr && roundTo(hr, 0),
   };
 }
 

@@ -39,7 +39,6 @@ const openSegmentSchema = segmentStartSchema.extend({
   /** From 1. A rest has the number of the work before it. */
   intervalNumber: z.number(),
   planIndex: z.number().nullable(),
-  isMonitorInterval: z.boolean(),
 });
 
 const openPauseSchema = z.object({
@@ -129,7 +128,6 @@ export function startRecording(options: RecordingOptions): Recording {
       kcalBefore: 0,
       intervalNumber: kind === "work" ? 1 : 0,
       planIndex: plan ? 0 : null,
-      isMonitorInterval: false,
     },
     completedWork: origin,
     split: { completedCount: 0, startSeconds: 0, lastSeconds: null },

@@ -8,7 +8,7 @@ export const CHUNK_SAMPLE_COUNT = 60;
 
 /** A segment ends where the next one starts, so only its start is recorded. */
 export const segmentStartSchema = segmentSchema
-  .pick({ kind: true, start: true, plan: true })
+  .pick({ kind: true, start: true, plan: true, monitorInterval: true })
   .extend({ strokesBefore: z.number() });
 
 export const recordingChunkSchema = timelineSchema

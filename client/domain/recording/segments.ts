@@ -52,6 +52,7 @@ export function startSegment(
       kind: segment.kind,
       start: segment.start,
       plan: segment.plan,
+      ...(segment.monitorInterval && { monitorInterval: segment.monitorInterval }),
       strokesBefore: segment.strokesBefore,
     }),
     completedWork: getWorkTotal(recording),
@@ -64,7 +65,6 @@ export function startSegment(
       kcalBefore: recording.estimatedKcal,
       intervalNumber: segment.intervalNumber + (kind === "work" ? 1 : 0),
       planIndex,
-      isMonitorInterval: false,
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { PlannedSegment, SegmentKind } from "./plannedSegment";
+import type { PlannedSegment, SegmentGoal, SegmentKind } from "./plannedSegment";
 
 /** One sample per second of moving time, as columns of equal length. Index `t` is second `t`. */
 export interface SampleColumns {
@@ -23,6 +23,8 @@ export interface Segment {
   strokes: number;
   /** The step of the plan that the segment followed, if any. */
   plan: PlannedSegment | null;
+  /** Present in an interval or a rest that the monitor ran. It does not report every goal. */
+  monitorInterval?: { goal: SegmentGoal | null };
 }
 
 export interface Pause {

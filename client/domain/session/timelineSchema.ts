@@ -33,6 +33,7 @@ export const segmentSchema = z.object({
   end: timelinePointSchema,
   strokes: amountSchema,
   plan: plannedSegmentSchema.nullable(),
+  monitorInterval: z.object({ goal: plannedSegmentSchema.shape.goal.nullable() }).optional(),
 });
 
 export const timelineSchema = z.object({

@@ -1,61 +1,64 @@
 import { memoizeByReference } from "@/domain/memoizeByReference";
 import { addPoints } from "@/domain/recording/segments";
-import { EPSILON, getMean } from "@/domain/session/arithmetic";
-import { getPaceSeconds, getStrokeRate, PACE_DISTANCE_M } from "@/domain/session/pace";
+import { EPSILON } from "@/domain/session/arithmetic";
+import { getIntervalSegments, getSkiedSegments } from "@/domain/session/intervalSegments";
+import { PACE_DISTANCE_M } from "@/domain/session/pace";
+import { getSegmentAverages, type SegmentAverages } from "@/domain/session/segmentAverages";
 import type { Segment, Timeline, TimelinePoint } from "@/domain/session/timeline";
-import { getLength, sliceColumn } from "@/domain/session/timelineLookup";
+import { getLength } from "@/domain/session/timelineLookup";
 
 import { getLeadSeconds } from "./target";
 
-export interface IntervalResult extends TimelinePoint {
-  /** From 1. */
-  number: number;
-  paceSeconds: number | null;
-  spm: number;
-  powerW: number | null;
-  hr: number | null;
+export interface IntervalResult extends SegmentAverages {
+  /** From 1. Null for free skiing before or after the monitor's intervals. */
+  number: number | null;
   /** Positive when faster than the target pace. Null without one. */
   leadSeconds: number | null;
-  /** False for the interval in which a guided workout was stopped. */
+  /** False for the interval in which the workout was stopped. */
   isComplete: boolean;
   /** The rest that followed. */
   rest: TimelinePoint | null;
 }
 
-/** A monitor's reset can leave a segment without distance, which is no interval. */
-function isInterval(segment: Segment): boolean {
+/** A monitor's last reading of an interval can precede its end by this fraction of the goal. */
+const MONITOR_GOAL_TOLERANCE = 0.02;
+
+function isSegmentComplete(
+  segment: Segment,
+  next: Segment | undefined,
+  timeline: Timeline,
+): boolean {
+  const goal = segment.monitorInterval?.goal;
+  if (!goal) return next !== undefined || timeline.unfinishedPlan.length === 0;
   const { seconds, distanceM } = getLength(segment);
-  return segment.kind === "work" && (distanceM > 0 || (segment.plan !== null && seconds > 0));
+  const amount = goal.unit === "meters" ? distanceM : seconds;
+  return next?.kind === "rest" || amount >= goal.amount * (1 - MONITOR_GOAL_TOLERANCE);
 }
 
 /** One result for each work segment, whether a plan or the monitor defined it. */
 export const getIntervalResults = memoizeByReference((timeline: Timeline): IntervalResult[] => {
-  const { segments, samples, unfinishedPlan } = timeline;
-  const results: IntervalResult[] = [];
-  segments.forEach((segment, index) => {
-    if (!isInterval(segment)) return;
-    const { start, end, strokes, plan } = segment;
-    const length = getLength(segment);
-    const next = segments[index + 1];
-    results.push({
-      ...length,
-      number: results.length + 1,
-      paceSeconds: getPaceSeconds(length.seconds, length.distanceM),
-      spm: getStrokeRate(length.seconds, strokes),
-      powerW: getMean(sliceColumn(samples.powerW, start.seconds, end.seconds)),
-      hr: getMean(sliceColumn(samples.hr, start.seconds, end.seconds)),
-      leadSeconds: getLeadSeconds(length, plan),
-      isComplete: next !== undefined || unfinishedPlan.length === 0,
+  const { segments } = timeline;
+  const intervals = getIntervalSegments(timeline);
+  return getSkiedSegments(timeline).map((segment) => {
+    const next = segments[segments.indexOf(segment) + 1];
+    return {
+      ...getSegmentAverages(timeline, [segment]),
+      number: intervals.includes(segment) ? intervals.indexOf(segment) + 1 : null,
+      leadSeconds: getLeadSeconds(getLength(segment), segment.plan),
+      isComplete: isSegmentComplete(segment, next, timeline),
       rest: next?.kind === "rest" ? getLength(next) : null,
-    });
+    };
   });
-  return results;
 });
+
+export function getIntervalTotal(timeline: Timeline): SegmentAverages {
+  return getSegmentAverages(timeline, getIntervalSegments(timeline));
+}
 
 export function findFastestInterval(
   results: readonly IntervalResult[],
 ): IntervalResult | undefined {
-  const completeResults = results.filter(({ isComplete }) => isComplete);
+  const completeResults = results.filter(({ number, isComplete }) => number !== null && isComplete);
   const fastestPace = Math.min(
     ...completeResults.map(({ paceSeconds }) => paceSeconds ?? Infinity),
   );

@@ -21,8 +21,8 @@ import { POSITION_COLORS } from "./WorkoutMetrics";
 import { selectLastRateText } from "./workoutSelectors";
 
 interface FactsProps {
-  /** The interval in progress or, in a rest, the one before it. */
-  work: PlannedSegment;
+  /** The planned interval in progress or, in a rest, the one before it. */
+  work?: PlannedSegment;
   variant: NumberVariant;
 }
 
@@ -41,10 +41,11 @@ function SegmentProgressBar({ isRest }: { isRest: boolean }): ReactElement {
 /** The quantity that the goal leaves open, then the targets. */
 function WorkFacts({ work, variant }: FactsProps): ReactElement {
   const { t } = useTranslation(["workouts", "common"]);
-  const { goal, targetPaceSeconds, targetSpm } = work;
+  const { targetPaceSeconds = null, targetSpm = null } = work ?? {};
+  const unit = useLiveValue(({ segment }) => segment.goal?.unit ?? null) ?? "seconds";
   return (
     <>
-      {goal.unit === "seconds" ? (
+      {unit === "seconds" ? (
         <LiveNumber
           selectText={({ segment }, { source }) =>
             getMetersQuantity(Math.floor(segment.distanceM), source === "watch").value
@@ -107,7 +108,7 @@ function RestFacts({ work, variant }: FactsProps): ReactElement {
 }
 
 /** The position in the current segment, above a line of facts about its interval. */
-export function SegmentProgress(props: { work: PlannedSegment; isRest: boolean }): ReactElement {
+export function SegmentProgress(props: { work?: PlannedSegment; isRest: boolean }): ReactElement {
   const { work, isRest } = props;
   const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
   const Facts = isRest ? RestFacts : WorkFacts;

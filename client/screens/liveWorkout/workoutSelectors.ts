@@ -6,10 +6,11 @@ import { formatInteger, formatTenths, MISSING_VALUE } from "@/format/numbers";
 import { getMetersQuantity } from "@/format/quantities";
 import type { LiveSelector } from "@/hooks/useLiveValue";
 
-/** Rounded up, so that it reaches 0 exactly at the end of the segment. */
+/** Rounded up, so that it reaches 0 exactly at the end. Without a goal it is the time so far. */
 export const selectRemainingText: LiveSelector = ({ segment }, { source }) => {
-  const remaining = Math.ceil(segment.remaining ?? 0);
-  const unit = segment.plan?.goal.unit;
+  if (segment.remaining === null) return formatDuration(segment.seconds);
+  const remaining = Math.ceil(segment.remaining);
+  const unit = segment.goal?.unit;
   if (unit === "meters") return getMetersQuantity(remaining, source === "watch").value;
   return unit === "seconds" ? formatDuration(remaining) : formatInteger(remaining);
 };

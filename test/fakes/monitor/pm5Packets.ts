@@ -4,7 +4,7 @@ import type { SplitTotal, WorkoutTotal } from "@/domain/recording/monitorSample"
 import type { SimulatedStroke } from "../simulatedAthlete";
 import { encodeFields, type Field } from "./encodeFields";
 import type { ErgometerReading } from "./simulatedErgometer";
-import type { MonitorProgram } from "./workoutCounters";
+import { getRemainingRestSeconds, type MonitorProgram } from "./workoutCounters";
 
 export interface Pm5Packet {
   characteristicId: string;
@@ -85,7 +85,8 @@ export function encodeAdditionalStatus(
     [reading.heartRate ?? NO_HEART_RATE, 1],
     [paceCentiseconds, 2],
     [paceCentiseconds, 2], // average pace
-    [0, 5], // rest distance and rest time
+    [0, 2], // rest distance
+    [getRemainingRestSeconds(reading) * 100, 3],
   ];
   const machineFields: Field[] = machineType === null ? [] : [[machineType, 1]];
   return {

@@ -58,6 +58,10 @@ export function advanceCounters(
   }
 }
 
+export function getRemainingRestSeconds(counters: WorkoutCounters): number {
+  return counters.phase === "rest" ? getSecondsToPhaseEnd(counters, 0) : 0;
+}
+
 function getSecondsToPhaseEnd(counters: WorkoutCounters, speedMps: number): number {
   const { program, elapsedSeconds, distanceM } = counters;
   if (program === null) return Infinity;

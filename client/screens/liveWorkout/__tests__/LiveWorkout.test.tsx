@@ -5,12 +5,17 @@ import { pairMonitor } from "@test/pairMonitor";
 import { advanceTime, renderApp } from "@test/renderApp";
 import { pressButton, stopSession } from "@test/renderSession";
 
-async function renderPreset(name) {
+async function renderHome() {
   const phone = createFakePhone();
   phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
   await pairMonitor(phone);
   await renderApp(phone);
   await advanceTime(phone, 1_000);
+  return phone;
+}
+
+async function renderPreset(name) {
+  const phone = await renderHome();
   await pressButton(phone, /^Workouts/);
   await pressButton(phone, name);
   return phone;
@@ -34,6 +39,20 @@ it("shows the last result and the next interval in a rest", async () => {
 
   expect(screen.getByTestId("live-last-time")).toHaveTextContent("1:02.5");
   expect(screen.getByText("Next: 500 m")).toBeOnTheScreen();
+});
+
+it("shows the result of an interval that is programmed on the PM5 in its rest", async () => {
+  const phone = await renderHome();
+  const intervals = { count: 3, restSeconds: 30 };
+  phone.monitor.programWorkout({ goal: { unit: "meters", amount: 100 }, intervals });
+  await pressButton(phone, /^Start/);
+  await advanceTime(phone, 1_000);
+  phone.athlete.startSkiing();
+
+  await advanceTime(phone, 35_000);
+
+  expect(screen.getByText("Rest · 1 done")).toBeOnTheScreen();
+  expect(screen.getByTestId("live-last-time")).toHaveTextContent("0:25.0");
 });
 
 it("compares with the goal time that was entered before Start", async () => {

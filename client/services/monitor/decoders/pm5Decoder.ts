@@ -30,6 +30,7 @@ const ADDITIONAL_STATUS = {
   speedMmPerSecond: 3,
   strokeRate: 5,
   heartRate: 6,
+  remainingRestCentiseconds: 13,
   machineType: { direct: 16, multiplexed: 18 },
 };
 const STROKE_DATA = {
@@ -146,12 +147,15 @@ function decodeWorkoutGoal(bytes: Uint8Array): DecodedPacket["workoutGoal"] {
 
 function decodeAdditionalStatus(bytes: Uint8Array, layout: Pm5Layout): DecodedPacket | null {
   if (bytes.length < ADDITIONAL_STATUS.minLength) return null;
-  return {
+  const packet: DecodedPacket = {
     speedMps: readUnsigned(bytes, ADDITIONAL_STATUS.speedMmPerSecond, 2) / 1000,
     spm: readUnsigned(bytes, ADDITIONAL_STATUS.strokeRate, 1),
     hr: toHeartRate(readUnsigned(bytes, ADDITIONAL_STATUS.heartRate, 1)),
     machineKind: toMachineKind(bytes[ADDITIONAL_STATUS.machineType[layout]]),
   };
+  const restCentiseconds = readUnsigned(bytes, ADDITIONAL_STATUS.remainingRestCentiseconds, 3);
+  if (restCentiseconds > 0) packet.remainingRestSeconds = restCentiseconds / 100;
+  return packet;
 }
 
 /** Old firmware ends the packet before the machine type. */

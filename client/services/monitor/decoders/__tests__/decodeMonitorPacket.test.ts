@@ -44,6 +44,11 @@ describe("PM5 direct packets", () => {
     });
   });
 
+  test("additional status gives what remains of a rest", () => {
+    const packet = decodeHex("0032", "be2200 7f0d 1a 98 b638 e038 0000 ea0b00 80");
+    expect(packet.remainingRestSeconds).toBe(30.5);
+  });
+
   test.each([
     ["00", "rower"],
     ["e1", "ski"],
