@@ -2,6 +2,7 @@ import { canSaveSession } from "@/domain/session/minimumLength";
 import type { RecordedSession } from "@/domain/session/recordedSession";
 import { correctDistance, getWatchEstimate } from "@/domain/watch/distanceCorrection";
 import { decodeMetadata } from "@/domain/watch/sessionMetadata";
+import { addStrapReadings } from "@/domain/watch/strapReadings";
 import {
   addAcknowledgement,
   addReview,
@@ -14,6 +15,7 @@ import { formatMeters } from "@/format/quantities";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
+import type { AppStorage } from "@/services/storage/appStorage";
 import type { StoredValue } from "@/services/storage/storedValue";
 import type { WatchLink } from "@/services/watch/watchLink";
 import { didResolve } from "@/utils/didResolve";
@@ -25,6 +27,7 @@ import type { HistoryStore } from "../historyStore";
 import type { RecordingStore } from "../recordingStore";
 import type { ToastStore } from "../toastStore";
 import { createOverlapResolver } from "./overlapResolver";
+import { createStrapLog } from "./strapLog";
 
 type FileAction = "keepFile" | "deleteFile";
 
@@ -43,6 +46,7 @@ function replayDocument(document: RecordingDocument, sync: WatchSync): RecordedS
  */
 export function createRecordingImporter(dependencies: {
   link: WatchLink;
+  storage: AppStorage;
   clock: Clock;
   lifecycle: AppLifecycle;
   storedSync: Pick<StoredValue<WatchSync>, "read" | "update">;
@@ -53,6 +57,7 @@ export function createRecordingImporter(dependencies: {
 }): () => Promise<void> {
   const { link, lifecycle, storedSync, history, recording, toast, openReview } = dependencies;
   const resolveOverlap = createOverlapResolver(dependencies);
+  const strapLog = createStrapLog(dependencies);
   const runSerially = createSerialExecutor();
 
   function shouldReview(sessionId: string, sync: WatchSync): boolean {
@@ -77,7 +82,8 @@ export function createRecordingImporter(dependencies: {
 
     const document = await resolveOverlap(received);
     if (!document) return "keepFile";
-    const recorded = replayDocument(document, sync);
+    const strapReadings = await strapLog.listReadings(sessionId);
+    const recorded = replayDocument(addStrapReadings(document, strapReadings), sync);
     const { session } = recorded;
     const isSaved = await history.getState().hasSession(session);
 
@@ -103,7 +109,9 @@ export function createRecordingImporter(dependencies: {
     const recordings = await link.readRecordings();
     for (const { document, deleteFile } of recordings) {
       const action = await importDocument(document).catch((): FileAction => "keepFile");
-      if (action === "deleteFile") await deleteFile();
+      if (action === "keepFile") continue;
+      await didResolve(strapLog.removeReadings(document.header.sessionId));
+      await deleteFile();
     }
     // A repeated transfer means that the watch has missed the acknowledgement.
     if (recordings.length > 0) link.sendContext();
