@@ -10,8 +10,10 @@ export async function pressButton(phone: FakePhone, name: string | RegExp): Prom
 }
 
 /** The whole app on Live Session, after `seconds` of skiing at exactly 4 m/s and 40 spm. */
-export async function renderLiveSession(seconds: number): Promise<FakePhone> {
-  const phone = createFakePhone();
+export async function renderLiveSession(
+  seconds: number,
+  phone: FakePhone = createFakePhone(),
+): Promise<FakePhone> {
   phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
   phone.monitor.setHasHeartRate(false);
   await pairMonitor(phone);

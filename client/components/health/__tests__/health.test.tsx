@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
@@ -31,7 +31,24 @@ test("check 6: a saved session appears in the health store with distance and cal
   ]);
 });
 
-test("check 7: deleting a session removes its workout", async () => {
+test("check 7: deleting in History removes the session, its meters and its workout", async () => {
+  const phone = await renderHome({ access: "granted" });
+  await pressControl(phone, "tab", "History");
+  expect(phone.health.listWorkouts()).toHaveLength(1);
+
+  // The screen reader's equivalent of the swipe, which runs on the UI thread.
+  fireEvent(screen.getByRole("button", { name: /^2k test/ }), "accessibilityAction", {
+    nativeEvent: { actionName: "delete" },
+  });
+  await pressControl(phone, "button", "Delete session");
+
+  expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
+  expect(phone.health.listWorkouts()).toEqual([]);
+  await pressControl(phone, "tab", "Home");
+  expect(screen.getByTestId("today-distance")).toHaveTextContent("0 m");
+});
+
+test("deleting in Session Detail removes the session's workout", async () => {
   const phone = await renderHome({ access: "granted" });
   expect(phone.health.listWorkouts()).toHaveLength(1);
   await pressControl(phone, "button", /^2k test/);

@@ -6,6 +6,7 @@ import { pressControl } from "@test/historyActions";
 import { launchStores } from "@test/launchStores";
 import { createLeaderboardServer, createMemberPhone, WAIT_OPTIONS } from "@test/leaderboardServer";
 import { launchApp, renderApp } from "@test/renderApp";
+import { renderLiveSession, stopSession } from "@test/renderSession";
 
 async function openLeaderboards(phone) {
   await pressControl(phone, "tab", "Records");
@@ -21,6 +22,26 @@ async function openRankedBoard() {
   await screen.findByTestId("own-entry", {}, WAIT_OPTIONS);
   return { server, phone };
 }
+
+it("check 9: a session saved in airplane mode is submitted after a relaunch online", async () => {
+  const phone = await createMemberPhone(createLeaderboardServer(), "Otter", 472.4);
+  phone.network.setAirplaneMode(true);
+  await renderLiveSession(130, phone);
+  await stopSession(phone);
+  await pressControl(phone, "button", "Save");
+  expect(screen.getByTestId("last-session")).toHaveTextContent(/Morning ski/);
+  screen.unmount();
+  phone.terminateProcess();
+
+  phone.network.setAirplaneMode(false);
+  await launchApp(phone);
+  await openLeaderboards(phone);
+  await pressControl(phone, "radio", "500 m");
+
+  expect(await screen.findByTestId("own-entry", {}, WAIT_OPTIONS)).toHaveTextContent(
+    /You.*2:0[45]\.\d/,
+  );
+});
 
 it("shows the podium and pins the athlete's own row", async () => {
   await openRankedBoard();

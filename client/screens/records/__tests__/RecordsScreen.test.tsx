@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTimeTrial } from "@test/builders/history";
+import { createFakePhone } from "@test/fakePhone";
 import { pressControl, renderAppWithSessions } from "@test/historyActions";
 import { pairMonitor } from "@test/pairMonitor";
 import { renderApp } from "@test/renderApp";
+import { renderLiveSession, stopSession } from "@test/renderSession";
 import { storeSessions } from "@test/storeSessions";
 import { createWatchPhone } from "@test/watchActions";
 
@@ -18,6 +20,19 @@ async function openRecords() {
   await pressControl(phone, "tab", "Records");
   return phone;
 }
+
+it("check 5: a faster 2,000 m is flagged on Summary and shown in Records", async () => {
+  const phone = createFakePhone();
+  await storeSessions(phone, [{ session: buildTimeTrial("2027-01-05", 510), timeline: null }]);
+  await renderLiveSession(505, phone);
+  await stopSession(phone);
+  expect(screen.getByTestId("new-records")).toHaveTextContent(/Fastest 2,000 m8:20\.\dwas 8:30\.0/);
+
+  await pressControl(phone, "button", "Save");
+  await pressControl(phone, "tab", "Records");
+
+  expect(screen.getByTestId("newest-record")).toHaveTextContent(/Fastest 2,000 m8:20\.\d/);
+});
 
 describe("Records", () => {
   it("features the newest record with its gain over a best from months ago", async () => {
