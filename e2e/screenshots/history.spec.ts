@@ -1,5 +1,10 @@
 import { expect, test } from "../support/fixtures";
-import { openSession, swipeSessionRow } from "../support/historyActions";
+import {
+  damageTimelines,
+  openSession,
+  relaunchWithPendingReads,
+  swipeSessionRow,
+} from "../support/historyActions";
 
 const LONG_TITLE = "Long Sunday session with the club before the Vasaloppet week";
 
@@ -44,15 +49,7 @@ test("History and Records with 3,650 sessions", async ({ app, page, captureScree
 
 test("History and Session Detail while loading", async ({ app, captureScreen }) => {
   await app.openApp(["twelveWeeks"], { speed: 0 });
-  // From the next launch, a read of unreadable storage never settles.
-  await app.controlPhone(({ storage }) => {
-    const { multiGet } = storage;
-    storage.multiGet = (keys) =>
-      storage.getFault() === "unreadable" ? new Promise(() => {}) : multiGet(keys);
-  });
-  await app.restartApp();
-  await expect(app.getText("Last session")).toBeVisible();
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await relaunchWithPendingReads(app);
 
   await app.getButton(/^2k test/).click();
   await captureScreen("detail-loading");
@@ -76,12 +73,8 @@ test("Session Detail", async ({ app, page, captureScreen }) => {
   await openSession(app, page, "Warm-up");
   await captureScreen("detail-read-failed");
 
-  await app.controlPhone(({ storage }) => {
-    storage.setFault("none");
-    for (const key of storage.entries.keys()) {
-      if (key.startsWith("history:timeline:")) storage.entries.set(key, "{");
-    }
-  });
+  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await damageTimelines(app);
   await app.getButton("Try again").click();
   await captureScreen("detail-damaged");
 });

@@ -3,6 +3,7 @@ import { DEFAULT_EPOCH_MS } from "@test/fakes/fakeClock";
 
 import { openYourData, pickFiles } from "../support/dataActions";
 import { test } from "../support/fixtures";
+import { damageTimelines, relaunchWithPendingReads } from "../support/historyActions";
 import { openPairedApp, startSession } from "../support/sessionActions";
 
 const IMPORT_BUTTON = /^Import a Concept2 Logbook/;
@@ -75,6 +76,28 @@ test("backup, deletion and restore", async ({ app, captureScreen }) => {
   await captureScreen("data-restore-refused");
   await pickFiles(app, "Choose another file", [{ name, content }]);
   await captureScreen("data-restore-review");
+});
+
+test("while the history loads", async ({ app, captureScreen }) => {
+  await app.openApp(["twelveWeeks"], { speed: 0 });
+  await relaunchWithPendingReads(app);
+  await openYourData(app);
+  await captureScreen("data-loading");
+});
+
+test("with unreadable and damaged storage", async ({ app, captureScreen }) => {
+  await app.openApp(["twelveWeeks"], { speed: 0 });
+  await app.getText("Last session").waitFor();
+  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await openYourData(app);
+  await captureScreen("data-load-failed");
+
+  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await app.getButton("Try again").click();
+  await damageTimelines(app);
+  await app.getButton(/^Back up everything/).click();
+  await app.getButton("Save or send").waitFor();
+  await captureScreen("data-backup-damaged-samples");
 });
 
 test("during a session", async ({ app, captureScreen }) => {

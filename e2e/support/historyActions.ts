@@ -16,6 +16,27 @@ export async function openSession(app: AppDriver, page: Page, title: string): Pr
   await expect(page.getByTestId("session-detail")).toBeVisible();
 }
 
+/** Relaunches the app, and leaves each read after Home's pending. */
+export async function relaunchWithPendingReads(app: AppDriver): Promise<void> {
+  // From the next launch, a read of unreadable storage never settles.
+  await app.controlPhone(({ storage }) => {
+    const { multiGet } = storage;
+    storage.multiGet = (keys) =>
+      storage.getFault() === "unreadable" ? new Promise(() => {}) : multiGet(keys);
+  });
+  await app.restartApp();
+  await expect(app.getText("Last session")).toBeVisible();
+  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+}
+
+export async function damageTimelines(app: AppDriver): Promise<void> {
+  await app.controlPhone(({ storage }) => {
+    for (const key of storage.entries.keys()) {
+      if (key.startsWith("history:timeline:")) storage.entries.set(key, "{");
+    }
+  });
+}
+
 /** Reveals the row's Delete button. */
 export async function swipeSessionRow(page: Page, title: string): Promise<void> {
   const row = getSessionRow(page, title);
