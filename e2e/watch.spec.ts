@@ -108,7 +108,7 @@ test("Session Detail corrects a saved session to the machine's distance", async 
   await page.getByRole("textbox", { name: /^Distance/ }).fill("600");
   await app.getButton("Correct distance").click();
 
-  await expect(app.getText("≈600")).toBeVisible();
+  await expect(app.getText("≈600 m")).toBeVisible();
   await expect(app.getText("Distance corrected to 600 m")).toBeVisible();
 });
 
@@ -119,7 +119,7 @@ test("a race with the watch ends at its target", async ({ app }) => {
   await app.advanceTime(160_000);
 
   await expect(app.getButton("Save")).toBeVisible();
-  await expect(app.getText("≈500")).toBeVisible();
+  await expect(app.getText("≈500 m")).toBeVisible();
 });
 
 test("with a monitor the watch supplies the heart rate", async ({ app, page }) => {
