@@ -18,11 +18,12 @@ interface PlanOptionProps {
   onSelect: () => void;
 }
 
-/** In the phone's locale, as the store's own prices are. */
+/** In the phone's locale, as the store's own prices are. The price beside it names the currency. */
 function formatMonthlyPrice(product: Product): string {
   const format = new Intl.NumberFormat(undefined, {
     style: "currency",
     currency: product.currencyCode,
+    currencyDisplay: "narrowSymbol",
   });
   return format.format(getMonthlyPrice(product));
 }

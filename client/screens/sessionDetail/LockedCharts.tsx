@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import { BlurTargetView, BlurView } from "expo-blur";
+import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,8 +10,10 @@ import type { ChartModel } from "@/components/charts/chartModel";
 import { EmptyState } from "@/components/EmptyState";
 import { createExampleChart } from "@/components/pro/exampleChart";
 import { spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/useTheme";
 
 const PLOT_HEIGHT = 190;
+const BLUR_INTENSITY = 20;
 
 function createBackdropChart(): ChartModel {
   const { xAxis, yAxis, layers, summary } = createExampleChart("");
@@ -25,12 +28,23 @@ function createBackdropChart(): ChartModel {
 export function LockedCharts(): ReactElement {
   const { t } = useTranslation("pro");
   const navigation = useNavigation();
+  const { scheme } = useTheme();
+  const blurTarget = useRef<View>(null);
   const model = useMemo(() => createBackdropChart(), []);
   return (
     <Card testID="locked-charts">
-      <View aria-hidden style={styles.backdrop}>
-        <Chart model={model} plotHeight={PLOT_HEIGHT} />
-      </View>
+      <BlurTargetView ref={blurTarget} aria-hidden style={StyleSheet.absoluteFill}>
+        <View style={styles.backdrop}>
+          <Chart model={model} plotHeight={PLOT_HEIGHT} />
+        </View>
+      </BlurTargetView>
+      <BlurView
+        blurTarget={blurTarget}
+        blurMethod="dimezisBlurViewSdk31Plus"
+        intensity={BLUR_INTENSITY}
+        tint={scheme}
+        style={StyleSheet.absoluteFill}
+      />
       <EmptyState
         icon="lock"
         title={t("locked.title")}
@@ -48,6 +62,6 @@ const styles = StyleSheet.create({
     left: -spacing.xxl - spacing.lg,
     right: -spacing.sm,
     bottom: -spacing.md,
-    opacity: 0.16,
+    opacity: 0.35,
   },
 });
