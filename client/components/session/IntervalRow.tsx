@@ -20,9 +20,9 @@ const COLUMN_FLEX: Record<Column, number> = {
   number: 28,
   time: 64,
   distance: 64,
-  pace: 62,
-  spm: 39,
-  hr: 39,
+  pace: 66,
+  spm: 37,
+  hr: 37,
 };
 
 const COLUMN_COLORS: Partial<Record<Column, ColorToken>> = { spm: "strokeRate", hr: "heartRate" };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLiveValue } from "@/hooks/useLiveValue";
 import { LiveSessionFrame } from "@/screens/liveSession/LiveSessionFrame";
+import type { Feedback } from "@/screens/liveSession/useFeedback";
 
 import { IntervalBody } from "./IntervalBody";
 
@@ -11,9 +12,16 @@ export function LiveMonitorIntervals(): ReactElement {
   const { t } = useTranslation("workouts");
   const number = useLiveValue(({ segment }) => segment.intervalNumber) ?? 1;
   const isRest = useLiveValue(({ segment }) => segment.kind) === "rest";
+  const restFeedback: Feedback = {
+    text: t("live.monitorRest"),
+    icon: "wind",
+    color: "accentText",
+    isUrgent: false,
+  };
   return (
     <LiveSessionFrame
       runningLabel={t(isRest ? "live.monitorRestStatus" : "live.monitorInterval", { number })}
+      runningFeedback={isRest ? restFeedback : undefined}
     >
       <IntervalBody />
     </LiveSessionFrame>
