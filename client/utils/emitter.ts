@@ -1,5 +1,9 @@
 export type Unsubscribe = () => void;
 
+export function unsubscribeAll(subscriptions: readonly Unsubscribe[]): void {
+  subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 export interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;

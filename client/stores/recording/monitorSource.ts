@@ -1,5 +1,6 @@
 import { i18n } from "@/locales/i18n";
 import type { MonitorService } from "@/services/monitor/monitorService";
+import { unsubscribeAll } from "@/utils/emitter";
 
 import type { MonitorStore } from "../monitorStore";
 import type { RecordingSource } from "./recordingSource";
@@ -31,7 +32,7 @@ export function createMonitorSource(dependencies: {
       monitor.getState().setSessionActive(true);
       return {
         detach() {
-          subscriptions.forEach((unsubscribe) => unsubscribe());
+          unsubscribeAll(subscriptions);
           monitor.getState().setSessionActive(false);
         },
       };

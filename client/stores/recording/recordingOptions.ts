@@ -6,15 +6,13 @@ import type { RandomSource } from "@/services/random/randomSource";
 
 import type { StartOptions } from "./recordingState";
 
-export const DEFAULT_SOURCE = "monitor";
-
 function getRacePlan(distanceM: number): PlannedSegment[] {
   const goal = { unit: "meters", amount: distanceM } as const;
   return [{ kind: "work", goal, targetPaceSeconds: null, targetSpm: null }];
 }
 
 export function buildRecordingOptions(
-  { source = DEFAULT_SOURCE, plan, title = "", arcadeTarget = null, ghost = null }: StartOptions,
+  { source = "monitor", plan, title = "", arcadeTarget = null, ghost = null }: StartOptions,
   context: {
     clock: Clock;
     random: RandomSource;

@@ -3,7 +3,7 @@ import type { Recording } from "@/domain/recording/recording";
 import type { RecordingInput } from "@/domain/recording/recordingEvent";
 import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
-import type { Unsubscribe } from "@/utils/emitter";
+import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 
 import type { RecordingCommand, RecordingSource } from "./recordingSource";
 
@@ -23,7 +23,8 @@ export function startRecordingRunner(dependencies: {
   clock: Clock;
   lifecycle: AppLifecycle;
   onChange(recording: Recording): void;
-  onCheckpoint(recording: Recording): void;
+  /** A mirror has no checkpoint. */
+  onCheckpoint?(recording: Recording): void;
 }): RecordingRunner {
   const { initialRecording, source, clock, lifecycle, onChange, onCheckpoint } = dependencies;
   let recording = initialRecording;
@@ -31,7 +32,7 @@ export function startRecordingRunner(dependencies: {
 
   function requestCheckpoint(): void {
     checkpointAtMs = clock.getMonotonicMs();
-    onCheckpoint(recording);
+    onCheckpoint?.(recording);
   }
 
   function dispatch(input: RecordingInput): void {
@@ -48,7 +49,7 @@ export function startRecordingRunner(dependencies: {
   }
 
   function detach(): void {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribeAll(subscriptions);
     attachment.detach();
   }
 

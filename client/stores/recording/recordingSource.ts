@@ -14,11 +14,17 @@ interface SourceAttachment {
 export interface RecordingSource {
   /** Resolves to null when connected, otherwise to a translated message that says what to do. */
   connect(): Promise<string | null>;
-  /**
-   * For a device that owns its sessions: asks it to start one, which then arrives through
-   * `openMirror`. Resolves like `connect`.
-   */
-  requestStart?(options: RecordingOptions): Promise<string | null>;
   /** Passes the device's readings and link changes to `dispatch` until `detach`, but not during this call. */
   attach(options: RecordingOptions, dispatch: (input: RecordingInput) => void): SourceAttachment;
+}
+
+/** A device that records its sessions itself, so that the phone only mirrors them. */
+export interface MirroredSource extends RecordingSource {
+  /** The started session arrives through `openMirror`. Resolves like `connect`. */
+  requestStart(options: RecordingOptions): Promise<string | null>;
+}
+
+export interface RecordingSources {
+  monitor: RecordingSource;
+  watch: MirroredSource;
 }

@@ -57,3 +57,17 @@ export interface RecordingState {
   /** Takes priority over the weight in Settings from the next `start`. */
   reportHealthWeight(weightKg: number | null): void;
 }
+
+export const IDLE_STATE = {
+  sessionState: "idle",
+  options: null,
+  live: null,
+  finished: null,
+  isMirror: false,
+  hasCheckpointFailed: false,
+} satisfies Partial<RecordingState>;
+
+/** The session that awaits Save or Discard. */
+export function getReview({ finished, isMirror }: RecordingState): RecordedSession | null {
+  return isMirror ? null : finished;
+}

@@ -3,9 +3,10 @@ import { encodeMetadata } from "@/domain/watch/sessionMetadata";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { WatchLink, WatchStatus } from "@/services/watch/watchLink";
+import { unsubscribeAll } from "@/utils/emitter";
 import { toWatchReading } from "@watch/replayRecording";
 
-import type { RecordingSource } from "../recording/recordingSource";
+import type { MirroredSource } from "../recording/recordingSource";
 import type { ToastStore } from "../toastStore";
 
 /** The watch sends a status every second. */
@@ -15,7 +16,7 @@ export function createWatchSource(dependencies: {
   link: WatchLink;
   clock: Clock;
   toast: ToastStore;
-}): RecordingSource {
+}): MirroredSource {
   const { link, clock, toast } = dependencies;
 
   return {
@@ -58,7 +59,7 @@ export function createWatchSource(dependencies: {
         },
         detach() {
           cancelTimeout();
-          subscriptions.forEach((unsubscribe) => unsubscribe());
+          unsubscribeAll(subscriptions);
         },
       };
     },
