@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useCallback, useSyncExternalStore } from "react";
 
-import { getCalendarDay, type CalendarDay } from "@/domain/history/calendarDay";
+import type { CalendarDay } from "@/domain/history/calendarDay";
+import { getToday } from "@/services/clock/today";
 
 import { useAppContext } from "./useAppContext";
 
@@ -30,7 +31,5 @@ export function useToday(): CalendarDay {
     [clock, lifecycle],
   );
 
-  return useSyncExternalStore(subscribeToDate, () =>
-    getCalendarDay(clock.getEpochMs(), clock.getUtcOffsetMinutes()),
-  );
+  return useSyncExternalStore(subscribeToDate, () => getToday(clock));
 }

@@ -3,6 +3,7 @@ import { i18n } from "@/locales/i18n";
 import type { BackgroundService } from "@/services/background/backgroundService";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 
+import { subscribeSessionActivity } from "./recording/sessionActivity";
 import type { RecordingStore } from "./recordingStore";
 
 /** Runs the background service and keeps the screen awake while a session is in progress. */
@@ -34,10 +35,6 @@ export function subscribeBackgroundSession(dependencies: {
     }
   }
 
-  recording.subscribe((state, previousState) => {
-    if (isInProgress(state.sessionState) !== isInProgress(previousState.sessionState)) {
-      updateService();
-    }
-  });
+  subscribeSessionActivity(recording, updateService);
   lifecycle.onForegroundChange(updateService);
 }

@@ -4,7 +4,6 @@ import type { Session } from "@/domain/session/session";
 import { i18n } from "@/locales/i18n";
 import type { LocalFile } from "@/services/files/files";
 import { didResolve } from "@/utils/didResolve";
-import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { restoreBackup, reviewBackup, writeBackup, type BackupDependencies } from "./data/backup";
 import { deleteAllData, isSessionRunning, type DeletionDependencies } from "./data/deleteAllData";
@@ -16,8 +15,8 @@ import {
 } from "./data/fileExport";
 import { getDatedFileName } from "./data/fileNames";
 import { importSessions, reviewLogbook } from "./data/logbookImport";
-import { createProgressReporter } from "./data/progressReporter";
-import type { ReportProgress, Transfer, TransferTask } from "./data/transfer";
+import type { Transfer } from "./data/transfer";
+import { createTransferRunner } from "./data/transferRunner";
 import type { ToastStore } from "./toastStore";
 
 /** No action rejects. A failure becomes `transfer` or a toast. */
@@ -50,14 +49,14 @@ export function createDataStore(
     ExportDependencies & { toast: ToastStore },
 ): DataStore {
   const { files, sharing, clock, recording, toast } = dependencies;
-  // A cancelled task runs on to its next progress report, and must end before the next starts.
-  const runSerially = createSerialExecutor();
-  /** The files that `closeTransfer` removes. */
-  const temporaryUris = new Set<string>();
-  let taskId = 0;
+  const { temporaryUris, runTask, runSerially, closeTransfer } = createTransferRunner({
+    files,
+    clock,
+    onChange: (transfer) => store.setState({ transfer }),
+  });
   let isPicking = false;
 
-  const store = createStore<DataState>((set, get) => ({
+  const store: DataStore = createStore<DataState>((_set, get) => ({
     transfer: null,
     activeExport: null,
     load: async () => void (await didResolve(files.removeAllFiles())),
@@ -102,9 +101,7 @@ export function createDataStore(
       if (task === "import" || task === "restore") {
         toast.getState().showToast("info", i18n.t(`data:cancelled.${task}`));
       }
-      taskId++;
-      set({ transfer: null });
-      return runSerially(removeTemporaryFiles);
+      return closeTransfer();
     },
     exportSession: (session, type) =>
       runExport(type, () => shareSession(dependencies, session, type)),
@@ -133,33 +130,6 @@ export function createDataStore(
     if (!pickedFiles) showError("pickFailed");
     pickedFiles?.forEach(({ uri }) => temporaryUris.add(uri));
     return pickedFiles ?? [];
-  }
-
-  async function removeTemporaryFiles(): Promise<void> {
-    const uris = [...temporaryUris];
-    temporaryUris.clear();
-    await Promise.all(uris.map((uri) => didResolve(files.removeFile(uri))));
-  }
-
-  function runTask(
-    task: TransferTask,
-    work: (reportProgress: ReportProgress) => Promise<Transfer>,
-  ): Promise<void> {
-    const id = ++taskId;
-
-    function setTransfer(transfer: Transfer): void {
-      if (id === taskId) store.setState({ transfer });
-    }
-
-    const reportProgress = createProgressReporter({
-      clock,
-      isCancelled: () => id !== taskId,
-      onProgress: (progress) => setTransfer({ step: "working", task, progress }),
-    });
-    setTransfer({ step: "working", task, progress: 0 });
-    return runSerially(async () => {
-      setTransfer(await work(reportProgress).catch((): Transfer => ({ step: "failed", task })));
-    });
   }
 
   async function runExport(

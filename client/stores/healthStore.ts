@@ -3,11 +3,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ActivityRings } from "@/domain/health/activityRings";
 import { HEALTH_ACCESS_LEVELS, type HealthAccess } from "@/domain/health/healthAccess";
-import { getCalendarDay, type CalendarDay } from "@/domain/history/calendarDay";
+import type { CalendarDay } from "@/domain/history/calendarDay";
 import { isInProgress } from "@/domain/session/sessionState";
 import { settingsSchema } from "@/domain/settings/settings";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
+import { getToday } from "@/services/clock/today";
 import type { HealthProvider, HealthService } from "@/services/health/healthService";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { AppStorage } from "@/services/storage/appStorage";
@@ -109,7 +110,7 @@ export function createHealthStore(dependencies: {
 
   async function refreshActivity(): Promise<void> {
     if (isInProgress(recording.getState().sessionState)) return;
-    const day = getCalendarDay(clock.getEpochMs(), clock.getUtcOffsetMinutes());
+    const day = getToday(clock);
     const rings = await health.readActivityRings();
     store.setState({ activity: rings && { day, rings } });
   }

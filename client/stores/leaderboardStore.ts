@@ -20,10 +20,10 @@ import {
   type Membership,
   type Refusal,
 } from "./leaderboard/membership";
-import { createRetryScheduler } from "./leaderboard/retryScheduler";
 import { createScoreQueue } from "./leaderboard/scoreQueue";
 import { createServerAccess } from "./leaderboard/serverAccess";
 import { createServerQueries } from "./leaderboard/serverQueries";
+import { createSynchronizer } from "./leaderboard/synchronizer";
 import type { ToastStore } from "./toastStore";
 
 export type LeaderboardStore = StoreApi<LeaderboardState>;
@@ -38,9 +38,9 @@ export function createLeaderboardStore(dependencies: {
   toast: ToastStore;
   history: HistoryStore;
 }): LeaderboardStore {
-  const { leaderboard, network, storage, clock, random, lifecycle, toast, history } = dependencies;
+  const { leaderboard, network, storage, clock, random, toast, history } = dependencies;
   const storedMembership = createStoredMembership(storage);
-  const callbacks = { onSent: () => (areResultsStale = true), onRefusal: reportRefusal };
+  const callbacks = { onSent: (): void => markResultsStale(), onRefusal: reportRefusal };
   const access = createServerAccess({
     ...callbacks,
     leaderboard,
@@ -55,14 +55,17 @@ export function createLeaderboardStore(dependencies: {
     history,
     getService: access.getMemberService,
   });
+  const { synchronize, markResultsStale, prepareService } = createSynchronizer({
+    ...dependencies,
+    access,
+    getState: () => store.getState(),
+    drainQueue: queue.drain,
+  });
   const queries = createServerQueries({ storage, clock, prepareService });
-  const retries = createRetryScheduler(clock, () => void synchronize());
   // Joining, leaving and queueing each write several keys, and must not interleave.
   const runLocalChange = createSerialExecutor();
-  const runSynchronization = createSerialExecutor();
-  let areResultsStale = false;
 
-  const store = createStore<LeaderboardState>((set) => ({
+  const store: LeaderboardStore = createStore<LeaderboardState>((set) => ({
     ...NO_MEMBERSHIP,
     isAvailable: leaderboard !== null,
     isOnline: network.isOnline(),
@@ -84,7 +87,7 @@ export function createLeaderboardStore(dependencies: {
         // Sent first, so that the form can show a refusal. After any other error it is sent later.
         await access.getConnectedService().setNickname(nickname);
         changes.acceptedNickname = nickname;
-        areResultsStale = true;
+        markResultsStale();
       } catch (error) {
         const errorCode = getNicknameErrorCode(error);
         if (errorCode) return errorCode;
@@ -132,39 +135,8 @@ export function createLeaderboardStore(dependencies: {
     await didResolve(updateMembership({ refusal }));
   }
 
-  /** Sends a pending nickname first, since a challenge shows it to the friend. */
-  async function prepareService(): Promise<LeaderboardService> {
-    const { nickname, acceptedNickname } = store.getState();
-    if (nickname !== acceptedNickname) await runSynchronization(access.sendMembership);
-    return access.getMemberService();
-  }
-
   function suggestNickname(): string {
     return generateNickname(random.createBytes);
-  }
-
-  function hasPendingWork(): boolean {
-    const state = store.getState();
-    const pendingCount = state.pendingSubmissionCount + state.pendingWithdrawalCount;
-    if (state.nickname === null) return state.isDeletionPending;
-    return state.nickname !== state.acceptedNickname || pendingCount > 0;
-  }
-
-  function synchronize(): Promise<void> {
-    return runSynchronization(async () => {
-      const isMembershipSent = await didResolve(access.sendMembership());
-      if (isMembershipSent && store.getState().nickname !== null) await queue.drain();
-
-      if (leaderboard !== null && network.isOnline() && hasPendingWork()) retries.scheduleRetry();
-      else retries.resetRetry();
-      if (areResultsStale) void queries.refreshResults();
-      areResultsStale = false;
-    });
-  }
-
-  function synchronizeAndRefresh(): void {
-    areResultsStale = true;
-    void synchronize();
   }
 
   history.getState().addFollowUpListener((followUp) =>
@@ -181,13 +153,7 @@ export function createLeaderboardStore(dependencies: {
       pendingWithdrawalCount: changes.length - submittedIds.length,
     });
   });
-  network.onOnlineChange((isOnline) => {
-    store.setState({ isOnline });
-    if (isOnline) synchronizeAndRefresh();
-  });
-  lifecycle.onForegroundChange((isForeground) => {
-    if (isForeground) synchronizeAndRefresh();
-  });
+  network.onOnlineChange((isOnline) => store.setState({ isOnline }));
 
   return store;
 }

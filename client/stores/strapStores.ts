@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { isInProgress } from "@/domain/session/sessionState";
 import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { AppStorage } from "@/services/storage/appStorage";
@@ -10,6 +9,7 @@ import type { Unsubscribe } from "@/utils/emitter";
 
 import { createPairedDeviceStore, type PairedDeviceStore } from "./pairing/pairedDeviceStore";
 import { createPairingStore, type PairingStore } from "./pairing/pairingStore";
+import { subscribeSessionActivity } from "./recording/sessionActivity";
 import type { RecordingStore } from "./recordingStore";
 import type { ToastStore } from "./toastStore";
 
@@ -50,9 +50,7 @@ export function createStrapStores(dependencies: {
     }
   });
 
-  recording.subscribe(({ sessionState }, previousState) => {
-    const isSessionActive = isInProgress(sessionState);
-    if (isSessionActive === isInProgress(previousState.sessionState)) return;
+  subscribeSessionActivity(recording, (isSessionActive) => {
     strap.getState().setSessionActive(isSessionActive);
     cancelRetries?.();
     if (!isSessionActive) return;

@@ -2,9 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { RecordedSession } from "@/domain/session/recordedSession";
 import type { Session } from "@/domain/session/session";
-import { correctDistance, getCorrectionRange } from "@/domain/watch/distanceCorrection";
 import {
-  addCorrection,
   EMPTY_WATCH_SYNC,
   isAcknowledged,
   removeMeasurements,
@@ -27,12 +25,15 @@ import type { DecodeError } from "@watch/wireFormat";
 import type { HealthStore } from "./healthStore";
 import type { HistoryStore } from "./historyStore";
 import type { MonitorStore } from "./monitorStore";
+import { getReview } from "./recording/recordingState";
 import type { RecordingStore } from "./recordingStore";
 import type { SettingsStore } from "./settingsStore";
 import type { ToastStore } from "./toastStore";
+import { subscribeContextChanges } from "./watch/contextSubscriptions";
 import { subscribeMonitorMirror } from "./watch/monitorMirror";
 import { buildPhoneContext } from "./watch/phoneContext";
 import { createRecordingImporter } from "./watch/recordingImporter";
+import { createSessionCorrector } from "./watch/sessionCorrector";
 import { subscribeWatchSessions } from "./watch/watchSessions";
 
 export interface WatchState extends WatchConnection {
@@ -81,11 +82,12 @@ export function createWatchStore(dependencies: {
     defaultValue: EMPTY_WATCH_SYNC,
   });
   const dismissedProblems = new Set<DecodeError | null>();
-  const importRecordings = createRecordingImporter({
+  const common = {
     ...dependencies,
     storedSync: { read: readSync, update: updateSync },
     openReview,
-  });
+  };
+  const importRecordings = createRecordingImporter(common);
 
   const store = createStore<WatchState>((set, get) => ({
     ...link.getConnection(),
@@ -113,13 +115,7 @@ export function createWatchStore(dependencies: {
     async clearMeasurements() {
       await updateSync(removeMeasurements);
     },
-    async correctSession(session, distanceM) {
-      const { min, max } = getCorrectionRange(session);
-      if (!(distanceM >= min && distanceM <= max)) {
-        throw new RangeError(`distanceM must be from ${min} to ${max}, but is ${distanceM}`);
-      }
-      return storeCorrection(session, distanceM).catch(() => false);
-    },
+    correctSession: createSessionCorrector(common),
   }));
 
   async function readSync(): Promise<WatchSync> {
@@ -141,32 +137,14 @@ export function createWatchStore(dependencies: {
   function getContext(): PhoneContext | null {
     const { sync } = store.getState();
     if (!sync) return null;
-    const { finished, isMirror } = recording.getState();
     return buildPhoneContext({
       clock,
       sync,
       settings: settings.getState().settings,
       healthWeightKg: health.getState().weightKg,
       sessions: history.getState().sessions,
-      reviewSession: isMirror ? undefined : finished?.session,
+      reviewSession: getReview(recording.getState())?.session,
     });
-  }
-
-  async function storeCorrection(session: Session, distanceM: number): Promise<boolean> {
-    const { finished } = recording.getState();
-    const isInReview = finished?.session.id === session.id;
-    const timeline = isInReview
-      ? finished.timeline
-      : await history.getState().loadTimeline(session);
-    if (!timeline) return false;
-    const corrected = correctDistance({ session, timeline }, distanceM);
-    if (!isInReview) {
-      const { replaceSession } = history.getState();
-      if (!(await replaceSession(corrected.session, corrected.timeline))) return false;
-    }
-    await updateSync((sync) => addCorrection(sync, corrected.session));
-    if (recording.getState().finished?.session.id === session.id) openReview(corrected);
-    return true;
   }
 
   subscribeWatchSessions({
@@ -183,21 +161,10 @@ export function createWatchStore(dependencies: {
   lifecycle.onForegroundChange((isForeground) => {
     if (isForeground) void importRecordings();
   });
-  settings.subscribe(link.sendContext);
-  health.subscribe((state, previousState) => {
-    if (state.weightKg !== previousState.weightKg) link.sendContext();
-  });
-  history.subscribe((state, previousState) => {
-    if (state.sessions !== previousState.sessions) link.sendContext();
-  });
-  store.subscribe((state, previousState) => {
-    if (state.sync !== previousState.sync) link.sendContext();
-  });
+  subscribeContextChanges({ ...dependencies, watch: store });
   recording.subscribe((state, previousState) => {
-    if (state.finished === previousState.finished) return;
-    link.sendContext();
     // Save or Discard releases the file under review, and any import that awaited this session.
-    if (!state.finished) void importRecordings();
+    if (previousState.finished && !state.finished) void importRecordings();
   });
 
   return store;

@@ -13,6 +13,7 @@ import {
 } from "react-native-watch-connectivity";
 
 import type { Clock } from "@/services/clock/clock";
+import { unsubscribeAll } from "@/utils/emitter";
 
 import type { WatchTransport } from "./watchTransport";
 
@@ -42,7 +43,7 @@ export function createNativeWatchTransport(clock: Clock): WatchTransport {
         watchEvents.addListener("reachability", listener),
         clock.scheduleTimeout(listener, ACTIVATION_DELAY_MS),
       ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return () => unsubscribeAll(subscriptions);
     },
     // One JSON string, because a property list cannot hold null.
     sendText: (text) => sendMessage({ json: text }, ignoreResult, ignoreResult),

@@ -1,7 +1,7 @@
 import { isInProgress } from "@/domain/session/sessionState";
 import type { Clock } from "@/services/clock/clock";
 import { didResolve } from "@/utils/didResolve";
-import { createEmitter } from "@/utils/emitter";
+import { createEmitter, unsubscribeAll } from "@/utils/emitter";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 import {
   type Command,
@@ -24,6 +24,29 @@ import type { WatchConnection, WatchTransport } from "./watchTransport";
 const START_RETRY_INTERVAL_MS = 1_000;
 /** Includes a cold launch of the watch app. */
 const START_TIMEOUT_MS = 15_000;
+
+/** Resolves to true once the watch reports `sessionId` or another session in progress. */
+function repeatUntilStarted(
+  clock: Clock,
+  onStatus: WatchLink["onLiveStats"],
+  sessionId: string,
+  sendStart: () => void,
+): Promise<boolean> {
+  return new Promise((resolve) => {
+    const subscriptions = [
+      clock.scheduleInterval(sendStart, START_RETRY_INTERVAL_MS),
+      clock.scheduleTimeout(() => settleStart(false), START_TIMEOUT_MS),
+      onStatus((status) => {
+        if (status.sessionId === sessionId || isInProgress(status.stats.state)) settleStart(true);
+      }),
+    ];
+    function settleStart(isStarted: boolean): void {
+      unsubscribeAll(subscriptions);
+      resolve(isStarted);
+    }
+    sendStart();
+  });
+}
 
 export function createWatchLink(transport: WatchTransport, clock: Clock): WatchLink {
   const connections = createEmitter<WatchConnection>();
@@ -97,25 +120,10 @@ export function createWatchLink(transport: WatchTransport, clock: Clock): WatchL
   }
 
   function startSession(sessionId: string, setup: SessionSetup): Promise<boolean> {
-    function sendStart(): void {
+    return repeatUntilStarted(clock, statuses.subscribe, sessionId, () => {
       // The watch fixes the wrist and the baseline at Start.
       sendContext();
       sendMessage({ type: "start", sessionId, setup });
-    }
-
-    return new Promise((resolve) => {
-      const subscriptions = [
-        clock.scheduleInterval(sendStart, START_RETRY_INTERVAL_MS),
-        clock.scheduleTimeout(() => settleStart(false), START_TIMEOUT_MS),
-        statuses.subscribe((status) => {
-          if (status.sessionId === sessionId || isInProgress(status.stats.state)) settleStart(true);
-        }),
-      ];
-      function settleStart(isStarted: boolean): void {
-        subscriptions.forEach((unsubscribe) => unsubscribe());
-        resolve(isStarted);
-      }
-      sendStart();
     });
   }
 

@@ -1,13 +1,14 @@
 import { format } from "date-fns/format";
 
 import { formatLocalStart } from "@/domain/export/csvExport";
-import { getCalendarDay, toLocalDate } from "@/domain/history/calendarDay";
+import { toLocalDate } from "@/domain/history/calendarDay";
 import type { Session } from "@/domain/session/session";
 import type { Clock } from "@/services/clock/clock";
+import { getToday } from "@/services/clock/today";
 
 /** "staka-backup-2027-01-14.jsonl" */
 export function getDatedFileName(clock: Clock, stem: string, extension: string): string {
-  const today = getCalendarDay(clock.getEpochMs(), clock.getUtcOffsetMinutes());
+  const today = getToday(clock);
   return `staka-${stem}-${format(toLocalDate(today), "yyyy-MM-dd")}.${extension}`;
 }
 

@@ -1,8 +1,9 @@
 import type { Clock } from "@/services/clock/clock";
+import { yieldToEventLoop } from "@/services/clock/eventLoop";
 
 import type { ReportProgress } from "./transfer";
 
-/** Work between two returns to the event loop, which handles touches and monitor packets. */
+/** Work between two calls of `yieldToEventLoop`. */
 const TIME_SLICE_MS = 40;
 
 export function createProgressReporter(options: {
@@ -16,7 +17,7 @@ export function createProgressReporter(options: {
   return async (progress) => {
     if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress(progress);
-      await new Promise<void>((resolve) => clock.scheduleTimeout(resolve, 0));
+      await yieldToEventLoop(clock);
       sliceStartMs = clock.getMonotonicMs();
     }
     if (isCancelled()) throw new Error("The task was cancelled");

@@ -1,10 +1,10 @@
 import { getMeasuredKcal } from "@/domain/health/watchEnergy";
-import { isInProgress } from "@/domain/session/sessionState";
 import type { Clock } from "@/services/clock/clock";
 import type { HealthService } from "@/services/health/healthService";
 import { didResolve } from "@/utils/didResolve";
-import type { Unsubscribe } from "@/utils/emitter";
+import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 
+import { subscribeSessionActivity } from "../recording/sessionActivity";
 import type { RecordingStore } from "../recordingStore";
 
 const MAX_HEART_RATE_AGE_MS = 15_000;
@@ -38,10 +38,9 @@ export function subscribeLiveReadings(dependencies: {
     if (kcal !== null && isSameSession) recording.getState().reportActiveEnergy(kcal);
   }
 
-  recording.subscribe(({ sessionState }, previousState) => {
-    if (isInProgress(sessionState) === isInProgress(previousState.sessionState)) return;
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    subscriptions = isInProgress(sessionState)
+  subscribeSessionActivity(recording, (isSessionActive) => {
+    unsubscribeAll(subscriptions);
+    subscriptions = isSessionActive
       ? [
           subscribeHeartRate(),
           clock.scheduleInterval(() => void didResolve(reportEnergy()), ENERGY_POLL_INTERVAL_MS),

@@ -15,6 +15,7 @@ import { createStoredValue } from "@/services/storage/storedValue";
 import { submitScoresRequestSchema } from "@shared/scores";
 
 import type { Refusal } from "./membership";
+import { loadAllSessions } from "../data/allSessions";
 import type { HistoryStore } from "../historyStore";
 
 const scoreChangeSchema = z.object({
@@ -73,9 +74,7 @@ export function createScoreQueue(dependencies: {
 
   async function enqueueFollowUp({ id, kind, session }: FollowUp): Promise<void> {
     if (session.logbookId !== null) return;
-    if (!(await history.getState().loadAll())) {
-      throw new Error(`The history could not be loaded for session ${session.id}`);
-    }
+    await loadAllSessions(history);
     const submittedIds = await storedSubmittedIds.update((ids) =>
       kind === "saved" && !ids.includes(session.id)
         ? [...ids, session.id].slice(-MAXIMUM_SUBMITTED_ID_COUNT)

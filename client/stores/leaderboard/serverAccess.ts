@@ -5,7 +5,7 @@ import type { Network } from "@/services/network/network";
 import type { Membership, Refusal } from "./membership";
 
 /** Decides which requests the membership allows, and keeps the server in step with it. */
-interface ServerAccess {
+export interface ServerAccess {
   /** For joining. Throws offline, and while a deletion is pending. */
   getConnectedService(): LeaderboardService;
   /** Also throws for an athlete who has not joined. */

@@ -7,6 +7,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { AppStorage } from "@/services/storage/appStorage";
 import { createStoredValue } from "@/services/storage/storedValue";
+import { didResolve } from "@/utils/didResolve";
 
 import type { ToastStore } from "../toastStore";
 
@@ -96,11 +97,8 @@ export function createPairedDeviceStore(dependencies: {
 
   async function setPairedDevice(pairedDevice: PairedDevice | null): Promise<void> {
     store.setState({ pairedDevice, linkStatus: getLinkStatus(pairedDevice) });
-    try {
-      await storedDevice.update(() => pairedDevice);
-    } catch {
-      toast.getState().showToast("error", i18n.t(`${kind}:notSaved`));
-    }
+    const isStored = await didResolve(storedDevice.update(() => pairedDevice));
+    if (!isStored) toast.getState().showToast("error", i18n.t(`${kind}:notSaved`));
   }
 
   function handleLinkChange(): void {
@@ -111,7 +109,7 @@ export function createPairedDeviceStore(dependencies: {
     const connectedDevice = { ...pairedDevice, lastConnected: getTimestamp() };
     store.setState({ pairedDevice: connectedDevice });
     // A failed write loses only the timestamp, which does not justify interrupting a session.
-    storedDevice.update(() => connectedDevice).catch(() => {});
+    void didResolve(storedDevice.update(() => connectedDevice));
   }
 
   function restoreLink(): void {

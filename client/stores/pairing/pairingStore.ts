@@ -6,7 +6,7 @@ import type { DeviceRefusal } from "@/services/bluetooth/deviceConnection";
 import type { ConnectFailure, DeviceService } from "@/services/bluetooth/deviceService";
 import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
-import type { Unsubscribe } from "@/utils/emitter";
+import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 
 import type { DeviceKind, PairedDeviceStore } from "./pairedDeviceStore";
 
@@ -61,7 +61,7 @@ export function createPairingStore(dependencies: {
   verifier?: CandidateVerifier;
 }): PairingStore {
   const { kind, service, deviceStore, clock, lifecycle, verifier } = dependencies;
-  const scanCleanups: Unsubscribe[] = [];
+  const scanSubscriptions: Unsubscribe[] = [];
 
   const store = createStore<PairingState>(() => ({
     step: { type: "closed" },
@@ -84,7 +84,7 @@ export function createPairingStore(dependencies: {
   }
 
   function stopScan(): void {
-    scanCleanups.splice(0).forEach((cleanUp) => cleanUp());
+    unsubscribeAll(scanSubscriptions.splice(0));
   }
 
   /** Gives the link back to the paired device, if any. */
@@ -94,26 +94,24 @@ export function createPairingStore(dependencies: {
     restoreLink();
   }
 
-  async function scanWhenReady(getState: () => Promise<BluetoothState>): Promise<void> {
+  async function scanWhenReady(getBluetoothState: () => Promise<BluetoothState>): Promise<void> {
     // A session's source is fixed at its start, but a strap can join it.
     const isLocked = kind === "monitor" && deviceStore.getState().isSessionActive;
     if (isLocked) return void enterStep({ type: "sessionActive" });
     const isCurrent = enterStep({ type: "scanning", isOverdue: false });
     releaseCandidate();
-    const state = await getState();
+    const state = await getBluetoothState();
     if (!isCurrent()) return;
     if (state === "ready") scanDevices();
     else enterStep({ type: "blocked", failure: state });
   }
 
   function scanDevices(): void {
-    scanCleanups.push(
+    scanSubscriptions.push(
       clock.scheduleTimeout(
         () => store.setState({ step: { type: "scanning", isOverdue: true } }),
         SCAN_OVERDUE_MS,
       ),
-    );
-    scanCleanups.push(
       service.scan({
         onDevices: (devices) =>
           store.setState({

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { MonitorService } from "@/services/monitor/monitorService";
 import type { AppStorage } from "@/services/storage/appStorage";
 import { createStoredValue } from "@/services/storage/storedValue";
+import { didResolve } from "@/utils/didResolve";
 
 import type { CandidateVerifier } from "./pairingStore";
 
@@ -29,7 +30,7 @@ export function createSkiErgVerifier(
     },
     async addConfirmation(deviceId) {
       // After a failed write the question is only asked again.
-      await confirmedSkiErgIds.update((ids) => [...ids, deviceId]).catch(() => {});
+      await didResolve(confirmedSkiErgIds.update((ids) => [...ids, deviceId]));
     },
     clearConfirmations: confirmedSkiErgIds.remove,
   };

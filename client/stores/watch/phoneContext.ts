@@ -1,4 +1,4 @@
-import { getCalendarDay, getSessionDay } from "@/domain/history/calendarDay";
+import { getSessionDay } from "@/domain/history/calendarDay";
 import { getDayTotals } from "@/domain/history/totals";
 import { canSaveSession } from "@/domain/session/minimumLength";
 import type { Session } from "@/domain/session/session";
@@ -6,6 +6,7 @@ import type { Settings } from "@/domain/settings/settings";
 import { getUsualStrokeLengthM } from "@/domain/watch/usualStrokeLength";
 import type { WatchSync } from "@/domain/watch/watchSync";
 import type { Clock } from "@/services/clock/clock";
+import { getToday } from "@/services/clock/today";
 import type { PhoneContext } from "@watch/messages";
 
 /** `reviewSession` awaits Save. The watch no longer counts it, so today's meters include it. */
@@ -18,7 +19,7 @@ export function buildPhoneContext(inputs: {
   reviewSession: Session | undefined;
 }): PhoneContext {
   const { clock, settings, healthWeightKg, sync, sessions, reviewSession } = inputs;
-  const today = getCalendarDay(clock.getEpochMs(), clock.getUtcOffsetMinutes());
+  const today = getToday(clock);
   const isReviewCounted =
     reviewSession &&
     canSaveSession(reviewSession) &&

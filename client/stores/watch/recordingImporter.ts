@@ -24,6 +24,7 @@ import type { RecordingDocument } from "@watch/recordingDocument";
 import { replayRecording } from "@watch/replayRecording";
 
 import type { HistoryStore } from "../historyStore";
+import { getReview } from "../recording/recordingState";
 import type { RecordingStore } from "../recordingStore";
 import type { ToastStore } from "../toastStore";
 import { createOverlapResolver } from "./overlapResolver";
@@ -75,8 +76,7 @@ export function createRecordingImporter(dependencies: {
 
   async function importDocument(received: RecordingDocument): Promise<FileAction> {
     const { sessionId } = received.header;
-    const { finished, isMirror } = recording.getState();
-    if (finished?.session.id === sessionId && !isMirror) return "keepFile";
+    if (getReview(recording.getState())?.session.id === sessionId) return "keepFile";
     const sync = await storedSync.read();
     if (isAcknowledged(sync, sessionId) && !findReview(sync, sessionId)) return "deleteFile";
 

@@ -8,6 +8,7 @@ import type { WatchLink } from "@/services/watch/watchLink";
 
 import type { HealthStore } from "../healthStore";
 import type { MonitorStore } from "../monitorStore";
+import { getReview } from "../recording/recordingState";
 import type { RecordingStore } from "../recordingStore";
 import type { SettingsStore } from "../settingsStore";
 import type { ToastStore } from "../toastStore";
@@ -32,9 +33,9 @@ export function subscribeWatchSessions(dependencies: {
    * Save is its default, and a session below the minimum length has no option but Discard.
    */
   async function closeReview(newSessionId: string, startedAtMs: number): Promise<void> {
-    const { finished, isMirror, save, discard } = recording.getState();
-    if (!finished || isMirror || newSessionId === reviewClosingSessionId) return;
-    const { session } = finished;
+    const { save, discard } = recording.getState();
+    const session = getReview(recording.getState())?.session;
+    if (!session || newSessionId === reviewClosingSessionId) return;
     if (startedAtMs < Date.parse(session.endedAt)) return;
     reviewClosingSessionId = newSessionId;
     if (!canSaveSession(session)) {
