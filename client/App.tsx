@@ -16,6 +16,7 @@ import { i18n } from "@/locales/i18n";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import type { Services } from "@/services/services";
 import { FONT_SOURCES } from "@/theme/fonts";
+import { FontScaleProvider } from "@/theme/FontScaleProvider";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { useTheme } from "@/theme/useTheme";
 
@@ -40,7 +41,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ThemedApp />
+              <FontScaleProvider>
+                <ThemedApp />
+              </FontScaleProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
