@@ -3,8 +3,8 @@ import { getInitialURL } from "expo-linking";
 import { LogBox } from "react-native";
 
 import { DevRoot } from "./frame/DevRoot";
-import { parseLaunchOptions } from "./launchOptions";
-import { simulationStore } from "./simulationStore";
+import { parseLaunchOptions } from "./simulation/launchOptions";
+import { simulationStore } from "./simulation/simulationStore";
 
 // react-native-svg logs this in a browser for the rotation inside react-native-circular-progress.
 LogBox.ignoreLogs([/Invalid DOM property .*transform-origin/]);

@@ -12,25 +12,19 @@ import {
 } from "./fakes/fakeBackgroundService";
 import { createFakeBluetooth, type FakeBluetooth } from "./fakes/fakeBluetooth";
 import { createFakeClock, type FakeClock } from "./fakes/fakeClock";
+import { createFakeDevice, type FakeDevice } from "./fakes/fakeDevice";
 import { createFakeFiles, type FakeFiles } from "./fakes/fakeFiles";
+import { createFakeHaptics, type FakeHaptics } from "./fakes/fakeHaptics";
 import { createFakeHealthService, type FakeHealthService } from "./fakes/fakeHealthService";
+import { createFakeLifecycle, type FakeLifecycle } from "./fakes/fakeLifecycle";
+import { createFakeLinks, type FakeLinks } from "./fakes/fakeLinks";
 import { createFakeNetwork, type FakeNetwork } from "./fakes/fakeNetwork";
 import { createFakeProcess, type FakeProcess } from "./fakes/fakeProcess";
+import { createFakeRandomSource } from "./fakes/fakeRandomSource";
 import { createFakeServerLink, type FakeServerLink } from "./fakes/fakeServerLink";
 import { createFakeSharing, type FakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeechEngine, type FakeSpeechEngine } from "./fakes/fakeSpeechEngine";
 import { createFakeStorage, type FakeStorage } from "./fakes/fakeStorage";
-import {
-  createFakeDevice,
-  createFakeHaptics,
-  createFakeLifecycle,
-  createFakeLinks,
-  createFakeRandomSource,
-  type FakeDevice,
-  type FakeHaptics,
-  type FakeLifecycle,
-  type FakeLinks,
-} from "./fakes/fakeSystem";
 import { createFakeTokenStorage } from "./fakes/fakeTokenStorage";
 import { createSimulatedAthlete, type SimulatedAthlete } from "./fakes/simulatedAthlete";
 import { createSimulatedMonitors, type SimulatedMonitor } from "./fakes/simulatedMonitor";

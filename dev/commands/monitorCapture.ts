@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 
 import type { MonitorSample } from "@/domain/recording/monitorSample";
@@ -13,7 +14,7 @@ import { estimateIntervalsMs } from "./packetIntervals";
 const TICK_INTERVAL_MS = 1_000;
 
 /** Ticks after this long in a silence change nothing, since a session ends at 24 hours. */
-const MAXIMUM_SILENCE_MS = 24 * 60 * 60 * 1_000;
+const MAXIMUM_SILENCE_MS = millisecondsInDay;
 
 const notificationSchema = z.object({
   timeMs: z.number().nullish(),
@@ -32,9 +33,9 @@ interface TimedSample {
 function parseLine(line: string, lineNumber: number): Notification {
   try {
     return notificationSchema.parse(JSON.parse(line));
-  } catch (cause) {
+  } catch {
     const expected = "a JSON object with timeMs, characteristic and hex";
-    throw new Error(`Line ${lineNumber} is not ${expected}.`, { cause });
+    throw new Error(`Line ${lineNumber} is not ${expected}.`);
   }
 }
 

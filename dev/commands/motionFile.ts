@@ -2,6 +2,8 @@ import Papa from "papaparse";
 
 import type { MotionSample } from "@watch/strokeDetector";
 
+import { getMedian } from "./median";
+
 const COLUMNS = ["time_s", "ax", "ay", "az", "gx", "gy", "gz"] as const;
 const MIN_GRAVITY_MPS2 = 5;
 const MAX_GRAVITY_MPS2 = 15;
@@ -24,19 +26,15 @@ function parseRow(row: Record<string, string | undefined>, rowNumber: number): M
   };
 }
 
-function getMedian(values: number[]): number {
-  return values.sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
-}
-
 /** A file in other units would otherwise give 0 strokes without an explanation. */
 function assertUnits(samples: MotionSample[], intervalsSeconds: number[]): void {
-  const gravity = getMedian(samples.map(({ gx, gy, gz }) => Math.hypot(gx, gy, gz)));
+  const gravity = getMedian(samples.map(({ gx, gy, gz }) => Math.hypot(gx, gy, gz))) ?? 0;
   if (gravity < MIN_GRAVITY_MPS2 || gravity > MAX_GRAVITY_MPS2) {
     throw new Error(
       `gx, gy, gz must be gravity in m/s², got a magnitude of ${gravity.toFixed(2)}.`,
     );
   }
-  const intervalSeconds = getMedian(intervalsSeconds);
+  const intervalSeconds = getMedian(intervalsSeconds) ?? 0;
   if (intervalSeconds > 1 / MIN_SAMPLE_RATE_HZ) {
     throw new Error(
       `time_s must be seconds at ${MIN_SAMPLE_RATE_HZ} Hz or more, got steps of ${intervalSeconds}.`,

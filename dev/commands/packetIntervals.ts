@@ -1,6 +1,8 @@
 // Reconstructs the timing of a capture without times from the monitor's own clock.
 import type { MonitorSample } from "@/domain/recording/monitorSample";
 
+import { getMedian } from "./median";
+
 /** The PM5's default, for a monitor that sends no clock. */
 const DEFAULT_STATUS_PERIOD_MS = 500;
 
@@ -36,9 +38,8 @@ function findClockSteps(statuses: MonitorSample[]): ClockStep[] {
 function getMedianPeriodMs(steps: ClockStep[]): number {
   const periodsMs = steps
     .filter(({ durationMs }) => durationMs > 0)
-    .map(({ packetCount, durationMs }) => durationMs / packetCount)
-    .sort((first, second) => first - second);
-  return periodsMs[Math.floor(periodsMs.length / 2)] ?? DEFAULT_STATUS_PERIOD_MS;
+    .map(({ packetCount, durationMs }) => durationMs / packetCount);
+  return getMedian(periodsMs) ?? DEFAULT_STATUS_PERIOD_MS;
 }
 
 /** The time from the previous packet to each of `samples`. Only status packets take time. */

@@ -7,14 +7,25 @@ import { parseLogbookFile } from "@/domain/logbook/logbookFile";
 import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { formatFileProblem, formatRowProblem } from "@/format/files";
 
+import { runCommand } from "../../server/runCommand";
+
 const USAGE = "Usage: npm run -s import:preview -- FILE";
 
-function runCommand(): void {
+/** Throws the message that the app shows for a refused file. */
+function readLogbook(filePath: string): ReturnType<typeof parseLogbookFile> {
+  try {
+    assertSizeLimit(statSync(filePath).size, MAX_LOGBOOK_BYTES);
+    return parseLogbookFile(readFileSync(filePath));
+  } catch (error) {
+    throw error instanceof FileError ? new Error(formatFileProblem(error.problem)) : error;
+  }
+}
+
+runCommand(async () => {
   const [filePath, ...extraArguments] = process.argv.slice(2);
   if (!filePath || extraArguments.length > 0) throw new Error(USAGE);
 
-  assertSizeLimit(statSync(filePath).size, MAX_LOGBOOK_BYTES);
-  const file = { ...parseLogbookFile(readFileSync(filePath)), name: filePath };
+  const file = { ...readLogbook(filePath), name: filePath };
   const plan = planImport([file], [], { utcOffsetMinutes: 0, weightKg: DEFAULT_SETTINGS.weightKg });
   const { sessionCount, distanceM } = sumSessions(plan.sessions);
   console.log(
@@ -29,12 +40,4 @@ function runCommand(): void {
       })),
     }),
   );
-}
-
-try {
-  runCommand();
-} catch (error) {
-  if (error instanceof FileError) console.error(formatFileProblem(error.problem));
-  else console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+});

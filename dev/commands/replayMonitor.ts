@@ -2,10 +2,11 @@ import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 
 import { parseCapture, replayCapture } from "./monitorCapture";
+import { runCommand } from "../../server/runCommand";
 
 const USAGE = "Usage: npm run -s replay:monitor -- FILE [--no-auto-pause]";
 
-try {
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { "no-auto-pause": { type: "boolean", default: false } },
@@ -15,7 +16,4 @@ try {
   const notifications = parseCapture(readFileSync(filePath, "utf8"));
   const { session } = replayCapture(notifications, !values["no-auto-pause"]);
   console.log(JSON.stringify(session, null, 2));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+});

@@ -4,10 +4,11 @@ import { parseArgs } from "node:util";
 import { buildPhoneContext } from "@test/builders/watchMessages";
 import { createFakeWatchPlatform } from "@test/fakes/fakeWatchPlatform";
 import { encodeMessage, type LiveStats } from "@watch/messages";
-import { type MotionSample, type Wrist, WRISTS } from "@watch/strokeDetector";
+import { WRISTS, type MotionSample, type Wrist } from "@watch/strokeDetector";
 import { createWatchController } from "@watch/watchController";
 
 import { parseMotionFile } from "./motionFile";
+import { runCommand } from "../../server/runCommand";
 
 const USAGE = "Usage: npm run -s replay:motion -- FILE --wrist left|right";
 
@@ -28,7 +29,7 @@ function recordMotion(samples: MotionSample[], wrist: Wrist): LiveStats | null {
   return controller.getScreen().stats;
 }
 
-function runCommand(): void {
+runCommand(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { wrist: { type: "string" } },
@@ -43,11 +44,4 @@ function runCommand(): void {
   console.log(
     JSON.stringify({ strokeCount: stats.strokes, distanceM, movingSeconds: stats.movingSeconds }),
   );
-}
-
-try {
-  runCommand();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+});

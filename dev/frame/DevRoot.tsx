@@ -4,11 +4,11 @@ import { useStore } from "zustand";
 
 import { App } from "@/App";
 
-import { ControlPanel } from "../panel/ControlPanel";
-import { PANEL_COLORS, PanelText } from "../panel/panelParts";
-import { simulationStore } from "../simulationStore";
 import { FoldingLayout } from "./FoldingLayout";
 import { SideBySideLayout } from "./SideBySideLayout";
+import { ControlPanel } from "../panel/ControlPanel";
+import { PANEL_COLORS, PanelText } from "../panel/panelParts";
+import { simulationStore } from "../simulation/simulationStore";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 860;
 

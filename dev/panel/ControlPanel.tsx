@@ -1,5 +1,5 @@
 import { useEffect, useReducer, type ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AthleteControls } from "./AthleteControls";
 import { BillingControls } from "./BillingControls";
@@ -12,11 +12,13 @@ import { ScenarioControls } from "./ScenarioControls";
 import { SharingControls } from "./SharingControls";
 import { StorageControls } from "./StorageControls";
 import { StrapControls } from "./StrapControls";
-import type { Simulation } from "../simulationStore";
 import { VoiceControls } from "./VoiceControls";
 import { WatchControls } from "./WatchControls";
+import type { Simulation } from "../simulation/simulationStore";
 
 const REFRESH_INTERVAL_MS = 250;
+const MIN_COLUMN_WIDTH = 320;
+const SECTION_GAP = 12;
 
 export function ControlPanel({ simulation }: { simulation: Simulation }): ReactElement {
   const { phone } = simulation;
@@ -27,24 +29,38 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
   }, []);
 
   return (
-    <ScrollView contentContainerStyle={styles.sections}>
-      <AthleteControls phone={phone} />
-      <PhoneControls simulation={simulation} />
-      <MonitorControls phone={phone} />
-      <WatchControls phone={phone} />
-      <HealthControls phone={phone} />
-      <SharingControls phone={phone} />
-      <BillingControls phone={phone} />
-      <LeaderboardControls phone={phone} />
-      <StrapControls phone={phone} />
-      <FileControls phone={phone} />
-      <StorageControls phone={phone} />
-      <VoiceControls phone={phone} />
+    <ScrollView contentContainerStyle={styles.content}>
       <ScenarioControls simulation={simulation} />
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <AthleteControls phone={phone} />
+        </View>
+        <View style={styles.column}>
+          <PhoneControls simulation={simulation} />
+        </View>
+      </View>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <MonitorControls phone={phone} />
+          <StrapControls phone={phone} />
+          <HealthControls phone={phone} />
+          <VoiceControls phone={phone} />
+        </View>
+        <View style={styles.column}>
+          <WatchControls phone={phone} />
+          <LeaderboardControls phone={phone} />
+          <BillingControls phone={phone} />
+          <StorageControls phone={phone} />
+          <FileControls phone={phone} />
+          <SharingControls phone={phone} />
+        </View>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  sections: { flexDirection: "row", flexWrap: "wrap", gap: 12, padding: 24 },
+  content: { gap: SECTION_GAP, padding: 24 },
+  columns: { flexDirection: "row", flexWrap: "wrap", gap: SECTION_GAP },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_COLUMN_WIDTH, gap: SECTION_GAP },
 });

@@ -32,7 +32,7 @@ export function HealthControls({ phone: { health } }: ControlsProps): ReactEleme
         onChange={(access) => health.setState({ access })}
       />
       <PanelChoice
-        label="Answer to a request"
+        label="Next request"
         options={["granted", "partial", "denied"] as const}
         value={state.requestResult}
         onChange={(requestResult) => health.setState({ requestResult })}

@@ -46,7 +46,7 @@ export function LeaderboardControls({ phone }: ControlsProps): ReactElement {
         onChange={network.setAirplaneMode}
       />
       <PanelChoice
-        label="Latency in ms"
+        label="Latency, ms"
         options={LATENCIES_MS}
         value={controls.latencyMs}
         onChange={(latencyMs) => void updateControls({ latencyMs })}

@@ -43,7 +43,7 @@ export function MonitorControls({ phone }: ControlsProps): ReactElement {
         options={["none", "outOfRange", "silent"] as const}
         value={monitor.getFault()}
         onChange={(fault) =>
-          [phone.monitor, distantMonitor].forEach((each) => each.setFault(fault))
+          [phone.monitor, distantMonitor].forEach((machine) => machine.setFault(fault))
         }
       />
       <PanelChoice

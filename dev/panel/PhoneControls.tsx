@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { simulationStore, type Simulation } from "../simulationStore";
 import {
   PanelButton,
   PanelChoice,
@@ -9,6 +8,7 @@ import {
   PanelSwitch,
   PanelText,
 } from "./panelParts";
+import { simulationStore, type Simulation } from "../simulation/simulationStore";
 
 export function PhoneControls({ simulation }: { simulation: Simulation }): ReactElement {
   const { phone, clockDriver } = simulation;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { erasePersistentStorage } from "../persistentStorage";
-import { SCENARIOS } from "../scenarios/applyScenarios";
-import { simulationStore, type Simulation } from "../simulationStore";
 import { PanelButton, PanelRow, PanelSection, PanelText } from "./panelParts";
+import { SCENARIOS } from "../scenarios/applyScenarios";
+import { erasePersistentStorage } from "../simulation/persistentStorage";
+import { simulationStore, type Simulation } from "../simulation/simulationStore";
 
 export function ScenarioControls({ simulation }: { simulation: Simulation }): ReactElement {
   const selectedNames = simulation.options.scenarioNames;
@@ -17,7 +17,7 @@ export function ScenarioControls({ simulation }: { simulation: Simulation }): Re
     loadScenarios(selectedNames.includes(name) ? otherNames : [...otherNames, name]);
   }
 
-  async function resetPhone(): Promise<void> {
+  async function erasePhone(): Promise<void> {
     await erasePersistentStorage();
     loadScenarios([]);
   }
@@ -25,7 +25,8 @@ export function ScenarioControls({ simulation }: { simulation: Simulation }): Re
   return (
     <PanelSection title="Scenarios">
       <PanelText>
-        Scenarios combine and run in memory. Without one, data survives a reload.
+        Start with paired and twelveWeeks. Scenarios combine and run in memory; without one, data
+        survives a reload.
       </PanelText>
       <PanelRow>
         {Object.keys(SCENARIOS).map((name) => (
@@ -36,7 +37,7 @@ export function ScenarioControls({ simulation }: { simulation: Simulation }): Re
             onPress={() => toggleScenario(name)}
           />
         ))}
-        <PanelButton label="Erase the phone" onPress={resetPhone} />
+        <PanelButton label="Erase the phone" onPress={erasePhone} />
       </PanelRow>
       {selectedNames.map((name) => (
         <PanelText key={name}>

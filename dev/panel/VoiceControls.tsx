@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { PanelSection, PanelText, type ControlsProps } from "./panelParts";
 
-const VISIBLE_UTTERANCE_COUNT = 3;
+const SHOWN_UTTERANCE_COUNT = 3;
 
 export function VoiceControls({ phone }: ControlsProps): ReactElement {
   const { background, speech } = phone;
-  const recentTexts = speech.spokenTexts.slice(-VISIBLE_UTTERANCE_COUNT);
+  const recentTexts = speech.spokenTexts.slice(-SHOWN_UTTERANCE_COUNT);
   return (
     <PanelSection title="Voice and background">
       <PanelText>

@@ -75,17 +75,19 @@ export function PanelChoice<Value extends string | number>(
   props: ValueProps<Value> & { options: readonly Value[] },
 ): ReactElement {
   return (
-    <PanelRow>
-      <Text style={[styles.text, styles.label]}>{props.label}</Text>
-      {props.options.map((option) => (
-        <PanelButton
-          key={option}
-          label={String(option)}
-          isSelected={option === props.value}
-          onPress={() => props.onChange(option)}
-        />
-      ))}
-    </PanelRow>
+    <View style={styles.choice}>
+      <Text style={[styles.text, styles.choiceLabel]}>{props.label}</Text>
+      <View style={[styles.row, styles.options]}>
+        {props.options.map((option) => (
+          <PanelButton
+            key={option}
+            label={String(option)}
+            isSelected={option === props.value}
+            onPress={() => props.onChange(option)}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
@@ -111,8 +113,7 @@ export function PanelStepper(props: PanelStepperProps): ReactElement {
 const styles = StyleSheet.create({
   section: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 320,
+
     gap: 8,
     padding: 12,
     borderRadius: 12,
@@ -121,7 +122,10 @@ const styles = StyleSheet.create({
   title: { color: PANEL_COLORS.text, fontSize: 14, fontWeight: "700" },
   text: { color: PANEL_COLORS.text, fontSize: 13 },
   mutedText: { color: PANEL_COLORS.mutedText, fontSize: 12 },
-  label: { flexGrow: 1 },
+  label: { flex: 1 },
+  choice: { flexDirection: "row", gap: 6 },
+  choiceLabel: { width: 84, paddingTop: 7 },
+  options: { flex: 1 },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   button: {
     paddingHorizontal: 10,

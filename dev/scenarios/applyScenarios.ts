@@ -1,5 +1,5 @@
 import type { FakePhone } from "@test/fakePhone";
-import { skipOnboarding } from "@test/launchStores";
+import { skipOnboarding } from "@test/stores/seedStorage";
 
 import { healthScenarios } from "./health";
 import { HISTORY_SCENARIOS } from "./history";

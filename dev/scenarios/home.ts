@@ -2,7 +2,8 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import { recordSession, type SessionScript } from "@test/builders/recordSession";
 import type { FakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
+import { storeSessions } from "@test/stores/seedStorage";
 
 import type { ScenarioMap } from "./scenario";
 
@@ -18,8 +19,7 @@ async function addSessions(
       ...script,
     }),
   );
-  const { history } = await launchStores(phone);
-  await history.getState().addSessions(records);
+  await storeSessions(phone, records);
 }
 
 export const homeScenarios: ScenarioMap = {

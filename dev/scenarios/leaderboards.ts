@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import type { RaceDistanceM } from "@/domain/session/session";
 import type { FakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 import type { ScenarioMap } from "./scenario";
 

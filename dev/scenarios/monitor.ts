@@ -1,5 +1,4 @@
-import { pairMonitor } from "@test/pairMonitor";
-import { pairStrap } from "@test/pairStrap";
+import { pairMonitor, pairStrap } from "@test/stores/seedStorage";
 
 import type { ScenarioMap } from "./scenario";
 

@@ -1,4 +1,4 @@
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 import type { ScenarioMap } from "./scenario";
 

@@ -1,11 +1,11 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 
-import { createTemporaryDatabase, executeStatement } from "@test/temporaryDatabase";
+import { createTemporaryDatabase, executeStatement } from "@test/server/temporaryDatabase";
 
 import { spawnServer } from "../../bench/server/serverProcess";
 import { createProxy } from "../../dev/server/proxy";
-import { test as appTest, expect } from "../support/fixtures";
+import { expect, test as appTest } from "../support/fixtures";
 import { openLeaderboards, saveShortSession, selectOption } from "../support/leaderboardActions";
 import { openPairedApp } from "../support/sessionActions";
 

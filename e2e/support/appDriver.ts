@@ -2,7 +2,7 @@ import type { JSHandle, Locator, Page } from "@playwright/test";
 
 import type { FakePhone } from "@test/fakePhone";
 
-import type { Simulation, simulationStore as store } from "../../dev/simulationStore";
+import type { Simulation, simulationStore as store } from "../../dev/simulation/simulationStore";
 
 declare const simulationStore: typeof store;
 

@@ -1,7 +1,7 @@
 import { pino } from "pino";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 
-import { createTemporaryDatabase } from "@test/temporaryDatabase";
+import { createTemporaryDatabase } from "@test/server/temporaryDatabase";
 
 import { connectDatabase } from "../db/connection";
 import { createPostgresRepository } from "../db/postgresRepository";

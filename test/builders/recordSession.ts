@@ -59,7 +59,7 @@ export function recordSession(script: SessionScript = {}): RecordedSession {
   } = script;
   let atMs = Date.parse(startedAt);
   let recording = startRecording(buildRecordingOptions({ ...options, startedAtMs: atMs }));
-  const send = (input: RecordingInput): void => {
+  const applyInput = (input: RecordingInput): void => {
     recording = applyEvent(recording, { ...input, atMs });
   };
   let reading: WatchReading = {
@@ -72,7 +72,7 @@ export function recordSession(script: SessionScript = {}): RecordedSession {
   };
   let exactStrokes = 0;
   let bpm = hr === undefined ? 0 : REST_HR_FRACTION * evaluateProfile(hr, 0);
-  send(toInput(recording, reading));
+  applyInput(toInput(recording, reading));
 
   while (recording.state !== "finished") {
     const { movingSeconds, distanceM } = reading;
@@ -95,18 +95,18 @@ export function recordSession(script: SessionScript = {}): RecordedSession {
     if (hr !== undefined) {
       const targetBpm = evaluateProfile(hr, distanceM) * (isRest ? REST_HR_FRACTION : 1);
       bpm += (targetBpm - bpm) / HR_TIME_CONSTANT_SECONDS;
-      send({ type: "heartRate", source: "strap", bpm });
+      applyInput({ type: "heartRate", source: "strap", bpm });
     }
-    send(toInput(recording, reading));
+    applyInput(toInput(recording, reading));
 
     const pause = pauses.find(({ atSeconds }) => atSeconds === reading.movingSeconds);
     if (pause) {
-      send({ type: "pause" });
+      applyInput({ type: "pause" });
       atMs += pause.durationSeconds * 1000;
-      send(toInput(recording, { ...reading, state: "paused" }));
-      send({ type: "resume" });
+      applyInput(toInput(recording, { ...reading, state: "paused" }));
+      applyInput({ type: "resume" });
     }
-    if (stepSeconds < 1) send({ type: "stop" });
+    if (stepSeconds < 1) applyInput({ type: "stop" });
   }
 
   const { session, timeline } = buildRecordedSession(recording);

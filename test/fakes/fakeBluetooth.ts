@@ -128,14 +128,14 @@ export function createFakeBluetooth(clock: Clock): FakeBluetooth {
         onError(state);
         return () => {};
       }
-      function advertise(): void {
+      function sendAdvertisements(): void {
         peripherals.forEach(({ advertisement }) => {
           if (isReachable(advertisement.deviceId)) onAdvertisement(advertisement);
         });
       }
       scanCount++;
-      advertise();
-      const cancelAdvertising = clock.scheduleInterval(advertise, ADVERTISING_INTERVAL_MS);
+      sendAdvertisements();
+      const cancelAdvertising = clock.scheduleInterval(sendAdvertisements, ADVERTISING_INTERVAL_MS);
       return () => {
         scanCount--;
         cancelAdvertising();

@@ -41,6 +41,9 @@ const DEFAULT_EFFORT: AthleteEffort = {
   heartRate: 152,
   variation: 0.02,
 };
+/** Exactly 4 m/s, with a stroke every 1.5 s. */
+export const STEADY_EFFORT: Partial<AthleteEffort> = { paceSeconds: 125, spm: 40, variation: 0 };
+
 const RESTING_HEART_RATE = 78;
 const HEART_RATE_TIME_CONSTANT_MS = 25_000;
 const DRIVE_FRACTION = 0.38;

@@ -20,7 +20,7 @@ const PM5_MODELS = {
 
 export type MonitorModel = keyof typeof PM5_MODELS | "ftmsRower" | "ftmsCrossTrainer";
 
-/** A machine in the room, whose monitor can be replaced by another model. */
+/** A machine in Bluetooth range, whose monitor can be replaced by another model. */
 export interface SimulatedMonitor extends SimulatedErgometer {
   readonly deviceId: string;
   getName(): string;
@@ -84,10 +84,14 @@ function createSimulatedMonitor(options: SimulatedMonitorOptions): SimulatedMoni
 
 /** Two ski ergs in range. The athlete drives both, so either can be paired. */
 export function createSimulatedMonitors(
-  room: Pick<SimulatedMonitorOptions, "clock" | "bluetooth" | "athlete">,
+  dependencies: Pick<SimulatedMonitorOptions, "clock" | "bluetooth" | "athlete">,
 ): { monitor: SimulatedMonitor; distantMonitor: SimulatedMonitor } {
   return {
-    monitor: createSimulatedMonitor({ ...room, serialNumber: "430000001", rssiDbm: -52 }),
-    distantMonitor: createSimulatedMonitor({ ...room, serialNumber: "430000002", rssiDbm: -88 }),
+    monitor: createSimulatedMonitor({ ...dependencies, serialNumber: "430000001", rssiDbm: -52 }),
+    distantMonitor: createSimulatedMonitor({
+      ...dependencies,
+      serialNumber: "430000002",
+      rssiDbm: -88,
+    }),
   };
 }

@@ -10,7 +10,7 @@ export interface SimulatedStrap {
   readonly name: string;
   setContact(hasContact: boolean): void;
   hasContact(): boolean;
-  /** Replaces the athlete's heart rate, which tells this source from the others. */
+  /** Replaces the athlete's heart rate, which distinguishes this source from the others. */
   setFixedBpm(bpm: number | null): void;
   setFault(fault: DeviceFault): void;
   getFault(): DeviceFault;
@@ -20,12 +20,12 @@ export interface SimulatedStrap {
 const NOTIFICATION_INTERVAL_MS = 1_000;
 const FLAGS = { contact: 0b110, noContact: 0b100 };
 
-export function createSimulatedStrap(room: {
+export function createSimulatedStrap(dependencies: {
   clock: Clock;
   bluetooth: FakeBluetooth;
   athlete: SimulatedAthlete;
 }): SimulatedStrap {
-  const { clock, bluetooth, athlete } = room;
+  const { clock, bluetooth, athlete } = dependencies;
   const deviceId = "strap-7a21";
   const name = "HR Strap 7A21";
   let hasContact = true;

@@ -5,7 +5,7 @@ import type { Wrist } from "@watch/strokeDetector";
 import { createWatchController, type WatchController } from "@watch/watchController";
 import type { Haptic, WatchPlatform } from "@watch/watchPlatform";
 
-import { createFakeRandomSource } from "./fakeSystem";
+import { createFakeRandomSource } from "./fakeRandomSource";
 import { createFakeWatchPlatform } from "./fakeWatchPlatform";
 import { createFakeWatchTransport, type FakeWatchTransport } from "./fakeWatchTransport";
 import { createFakeWrist } from "./fakeWrist";
@@ -56,7 +56,7 @@ export function createSimulatedWatch(clock: Clock, athlete: SimulatedAthlete): S
     return isPaired && isInRange;
   }
 
-  function transmit(deliver: () => void): void {
+  function scheduleDelivery(deliver: () => void): void {
     if (!isReachable()) return;
     for (const delayMs of getDelaysMs()) {
       clock.scheduleTimeout(() => isReachable() && deliver(), delayMs);
@@ -89,8 +89,8 @@ export function createSimulatedWatch(clock: Clock, athlete: SimulatedAthlete): S
     getMonotonicMs: clock.getMonotonicMs,
     getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
     createSessionId: createFakeRandomSource().createUuid,
-    sendMessage: (text) => transmit(() => transport.receiveText(text)),
-    transferRecording: (_sessionId, text) => transmit(() => transport.receiveFile(text)),
+    sendMessage: (text) => scheduleDelivery(() => transport.receiveText(text)),
+    transferRecording: (_sessionId, text) => scheduleDelivery(() => transport.receiveFile(text)),
     playHaptic: (haptic) => haptics.push(haptic),
     setWorkoutState(state) {
       if (state === "ended") stopSensors?.();
@@ -98,7 +98,7 @@ export function createSimulatedWatch(clock: Clock, athlete: SimulatedAthlete): S
     },
   };
   const controller = createWatchController(platform);
-  transport.onSentText((text) => transmit(() => controller.handleMessage(text)));
+  transport.onSentText((text) => scheduleDelivery(() => controller.handleMessage(text)));
 
   function handleTick(): void {
     if (stopSensors) controller.handleHeartRate(athlete.getHeartRate());

@@ -2,7 +2,8 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "nod
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { createWatchHarness, type WatchAction } from "@test/watchHarness";
+import type { WatchAction } from "@test/watch/harnessActions";
+import { createWatchHarness } from "@test/watch/watchHarness";
 
 import { VECTOR_SCENARIOS } from "./vectorScenarios";
 

@@ -12,7 +12,7 @@ import {
   setReachable,
   waitSeconds,
   type WatchAction,
-} from "@test/watchHarness";
+} from "@test/watch/harnessActions";
 
 const BASELINE = 14;
 

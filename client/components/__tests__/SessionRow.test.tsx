@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTimeTrial } from "@test/builders/history";
-import { renderComponent } from "@test/renderComponent";
+import { renderComponent } from "@test/screens/renderComponent";
 
 import { SessionRow } from "../SessionRow";
 

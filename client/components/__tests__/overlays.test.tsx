@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "@test/fakePhone";
-import { renderComponent } from "@test/renderComponent";
+import { renderComponent } from "@test/screens/renderComponent";
 
 import { AppErrorBoundary } from "../AppErrorBoundary";
 import { AppText } from "../AppText";

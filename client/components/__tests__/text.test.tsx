@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { createFakePhone } from "@test/fakePhone";
-import { renderComponent } from "@test/renderComponent";
+import { renderComponent } from "@test/screens/renderComponent";
 
 import { AppText } from "../AppText";
 import { FittedNumber } from "../FittedNumber";

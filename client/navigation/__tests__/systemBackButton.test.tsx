@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Modal } from "react-native";
 
 import { buildSessionOn } from "@test/builders/history";
 import { createFakePhone } from "@test/fakePhone";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime, launchApp } from "@test/renderApp";
-import { pressButton, renderLiveSession, stopSession } from "@test/renderSession";
+import { advanceTime, launchApp, renderAppWithSessions } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl, typeText } from "@test/screens/userActions";
 
 const backListeners = new Set<() => boolean>();
 
@@ -92,8 +92,7 @@ describe("on a screen", () => {
 
   it("asks before it discards an edited title", async () => {
     const phone = await openPath("History", [/^2k test/, "Edit title and note"]);
-    fireEvent.changeText(screen.getByLabelText("Title"), "Club final");
-    await advanceTime(phone, 0);
+    await typeText(phone, "Title", "Club final");
 
     await pressBack(phone);
 

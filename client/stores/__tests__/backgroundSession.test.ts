@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import { launchStores } from "@test/launchStores";
-import { launchPairedPhone, launchSkiingPhone } from "@test/recordingActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchPairedPhone, launchSkiingPhone } from "@test/stores/recordingActions";
 
 function getBackgroundState({ background }) {
   return { isActive: background.isSessionActive(), isKeepingAwake: background.isKeepingAwake() };

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { launchPairedPhone, launchSkiingPhone, skiSession } from "@test/recordingActions";
+import { launchPairedPhone, launchSkiingPhone, skiSession } from "@test/stores/recordingActions";
 
 async function skiAtRate({ phone }, spm, seconds) {
   phone.athlete.setEffort({ spm });

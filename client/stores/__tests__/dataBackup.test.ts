@@ -6,15 +6,14 @@ import { buildLogbookCsv } from "@test/builders/logbook";
 import { recordSession } from "@test/builders/recordSession";
 import { buildSession } from "@test/builders/session";
 import { buildStep } from "@test/builders/workout";
+import { DEFAULT_EPOCH_MS, flushMicrotasks } from "@test/fakes/fakeClock";
 import {
   createBackupText,
   importLogbookText,
-  launchPhone,
   pickBackupText,
   restoreBackupText,
-} from "@test/dataActions";
-import { DEFAULT_EPOCH_MS, flushMicrotasks } from "@test/fakes/fakeClock";
-import type { LaunchedPhone } from "@test/recordingActions";
+} from "@test/stores/dataActions";
+import { launchPhone, type LaunchedPhone } from "@test/stores/launchStores";
 
 function getStart(daysAgo: number) {
   return new Date(DEFAULT_EPOCH_MS - daysAgo * millisecondsInDay).toISOString();

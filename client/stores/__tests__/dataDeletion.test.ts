@@ -4,8 +4,9 @@ import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { EMPTY_WATCH_SYNC } from "@/domain/watch/watchSync";
 import { recordSession } from "@test/builders/recordSession";
 import { buildStep } from "@test/builders/workout";
-import { createBackupText, launchPhone } from "@test/dataActions";
-import { launchFinishedPhone, launchSkiingPhone } from "@test/recordingActions";
+import { createBackupText } from "@test/stores/dataActions";
+import { launchPhone } from "@test/stores/launchStores";
+import { launchFinishedPhone, launchSkiingPhone } from "@test/stores/recordingActions";
 
 /** An app with a value under every kind of key, and a session that awaits review. */
 async function launchUsedPhone() {

@@ -3,8 +3,9 @@ import { expect, test } from "vitest";
 
 import { buildLogbookCsv, generateLogbookRows } from "@test/builders/logbook";
 import { recordSession } from "@test/builders/recordSession";
-import { importLogbookText, launchPhone } from "@test/dataActions";
 import { DEFAULT_EPOCH_MS, flushMicrotasks } from "@test/fakes/fakeClock";
+import { importLogbookText } from "@test/stores/dataActions";
+import { launchPhone } from "@test/stores/launchStores";
 
 const SEASON = { name: "season.csv", content: buildLogbookCsv([{}]) };
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { launchPairedPhone, skiSession } from "@test/recordingActions";
+import { launchPairedPhone, skiSession } from "@test/stores/recordingActions";
 
 async function skiWithHealth(healthState, seconds) {
   const app = await launchPairedPhone();

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
 import { buildHealthWorkout } from "@/domain/health/healthWorkout";
-import { launchStores } from "@test/launchStores";
-import { launchSkiingPhone } from "@test/recordingActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchSkiingPhone } from "@test/stores/recordingActions";
 
 test.each([
   ["watch", true],

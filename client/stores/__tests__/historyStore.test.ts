@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { buildSessionOn } from "@test/builders/history";
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 const { session, timeline } = recordSession({
   id: "recorded",

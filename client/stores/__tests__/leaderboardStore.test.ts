@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildTimeTrial } from "@test/builders/history";
 import { recordSession } from "@test/builders/recordSession";
-import { launchStores } from "@test/launchStores";
-import { createLeaderboardServer, createMemberPhone } from "@test/leaderboardServer";
+import { createLeaderboardServer, createMemberPhone } from "@test/server/leaderboardServer";
+import { launchStores } from "@test/stores/launchStores";
 
 const { timeline: TIMELINE } = recordSession();
 const MONDAY = buildTimeTrial("2027-01-11", 470);

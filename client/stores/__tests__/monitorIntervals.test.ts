@@ -5,7 +5,7 @@ import {
   getIntervalResults,
   getIntervalTotal,
 } from "@/domain/workouts/intervalResults";
-import { launchPairedPhone, skiSession } from "@test/recordingActions";
+import { launchPairedPhone, skiSession } from "@test/stores/recordingActions";
 
 const THREE_BY_200 = {
   goal: { unit: "meters", amount: 200 },

@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
+import { STEADY_EFFORT } from "@test/fakes/simulatedAthlete";
+import { launchStores } from "@test/stores/launchStores";
+import { pairMonitor } from "@test/stores/seedStorage";
 
 const MODELS = ["pm5", "pm5OldFirmware", "pm5Multiplexed", "ftmsRower", "ftmsCrossTrainer"];
 
@@ -15,7 +16,7 @@ async function recordTwoMinutes(model) {
   await phone.clock.advanceTime(5_000);
   await recording.getState().start();
   await phone.clock.advanceTime(5_000);
-  phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
+  phone.athlete.setEffort(STEADY_EFFORT);
   phone.athlete.startSkiing();
   await phone.clock.advanceTime(120_000);
   return { phone, getLiveValues: () => recording.getState().live };

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
+import { launchStores } from "@test/stores/launchStores";
+import { pairMonitor } from "@test/stores/seedStorage";
 
 async function openPairing(phone) {
   const { monitor, monitorPairing } = await launchStores(phone);

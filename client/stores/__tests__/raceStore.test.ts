@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 
 import { recordSession } from "@test/builders/recordSession";
-import { launchStores } from "@test/launchStores";
-import { launchPairedPhone } from "@test/recordingActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchPairedPhone } from "@test/stores/recordingActions";
 
 const REQUEST = { distanceM: 500, source: "monitor" };
 

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { launchStores } from "@test/launchStores";
-import { launchFinishedPhone, launchSkiingPhone } from "@test/recordingActions";
-import { recordOnWatch } from "@test/watchActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchFinishedPhone, launchSkiingPhone } from "@test/stores/recordingActions";
+import { recordOnWatch } from "@test/stores/watchActions";
 
 /** Without the monitor, a recovered session holds only what the checkpoint held. */
 async function restartWithoutMonitor(phone) {

@@ -1,12 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 import {
   launchFinishedPhone,
   launchPairedPhone,
   launchSkiingPhone,
   skiSession,
-} from "@test/recordingActions";
+} from "@test/stores/recordingActions";
 
 /** Lets a connection attempt succeed or time out. */
 async function waitForConnection(phone, result) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 async function updateSettings(stores, changes) {
   await stores.settings.getState().updateSettings(changes);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 describe("storage problems", () => {
   it("list many failed reads once", async () => {

@@ -1,10 +1,9 @@
 import { expect, test } from "vitest";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
-import { pairStrap } from "@test/pairStrap";
-import { launchSkiingPhone, skiSession } from "@test/recordingActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchSkiingPhone, skiSession } from "@test/stores/recordingActions";
+import { pairMonitor, pairStrap } from "@test/stores/seedStorage";
 
 const STRAP_BPM = 201;
 

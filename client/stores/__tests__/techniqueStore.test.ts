@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { launchPairedPhone, launchSkiingPhone, skiSession } from "@test/recordingActions";
+import { launchPairedPhone, launchSkiingPhone, skiSession } from "@test/stores/recordingActions";
 
 test("each stroke of a session joins the average", async () => {
   const { technique } = await launchSkiingPhone(15);

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { recordSession } from "@test/builders/recordSession";
-import { launchWatchPhone, recordOnWatch } from "@test/watchActions";
+import { launchWatchPhone, recordOnWatch } from "@test/stores/watchActions";
 
 /** Records 60 strokes and returns the session in review. */
 async function recordStrokes({ phone, recording }) {

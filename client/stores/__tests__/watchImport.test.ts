@@ -1,13 +1,13 @@
 import { describe, expect, test } from "vitest";
 
+import { skiFor } from "@test/stores/recordingActions";
 import {
   createWatchPhone,
   launchWatchPhone,
   recordOnWatch,
-  skiFor,
   startFromWatch,
   stopFromWatch,
-} from "@test/watchActions";
+} from "@test/stores/watchActions";
 
 async function launchReview() {
   const app = await launchWatchPhone();

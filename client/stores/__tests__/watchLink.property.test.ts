@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { launchWatchPhone, skiFor } from "@test/watchActions";
+import { skiFor } from "@test/stores/recordingActions";
+import { launchWatchPhone } from "@test/stores/watchActions";
 
 /** Each entry is the fate of one transmission: no delay drops it, and several repeat it. */
 const deliveriesArbitrary = fc.array(

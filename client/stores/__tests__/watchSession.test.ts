@@ -1,14 +1,14 @@
 import { describe, expect, test } from "vitest";
 
+import { skiFor } from "@test/stores/recordingActions";
 import {
   createWatchPhone,
   launchWatchPhone,
   recordOnWatch,
-  skiFor,
   startFromPhone,
   startFromWatch,
   stopFromWatch,
-} from "@test/watchActions";
+} from "@test/stores/watchActions";
 
 async function launchWatchSession(seconds) {
   const app = await launchWatchPhone();

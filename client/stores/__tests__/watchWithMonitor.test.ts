@@ -1,14 +1,14 @@
 import { describe, expect, test } from "vitest";
 
-import { pairMonitor } from "@test/pairMonitor";
+import { skiFor } from "@test/stores/recordingActions";
+import { pairMonitor } from "@test/stores/seedStorage";
 import {
   createWatchPhone,
   launchWatchPhone,
   recordOnWatch,
-  skiFor,
   startFromWatch,
   stopFromWatch,
-} from "@test/watchActions";
+} from "@test/stores/watchActions";
 
 async function launchWithMonitor() {
   const phone = createWatchPhone();

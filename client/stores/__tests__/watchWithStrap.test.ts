@@ -1,14 +1,14 @@
 import { expect, test } from "vitest";
 
-import { pairStrap } from "@test/pairStrap";
+import { skiFor } from "@test/stores/recordingActions";
+import { pairStrap } from "@test/stores/seedStorage";
 import {
   createWatchPhone,
   launchWatchPhone,
   recordOnWatch,
-  skiFor,
   startFromWatch,
   stopFromWatch,
-} from "@test/watchActions";
+} from "@test/stores/watchActions";
 
 const STRAP_BPM = 201;
 

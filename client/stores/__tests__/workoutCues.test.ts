@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { buildPlan } from "@/domain/workouts/plan";
 import { buildStep } from "@test/builders/workout";
-import { launchPairedPhone, skiSession } from "@test/recordingActions";
+import { launchPairedPhone, skiSession } from "@test/stores/recordingActions";
 
 const TWO_INTERVALS = [
   buildStep({ goal: { unit: "meters", amount: 200 }, repeatCount: 2, restSeconds: 30 }),

@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 
 import { buildPlan } from "@/domain/workouts/plan";
 import { buildStep } from "@test/builders/workout";
-import { launchStores } from "@test/launchStores";
-import { launchPairedPhone, skiSession } from "@test/recordingActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchPairedPhone, skiSession } from "@test/stores/recordingActions";
 
 async function skiWorkout(repeatCount) {
   const app = await launchPairedPhone();

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 
 import { buildStep } from "@test/builders/workout";
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 const steps = [buildStep()];
 

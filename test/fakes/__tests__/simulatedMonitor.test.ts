@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createFakePhone } from "../../fakePhone";
+import { STEADY_EFFORT } from "../simulatedAthlete";
 
 /** Connects to the simulated PM5, and starts to ski at 4 m/s with a stroke every 1.5 s. */
 async function startSkiing(program = null) {
@@ -11,7 +12,7 @@ async function startSkiing(program = null) {
   phone.monitor.programWorkout(program);
   void service.connect(phone.monitor.deviceId);
   await phone.clock.advanceTime(0);
-  phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
+  phone.athlete.setEffort(STEADY_EFFORT);
   phone.athlete.startSkiing();
   const getValues = (field) => samples.flatMap((sample) => sample[field] ?? []);
   return { ...phone, getValues };
@@ -23,7 +24,7 @@ test("each stroke count is sent after the drive in two packets and again after t
   expect(getValues("strokeCount")).toEqual([1, 1, 1, 2, 2, 2]);
 });
 
-test("rate and speed stay frozen after a stop", async () => {
+test("rate and speed stay unchanged after a stop", async () => {
   const { clock, athlete, getValues } = await startSkiing();
   await clock.advanceTime(10_000);
   athlete.stopSkiing();
@@ -31,7 +32,7 @@ test("rate and speed stay frozen after a stop", async () => {
   expect([getValues("spm").at(-1), getValues("speedMps").at(-1)]).toEqual([40, 4]);
 });
 
-test("the counters run on for 6 s and 17.5 m after the last drive", async () => {
+test("the counters keep advancing for 6 s and 17.5 m after the last drive", async () => {
   const { clock, athlete, getValues } = await startSkiing();
   athlete.stopSkiing();
   await clock.advanceTime(60_000);

@@ -14,7 +14,7 @@ export interface ErgometerReading extends WorkoutCounters {
   flywheel: "drive" | "recovery" | "stopped";
   /** The last completed drive. It stays unchanged after the athlete stops. */
   stroke: SimulatedStroke | null;
-  /** 0 until the second stroke, and frozen after a stop. */
+  /** 0 until the second stroke, and unchanged after a stop. */
   spm: number;
   heartRate: number | null;
 }
@@ -34,7 +34,7 @@ export interface SimulatedErgometer {
   setHasHeartRate(hasHeartRate: boolean): void;
 }
 
-// In real captures the counters run on for about 6 s and 16 to 20 m after the last drive.
+// In real captures the counters keep advancing for about 6 s and 16 to 20 m after the last drive.
 const COASTING_MS = 6_000;
 const COASTING_SPEED_FRACTION = 0.68;
 // Real monitors reported 75 and 78 for the first stroke after a pause.

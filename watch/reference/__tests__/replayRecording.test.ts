@@ -3,13 +3,13 @@ import { expect, test } from "vitest";
 
 import { buildPlannedSegment } from "@test/builders/recordingOptions";
 import {
-  createWatchHarness,
   performStrokes,
   pressCommand,
   receiveStart,
   relaunchAfter,
   waitSeconds,
-} from "@test/watchHarness";
+} from "@test/watch/harnessActions";
+import { createWatchHarness } from "@test/watch/watchHarness";
 
 import { decodeRecordingDocument } from "../recordingDocument";
 import { replayRecording } from "../replayRecording";

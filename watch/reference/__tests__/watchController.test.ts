@@ -2,7 +2,6 @@ import { describe, expect, test } from "vitest";
 
 import { buildPlannedSegment } from "@test/builders/recordingOptions";
 import {
-  createWatchHarness,
   performStrokes,
   pressCommand,
   pressDismiss,
@@ -14,7 +13,8 @@ import {
   relaunchAfter,
   setReachable,
   waitSeconds,
-} from "@test/watchHarness";
+} from "@test/watch/harnessActions";
+import { createWatchHarness } from "@test/watch/watchHarness";
 
 import { decodeWatchMessage } from "../messages";
 import { decodeRecordingDocument } from "../recordingDocument";

@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
-import { pressControl } from "@test/historyActions";
-import { launchStores } from "@test/launchStores";
-import { advanceTime, renderApp } from "@test/renderApp";
-import { renderLiveSession, stopSession } from "@test/renderSession";
+import { advanceTime, renderApp } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { launchStores } from "@test/stores/launchStores";
 
 const RINGS = { moveKcal: 310, moveGoalKcal: 600, exerciseMinutes: 12, exerciseGoalMinutes: 45 };
 
@@ -25,7 +25,7 @@ test("check 6: a saved session appears in the health store with distance and cal
   const phone = await renderLiveSession(62);
   phone.health.setState({ access: "granted" });
   await stopSession(phone);
-  await pressControl(phone, "button", /^Save/);
+  await pressButton(phone, /^Save/);
   expect(phone.health.listWorkouts()).toMatchObject([
     { distanceM: expect.closeTo(245, -1), kcal: expect.closeTo(15, -1) },
   ]);
@@ -40,7 +40,7 @@ test("check 7: deleting in History removes the session, its meters and its worko
   fireEvent(screen.getByRole("button", { name: /^2k test/ }), "accessibilityAction", {
     nativeEvent: { actionName: "delete" },
   });
-  await pressControl(phone, "button", "Delete session");
+  await pressButton(phone, "Delete session");
 
   expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
   expect(phone.health.listWorkouts()).toEqual([]);
@@ -51,9 +51,9 @@ test("check 7: deleting in History removes the session, its meters and its worko
 test("deleting in Session Detail removes the session's workout", async () => {
   const phone = await renderHome({ access: "granted" });
   expect(phone.health.listWorkouts()).toHaveLength(1);
-  await pressControl(phone, "button", /^2k test/);
-  await pressControl(phone, "button", /^Delete/);
-  await pressControl(phone, "button", "Delete session");
+  await pressButton(phone, /^2k test/);
+  await pressButton(phone, /^Delete/);
+  await pressButton(phone, "Delete session");
   expect(phone.health.listWorkouts()).toEqual([]);
 });
 
@@ -73,7 +73,7 @@ test.each([
 
 test("a dismissed banner stays hidden after a relaunch", async () => {
   const phone = await renderHome({ access: "denied" });
-  await pressControl(phone, "button", "Dismiss");
+  await pressButton(phone, "Dismiss");
   screen.unmount();
   await renderApp(phone);
   expect(screen.queryByText("Sessions are saved in Staka only")).toBeNull();
@@ -83,7 +83,7 @@ test("a successful retry removes the failure banner", async () => {
   const phone = await renderHome({ access: "granted", fault: "write" });
   await advanceTime(phone, 0);
   phone.health.setState({ fault: "none" });
-  await pressControl(phone, "button", "Try again");
+  await pressButton(phone, "Try again");
   expect(screen.queryByText("Apple Health isn’t up to date")).toBeNull();
 });
 

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { buildTimeTrial } from "@test/builders/history";
 import { createFakePhone } from "@test/fakePhone";
-import { advanceTime } from "@test/renderApp";
-import { renderComponent } from "@test/renderComponent";
-import { storeSessions } from "@test/storeSessions";
+import { advanceTime } from "@test/screens/renderApp";
+import { renderComponent } from "@test/screens/renderComponent";
+import { storeSessions } from "@test/stores/seedStorage";
 
 import { NewRecordsCard } from "../NewRecordsCard";
 
@@ -12,10 +12,7 @@ const OLD_BEST = buildTimeTrial("2026-06-01", 478.9);
 
 async function renderCard(session, savedSessions) {
   const phone = createFakePhone();
-  await storeSessions(
-    phone,
-    savedSessions.map((savedSession) => ({ session: savedSession, timeline: null })),
-  );
+  await storeSessions(phone, savedSessions);
   renderComponent(<NewRecordsCard session={session} />, phone);
   await advanceTime(phone, 0);
   return phone;

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildSession } from "@test/builders/session";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { pressButton, renderLiveSession, stopSession } from "@test/renderSession";
+import { renderAppWithSessions } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 async function renderPreview(buttonName) {
   const fastestWindows = { 500: { startSeconds: 0, seconds: 110 } };

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { pairMonitor } from "@test/pairMonitor";
-import { advanceTime, renderApp } from "@test/renderApp";
-import { pressButton, stopSession } from "@test/renderSession";
-import { createWatchPhone, skiFor, startFromWatch, stopFromWatch } from "@test/watchActions";
+import { advanceTime, renderApp } from "@test/screens/renderApp";
+import { stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { skiFor } from "@test/stores/recordingActions";
+import { pairMonitor } from "@test/stores/seedStorage";
+import { createWatchPhone, startFromWatch, stopFromWatch } from "@test/stores/watchActions";
 
 async function renderWatchSession(seconds, phone = createWatchPhone()) {
   await renderApp(phone);
@@ -114,8 +116,8 @@ describe("Summary", () => {
     const phone = createWatchPhone();
     phone.watch.setWrist("right");
     await renderApp(phone);
-    fireEvent.press(screen.getByRole("tab", { name: "Settings" }));
-    fireEvent.press(screen.getByRole("radio", { name: "Right" }));
+    await pressControl(phone, "tab", "Settings");
+    await pressControl(phone, "radio", "Right");
     await act(() => startFromWatch(phone));
     await act(() => skiFor(phone, 150));
     await act(() => stopFromWatch(phone));
@@ -123,7 +125,7 @@ describe("Summary", () => {
     expect(screen.getByText(/with 100 strokes/)).toBeOnTheScreen();
   });
 
-  it("gives way to Live Session when the watch starts again", async () => {
+  it("is replaced by Live Session when the watch starts again", async () => {
     const phone = await renderWatchSession(90);
     await act(() => stopFromWatch(phone));
     await act(() => startFromWatch(phone));
@@ -157,7 +159,7 @@ it("Settings resets the calibration", async () => {
   const phone = await renderWatchSession(90);
   await act(() => stopFromWatch(phone));
   await pressButton(phone, "Save");
-  fireEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await pressControl(phone, "tab", "Settings");
   await pressButton(phone, "Reset stroke calibration");
   await pressButton(phone, "Reset calibration");
 

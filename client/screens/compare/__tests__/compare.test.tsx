@@ -1,8 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { buildSessionOn } from "@test/builders/history";
-import { pressControl } from "@test/historyActions";
-import { renderHistory } from "@test/proActions";
+import { renderHistory } from "@test/screens/renderHistory";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 const IMPORTED_RECORDS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
   session: buildSessionOn(`2027-01-0${day}`, { title: `Day ${day}`, logbookId: String(day) }),
@@ -11,7 +11,7 @@ const IMPORTED_RECORDS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
 
 async function openCompare(records) {
   const phone = await renderHistory({ hasSubscription: true, records });
-  await pressControl(phone, "button", "Compare");
+  await pressButton(phone, "Compare");
   return phone;
 }
 
@@ -31,7 +31,7 @@ it("compares two sessions split by split", async () => {
 
 it("asks for a second session after one is removed", async () => {
   const phone = await openCompare();
-  await pressControl(phone, "button", /^Remove Old test/);
+  await pressButton(phone, /^Remove Old test/);
 
   expect(screen.getByText(/Add at least two sessions/)).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ it("explains that imported sessions have no lines", async () => {
 
 it("allows no seventh session", async () => {
   const phone = await openCompare(IMPORTED_RECORDS);
-  await pressControl(phone, "button", "Add a session");
+  await pressButton(phone, "Add a session");
   for (const day of [5, 4, 3, 2]) await pressControl(phone, "checkbox", new RegExp(`Day ${day}`));
 
   expect(screen.getByRole("checkbox", { name: /Day 1/ })).toBeDisabled();
@@ -55,9 +55,9 @@ it("names a custom period, whose ends are picked in either order", async () => {
   await pressControl(phone, "radio", "Date range");
   await pressControl(phone, "radio", "Pick dates");
   await pressControl(phone, "checkbox", "10 Jan 2027");
-  await pressControl(phone, "button", "Previous month");
+  await pressButton(phone, "Previous month");
   await pressControl(phone, "checkbox", "28 Dec 2026");
-  await pressControl(phone, "button", "Show this period");
+  await pressButton(phone, "Show this period");
 
   expect(
     within(screen.getByTestId("trend")).getByText("28 Dec 2026 – 10 Jan 2027"),

@@ -1,19 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildSessionOn } from "@test/builders/history";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime } from "@test/renderApp";
+import { renderAppWithSessions } from "@test/screens/renderApp";
+import { pressButton, typeText } from "@test/screens/userActions";
 
 async function openEditor() {
   const phone = await renderAppWithSessions([buildSessionOn("2027-01-13", { title: "2k test" })]);
-  await pressControl(phone, "button", /^2k test/);
-  await pressControl(phone, "button", "Edit title and note");
+  await pressButton(phone, /^2k test/);
+  await pressButton(phone, "Edit title and note");
   return phone;
-}
-
-async function typeText(phone, label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(phone, 0);
 }
 
 describe("Edit Session", () => {
@@ -21,7 +16,7 @@ describe("Edit Session", () => {
     const phone = await openEditor();
 
     await typeText(phone, "Title", "  Club final ");
-    await pressControl(phone, "button", "Save");
+    await pressButton(phone, "Save");
 
     expect(screen.getByRole("heading", { name: "Club final" })).toBeOnTheScreen();
   });
@@ -30,7 +25,7 @@ describe("Edit Session", () => {
     const phone = await openEditor();
 
     await typeText(phone, "Title", "");
-    await pressControl(phone, "button", "Save");
+    await pressButton(phone, "Save");
 
     expect(screen.getByRole("heading", { name: "Afternoon ski" })).toBeOnTheScreen();
   });
@@ -42,7 +37,7 @@ describe("Edit Session", () => {
     const phone = await openEditor();
 
     await typeText(phone, label, "a".repeat(length));
-    await pressControl(phone, "button", "Save");
+    await pressButton(phone, "Save");
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
@@ -52,7 +47,7 @@ describe("Edit Session", () => {
     phone.storage.setFault("full");
 
     await typeText(phone, "Note", "Strong finish");
-    await pressControl(phone, "button", "Save");
+    await pressButton(phone, "Save");
 
     expect(screen.getByDisplayValue("Strong finish")).toBeOnTheScreen();
   });
@@ -60,7 +55,7 @@ describe("Edit Session", () => {
   it("closes without a question when nothing was typed", async () => {
     const phone = await openEditor();
 
-    await pressControl(phone, "button", "Close");
+    await pressButton(phone, "Close");
 
     expect(screen.getByRole("heading", { name: "2k test" })).toBeOnTheScreen();
   });
@@ -69,8 +64,8 @@ describe("Edit Session", () => {
     const phone = await openEditor();
 
     await typeText(phone, "Note", "Strong finish");
-    await pressControl(phone, "button", "Close");
-    await pressControl(phone, "button", "Keep editing");
+    await pressButton(phone, "Close");
+    await pressButton(phone, "Keep editing");
 
     expect(screen.getByDisplayValue("Strong finish")).toBeOnTheScreen();
   });
@@ -79,8 +74,8 @@ describe("Edit Session", () => {
     const phone = await openEditor();
 
     await typeText(phone, "Title", "Club final");
-    await pressControl(phone, "button", "Close");
-    await pressControl(phone, "button", "Discard changes");
+    await pressButton(phone, "Close");
+    await pressButton(phone, "Discard changes");
 
     expect(screen.getByRole("heading", { name: "2k test" })).toBeOnTheScreen();
   });

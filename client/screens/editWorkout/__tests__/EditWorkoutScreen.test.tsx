@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "@test/fakePhone";
-import { advanceTime, renderApp } from "@test/renderApp";
-import { pressButton } from "@test/renderSession";
+import { renderApp } from "@test/screens/renderApp";
+import { pressButton, typeText } from "@test/screens/userActions";
 
 async function renderEditor() {
   const phone = createFakePhone();
@@ -12,14 +12,9 @@ async function renderEditor() {
   return phone;
 }
 
-async function enterText(phone, label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(phone, 0);
-}
-
 it("lists a saved workout under a name from its steps", async () => {
   const phone = await renderEditor();
-  await enterText(phone, "Repeats", "6");
+  await typeText(phone, "Repeats", "6");
   await pressButton(phone, "Save");
 
   await pressButton(phone, "Back");
@@ -30,7 +25,7 @@ it("lists a saved workout under a name from its steps", async () => {
 it("opens a closed step that has an error", async () => {
   const phone = await renderEditor();
   await pressButton(phone, "Add a step");
-  await enterText(phone, "Distance", "5");
+  await typeText(phone, "Distance", "5");
   await pressButton(phone, /4 × 500 m/);
 
   await pressButton(phone, "Save");
@@ -40,7 +35,7 @@ it("opens a closed step that has an error", async () => {
 
 it("asks before discarding changes", async () => {
   const phone = await renderEditor();
-  await enterText(phone, "Rest after each, seconds", "45");
+  await typeText(phone, "Rest after each, seconds", "45");
 
   await pressButton(phone, "Close");
 
@@ -49,7 +44,7 @@ it("asks before discarding changes", async () => {
 
 it("keeps the typed values when storage is full", async () => {
   const phone = await renderEditor();
-  await enterText(phone, "Name", "Tuesday");
+  await typeText(phone, "Name", "Tuesday");
   phone.storage.setFault("full");
 
   await pressButton(phone, "Save");
@@ -61,7 +56,7 @@ it("shows an edit on the workout's page", async () => {
   const phone = await renderEditor();
   await pressButton(phone, "Save");
   await pressButton(phone, "Edit");
-  await enterText(phone, "Name", "Tuesday");
+  await typeText(phone, "Name", "Tuesday");
 
   await pressButton(phone, "Save");
 

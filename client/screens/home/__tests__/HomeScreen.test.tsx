@@ -1,33 +1,26 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildSessionOn } from "@test/builders/history";
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
-import { advanceTime, launchApp, renderApp } from "@test/renderApp";
+import { advanceTime, launchApp, renderApp } from "@test/screens/renderApp";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { launchStores } from "@test/stores/launchStores";
+import { createPairedPhone } from "@test/stores/recordingActions";
+import { storeSessions } from "@test/stores/seedStorage";
 
 function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
-async function createPairedPhone() {
-  const phone = createFakePhone();
-  await pairMonitor(phone);
-  return phone;
-}
-
 /** The phone's date is Thursday 14 January 2027. */
 async function createPhoneWithSessions(settings = {}) {
   const phone = createFakePhone();
-  const stores = await launchStores(phone);
-  const sessions = [
+  await storeSessions(phone, [
     buildSessionOn("2027-01-08", { distanceM: 9000 }),
     buildSessionOn("2027-01-11", { distanceM: 6200 }),
     buildSessionOn("2027-01-14", { distanceM: 3250, title: "Steady state" }),
-  ];
-  await stores.history
-    .getState()
-    .addSessions(sessions.map((session) => ({ session, timeline: null })));
+  ]);
+  const stores = await launchStores(phone);
   await stores.settings.getState().updateSettings(settings);
   return phone;
 }
@@ -45,8 +38,7 @@ describe("Home without a source", () => {
   ])("check 1: leads to the empty state of %s", async (tabName, expectedTitle) => {
     const phone = createFakePhone();
     await renderApp(phone);
-    fireEvent.press(screen.getByRole("tab", { name: tabName }));
-    await advanceTime(phone, 0);
+    await pressControl(phone, "tab", tabName);
     expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
   });
 });
@@ -62,8 +54,7 @@ describe("Home with a paired monitor", () => {
   it("opens Pair Monitor on a press of the source", async () => {
     const phone = await createPairedPhone();
     await renderApp(phone);
-    fireEvent.press(getButton("Monitor. Choose a monitor"));
-    await advanceTime(phone, 0);
+    await pressButton(phone, "Monitor. Choose a monitor");
     expect(screen.getByRole("heading", { name: "Pair Monitor" })).toBeOnTheScreen();
   });
 
@@ -71,7 +62,7 @@ describe("Home with a paired monitor", () => {
     const phone = await createPairedPhone();
     phone.monitor.setFault("outOfRange");
     await renderApp(phone);
-    fireEvent.press(getButton("Start"));
+    await pressButton(phone, "Start");
     await advanceTime(phone, 10_000);
     expect(screen.getByText(/The monitor is out of reach/)).toBeOnTheScreen();
     expect(getButton("Start")).toBeEnabled();
@@ -121,7 +112,7 @@ describe("Home with saved sessions", () => {
     expect(screen.queryByText("No sessions yet")).toBeNull();
 
     phone.storage.setFault("none");
-    fireEvent.press(getButton("Try again"));
+    await pressButton(phone, "Try again");
     await advanceTime(phone, 100);
 
     expect(screen.getByText("Steady state")).toBeOnTheScreen();
@@ -133,7 +124,7 @@ describe("Home with saved sessions", () => {
     await launchApp(phone);
     expect(screen.getByText("Some saved data is damaged")).toBeOnTheScreen();
 
-    fireEvent.press(getButton("Dismiss"));
+    await pressButton(phone, "Dismiss");
 
     expect(screen.queryByText("Some saved data is damaged")).toBeNull();
   });

@@ -1,8 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { pressControl } from "@test/historyActions";
-import { createLeaderboardServer, createMemberPhone, WAIT_OPTIONS } from "@test/leaderboardServer";
-import { launchApp, renderApp } from "@test/renderApp";
+import { launchApp, renderApp } from "@test/screens/renderApp";
+import { pressButton } from "@test/screens/userActions";
+import {
+  createLeaderboardServer,
+  createMemberPhone,
+  WAIT_OPTIONS,
+} from "@test/server/leaderboardServer";
 
 async function createInvitation() {
   const server = createLeaderboardServer();
@@ -20,7 +24,7 @@ it("joins a challenge from the link that launched the app", async () => {
   await renderApp(phone);
   await screen.findByText("Lynx challenges you", {}, WAIT_OPTIONS);
 
-  await pressControl(phone, "button", "Accept challenge");
+  await pressButton(phone, "Accept challenge");
 
   expect(await screen.findByTestId("challenge-scores", {}, WAIT_OPTIONS)).toHaveTextContent(
     /You’re behind.*7:52\.4.*Lynx6:40\.0/,
@@ -42,8 +46,8 @@ it("holds a link until onboarding has ended", async () => {
   phone.links.setInitialUrl(link);
   await launchApp(phone);
 
-  await pressControl(phone, "button", "Get started");
-  while (screen.queryByText("Skip")) await pressControl(phone, "button", "Skip");
+  await pressButton(phone, "Get started");
+  while (screen.queryByText("Skip")) await pressButton(phone, "Skip");
 
   expect(screen.getByRole("heading", { name: "Join a challenge" })).toBeOnTheScreen();
 });

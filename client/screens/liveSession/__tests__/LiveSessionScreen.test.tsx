@@ -1,8 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ValueWithUnit } from "@/components/ValueWithUnit";
-import { advanceTime, launchApp } from "@test/renderApp";
-import { pressButton, renderLiveSession, stopSession } from "@test/renderSession";
+import { advanceTime, launchApp } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton } from "@test/screens/userActions";
 
 // The real component inside a spy, which records each render of a number.
 jest.mock("@/components/ValueWithUnit", () => {
@@ -77,7 +78,7 @@ it("warns when a checkpoint fails", async () => {
   expect(screen.getByText("Can’t store this session. Free up some space.")).toBeOnTheScreen();
 });
 
-it("stops asking for the monitor once it is back", async () => {
+it("shows Paused after a relaunch with the lost monitor in range", async () => {
   const phone = await renderLiveSession(10);
   phone.athlete.stopSkiing();
   act(() => phone.monitor.setFault("outOfRange"));
@@ -109,12 +110,17 @@ it("pauses from the minimised bar", async () => {
   expect(screen.getByRole("button", { name: "Open session" })).toHaveTextContent(/Paused/);
 });
 
-it("stops with a haptic, and is replaced by Summary", async () => {
+it("plays a haptic at Stop", async () => {
   const phone = await renderLiveSession(10);
 
   await stopSession(phone);
 
   expect(phone.haptics.playedPatterns).toContain("success");
+});
+
+it("is replaced by Summary at Stop", async () => {
+  await stopSession(await renderLiveSession(10));
+
   expect(screen.getByTestId("summary")).toBeOnTheScreen();
   expect(screen.queryByTestId("live-session", { includeHiddenElements: true })).toBeNull();
 });

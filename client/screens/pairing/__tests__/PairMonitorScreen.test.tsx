@@ -1,12 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "@test/fakePhone";
-import { advanceTime, renderApp } from "@test/renderApp";
-
-async function pressButton(phone, name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(phone, 0);
-}
+import { renderApp } from "@test/screens/renderApp";
+import { pressButton } from "@test/screens/userActions";
 
 async function openPairMonitor(phone) {
   await renderApp(phone);

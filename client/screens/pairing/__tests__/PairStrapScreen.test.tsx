@@ -1,14 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "@test/fakePhone";
-import { pairMonitor } from "@test/pairMonitor";
-import { pairStrap } from "@test/pairStrap";
-import { advanceTime, renderApp } from "@test/renderApp";
-import { pressButton, stopSession } from "@test/renderSession";
+import { advanceTime, renderApp } from "@test/screens/renderApp";
+import { stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { pairMonitor, pairStrap } from "@test/stores/seedStorage";
 
 async function openSettings(phone) {
   await renderApp(phone);
-  fireEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await pressControl(phone, "tab", "Settings");
   await advanceTime(phone, 2_000);
 }
 

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { pressControl } from "@test/historyActions";
-import { renderHistory } from "@test/proActions";
-import { advanceTime } from "@test/renderApp";
+import { advanceTime } from "@test/screens/renderApp";
+import { renderHistory } from "@test/screens/renderHistory";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 async function openPaywall(billingState = {}) {
   const phone = await renderHistory();
   phone.billing.setState(billingState);
-  await pressControl(phone, "button", /^New test/);
-  await pressControl(phone, "button", "Unlock");
+  await pressButton(phone, /^New test/);
+  await pressButton(phone, "Unlock");
   return phone;
 }
 
@@ -19,7 +19,7 @@ async function changePhone(phone, applyChange) {
 
 it("check 8: a purchase returns to Session Detail with its charts", async () => {
   const phone = await openPaywall();
-  await pressControl(phone, "button", "Subscribe");
+  await pressButton(phone, "Subscribe");
 
   expect(screen.queryByTestId("paywall")).toBeNull();
   expect(
@@ -30,7 +30,7 @@ it("check 8: a purchase returns to Session Detail with its charts", async () => 
 it("buys the plan that is selected", async () => {
   const phone = await openPaywall();
   await pressControl(phone, "radio", /Monthly/);
-  await pressControl(phone, "button", "Subscribe");
+  await pressButton(phone, "Subscribe");
 
   expect(phone.billing.getState().activePlan).toBe("monthly");
 });
@@ -44,28 +44,28 @@ it.each([
   ["error", "Restore purchases", "Couldn’t restore"],
 ])("stays locked after the outcome %s of %s", async (outcome, buttonName, notice) => {
   const phone = await openPaywall({ outcome });
-  await pressControl(phone, "button", buttonName);
+  await pressButton(phone, buttonName);
 
   expect(screen.getByText(notice)).toBeOnTheScreen();
 });
 
 it("unlocks after a restore", async () => {
   const phone = await openPaywall({ restorablePlan: "monthly" });
-  await pressControl(phone, "button", "Restore purchases");
+  await pressButton(phone, "Restore purchases");
 
   expect(screen.getByTestId("chart-pace")).toBeOnTheScreen();
 });
 
 it("announces a pending purchase that is approved after the paywall closed", async () => {
   const phone = await openPaywall({ outcome: "pending" });
-  await pressControl(phone, "button", "Subscribe");
-  await pressControl(phone, "button", "Close");
+  await pressButton(phone, "Subscribe");
+  await pressButton(phone, "Close");
   await changePhone(phone, () => phone.billing.changeSubscription("yearly"));
 
   expect(screen.getByText("Staka Pro is unlocked.")).toBeOnTheScreen();
 });
 
-it("gives up on prices after 15 s", async () => {
+it("times out a price request after 15 s", async () => {
   const phone = await openPaywall({ fault: "unresponsive" });
   await advanceTime(phone, 15_000);
 
@@ -87,17 +87,17 @@ it.each([
 ])("guards the Pro screen of %s until a purchase", async (tabName, buttonName, testId) => {
   const phone = await renderHistory();
   await pressControl(phone, "tab", tabName);
-  await pressControl(phone, "button", buttonName);
+  await pressButton(phone, buttonName);
   expect(screen.queryByTestId(testId, { includeHiddenElements: true })).toBeNull();
-  await pressControl(phone, "button", "Subscribe");
+  await pressButton(phone, "Subscribe");
 
   expect(screen.getByTestId(testId)).toBeOnTheScreen();
 });
 
 it("replaces an open Pro screen when the subscription expires", async () => {
   const phone = await renderHistory({ hasSubscription: true });
-  await pressControl(phone, "button", "Compare");
-  await pressControl(phone, "button", "Add a session");
+  await pressButton(phone, "Compare");
+  await pressButton(phone, "Add a session");
   await changePhone(phone, () => phone.billing.changeSubscription(null));
 
   expect(
@@ -107,19 +107,27 @@ it("replaces an open Pro screen when the subscription expires", async () => {
 
 it("keeps the splits when the subscription expires", async () => {
   const phone = await renderHistory({ hasSubscription: true });
-  await pressControl(phone, "button", /^New test/);
+  await pressButton(phone, /^New test/);
   await changePhone(phone, () => phone.billing.changeSubscription(null));
 
   expect(screen.getByTestId("locked-charts")).toBeOnTheScreen();
   expect(screen.getAllByRole("group", { name: /1:58\.0/ })).toHaveLength(4);
 });
 
-it("shows the plan in Settings, with a link to the store", async () => {
-  const phone = await renderHistory({ hasSubscription: true });
+it("shows the plan in Settings", async () => {
+  const phone = await renderHistory({ isPro: true });
+
   await pressControl(phone, "tab", "Settings");
-  fireEvent.press(screen.getByRole("link", { name: /Manage subscription/ }));
 
   expect(screen.getByText("Yearly plan · paid until 14 Jan 2028")).toBeOnTheScreen();
+});
+
+it("links from Settings to the subscription in the store", async () => {
+  const phone = await renderHistory({ isPro: true });
+  await pressControl(phone, "tab", "Settings");
+
+  fireEvent.press(screen.getByRole("link", { name: /Manage subscription/ }));
+
   expect(phone.links.openedPages).toEqual([
     "https://store.example/subscriptions/app.staka.tracker.pro.yearly",
   ]);

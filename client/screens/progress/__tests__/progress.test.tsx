@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "@test/historyActions";
-import { renderHistory } from "@test/proActions";
+import { renderHistory } from "@test/screens/renderHistory";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 async function openProgress() {
   const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "tab", "Records");
-  await pressControl(phone, "button", /^Progress/);
+  await pressButton(phone, /^Progress/);
   return phone;
 }
 

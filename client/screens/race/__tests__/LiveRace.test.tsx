@@ -1,25 +1,18 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
-import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
-import { launchPairedPhone, skiSession } from "@test/recordingActions";
-import { advanceTime, renderApp } from "@test/renderApp";
-import { pressButton, stopSession } from "@test/renderSession";
-import { createWatchPhone } from "@test/watchActions";
+import { advanceTime, renderApp, renderPairedApp } from "@test/screens/renderApp";
+import { startAndSki, stopSession } from "@test/screens/sessionActions";
+import { pressButton } from "@test/screens/userActions";
+import { launchStores } from "@test/stores/launchStores";
+import { launchPairedPhone, skiSession } from "@test/stores/recordingActions";
+import { createWatchPhone } from "@test/stores/watchActions";
 
 /** A 500 m race against the default ghost, after `seconds` at `paceSeconds`. */
 async function renderRace(seconds, paceSeconds = 125) {
-  const phone = createFakePhone();
-  phone.athlete.setEffort({ paceSeconds, spm: 40, variation: 0 });
-  await pairMonitor(phone);
-  await renderApp(phone);
-  await advanceTime(phone, 1_000);
+  const phone = await renderPairedApp();
+  phone.athlete.setEffort({ paceSeconds });
   await pressButton(phone, "Arcade Race");
-  await pressButton(phone, "Race");
-  await advanceTime(phone, 1_000);
-  phone.athlete.startSkiing();
-  await advanceTime(phone, seconds * 1_000);
+  await startAndSki(phone, "Race", seconds);
   phone.athlete.stopSkiing();
   return phone;
 }
@@ -36,18 +29,23 @@ it("check 11: ends at 500 m and shows the result on Summary", async () => {
   expect(screen.getByText(/^2[45]\.\d s and 8\d m ahead over 500 m\.$/)).toBeOnTheScreen();
 });
 
-it("shows the gap and the projected finish", async () => {
+it("shows the gap to the ghost", async () => {
   await renderRace(30);
 
   expect(screen.getByText("Ahead of the ghost")).toBeOnTheScreen();
   expect(screen.getByTestId("live-hero")).toHaveTextContent(/^\+(19|20) m$/);
+});
+
+it("shows the projected finish", async () => {
+  await renderRace(30);
+
   expect(screen.getByText("2:05 projected")).toBeOnTheScreen();
 });
 
 it("points to a ghost that is out of view ahead", async () => {
   await renderRace(40, 200);
 
-  expect(screen.getByTestId("ghost-off-right", { includeHiddenElements: true })).toBeTruthy();
+  expect(screen.getByTestId("ghost-off-right", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it("saves the race before racing again", async () => {
@@ -82,11 +80,7 @@ it("races with a watch, and marks the margin as an estimate", async () => {
   await renderApp(phone);
   await advanceTime(phone, 1_000);
   await pressButton(phone, "Arcade Race");
-  await pressButton(phone, "Race");
-  await advanceTime(phone, 1_000);
-
-  phone.athlete.startSkiing();
-  await advanceTime(phone, 150_000);
+  await startAndSki(phone, "Race", 150);
 
   expect(screen.getByText(/ s and ≈\d+ m ahead over 500 m\.$/)).toBeOnTheScreen();
 });
@@ -119,6 +113,6 @@ describe("a race against a friend", () => {
     await pressButton(phone, "Race again");
 
     expect(screen.getByText("On your marks")).toBeOnTheScreen();
-    expect(screen.getAllByText(/Swift Lynx 42/)).not.toEqual([]);
+    expect(within(screen.getByTestId("race-track")).getByText("Swift Lynx 42")).toBeOnTheScreen();
   });
 });

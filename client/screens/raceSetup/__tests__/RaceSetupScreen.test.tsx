@@ -1,17 +1,12 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen } from "@testing-library/react-native";
 
 import { buildSession } from "@test/builders/session";
-import { createFakePhone } from "@test/fakePhone";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime } from "@test/renderApp";
-import { renderComponent } from "@test/renderComponent";
-import { pressButton, renderLiveSession, stopSession } from "@test/renderSession";
+import { renderAppWithSessions } from "@test/screens/renderApp";
+import { renderScreen } from "@test/screens/renderScreen";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 import { RaceSetupScreen } from "../RaceSetupScreen";
-
-const Stack = createNativeStackNavigator();
 
 async function renderSetupFromRecords() {
   const fastestWindows = { 500: { startSeconds: 0, seconds: 110 } };
@@ -22,21 +17,8 @@ async function renderSetupFromRecords() {
 }
 
 async function renderChallenge() {
-  const phone = createFakePhone();
   const friendGhost = { kind: "friend", nickname: "Swift Lynx 42", seconds: 230 };
-  renderComponent(
-    <NavigationContainer>
-      <Stack.Navigator>
-        <Stack.Screen
-          name="RaceSetup"
-          component={RaceSetupScreen}
-          initialParams={{ distanceM: 1000, source: "watch", friendGhost }}
-        />
-      </Stack.Navigator>
-    </NavigationContainer>,
-    phone,
-  );
-  await advanceTime(phone, 0);
+  await renderScreen(RaceSetupScreen, { distanceM: 1000, source: "watch", friendGhost });
 }
 
 it("shows the best of the chosen distance as the time to beat", async () => {

@@ -2,12 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { buildTimeTrial } from "@test/builders/history";
 import { createFakePhone } from "@test/fakePhone";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { pairMonitor } from "@test/pairMonitor";
-import { renderApp } from "@test/renderApp";
-import { renderLiveSession, stopSession } from "@test/renderSession";
-import { storeSessions } from "@test/storeSessions";
-import { createWatchPhone } from "@test/watchActions";
+import { renderApp, renderAppWithSessions } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { pairMonitor, storeSessions } from "@test/stores/seedStorage";
+import { createWatchPhone } from "@test/stores/watchActions";
 
 const SESSIONS = [
   buildTimeTrial("2027-01-14", 472.4, { title: "January test" }),
@@ -28,7 +27,7 @@ it("check 5: a faster 2,000 m is flagged on Summary and shown in Records", async
   await stopSession(phone);
   expect(screen.getByTestId("new-records")).toHaveTextContent(/Fastest 2,000 m8:20\.\dwas 8:30\.0/);
 
-  await pressControl(phone, "button", "Save");
+  await pressButton(phone, "Save");
   await pressControl(phone, "tab", "Records");
 
   expect(screen.getByTestId("newest-record")).toHaveTextContent(/Fastest 2,000 m8:20\.\d/);
@@ -56,7 +55,7 @@ describe("Records", () => {
   it("opens the session of a record", async () => {
     const phone = await openRecords();
 
-    await pressControl(phone, "button", /Fastest 2,000 m/);
+    await pressButton(phone, /Fastest 2,000 m/);
 
     expect(screen.getByRole("heading", { name: "January test" })).toBeOnTheScreen();
   });
@@ -67,7 +66,7 @@ describe("Records", () => {
   ])("sets up a race from the button %s", async (buttonName, expectedDistance) => {
     const phone = await openRecords();
 
-    await pressControl(phone, "button", buttonName);
+    await pressButton(phone, buttonName);
 
     expect(screen.getByRole("radio", { name: expectedDistance })).toBeChecked();
   });
@@ -75,15 +74,12 @@ describe("Records", () => {
   it("races the watch's record from the Watch list, although a monitor is paired", async () => {
     const phone = createWatchPhone();
     await pairMonitor(phone);
-    await storeSessions(
-      phone,
-      SESSIONS.map((session) => ({ session, timeline: null })),
-    );
+    await storeSessions(phone, SESSIONS);
     await renderApp(phone);
     await pressControl(phone, "tab", "Records");
     await pressControl(phone, "radio", "Watch");
 
-    await pressControl(phone, "button", "Race it");
+    await pressButton(phone, "Race it");
 
     expect(screen.getByTestId("ghost-card")).toHaveTextContent(/≈7:40\.0Your best/);
   });

@@ -1,17 +1,12 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen } from "@testing-library/react-native";
 
 import { buildSessionOn } from "@test/builders/history";
 import { recordSession } from "@test/builders/recordSession";
-import { createFakePhone } from "@test/fakePhone";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime } from "@test/renderApp";
-import { renderComponent } from "@test/renderComponent";
+import { renderAppWithSessions } from "@test/screens/renderApp";
+import { renderScreen } from "@test/screens/renderScreen";
+import { pressButton } from "@test/screens/userActions";
 
 import { SessionDetailScreen } from "../SessionDetailScreen";
-
-const Stack = createNativeStackNavigator();
 
 function recordTest(script = {}) {
   return recordSession({ startedAt: "2027-01-14T06:00:00.000Z", title: "2k test", ...script });
@@ -19,7 +14,7 @@ function recordTest(script = {}) {
 
 async function openSession(session) {
   const phone = await renderAppWithSessions([session]);
-  await pressControl(phone, "button", /^2k test/);
+  await pressButton(phone, /^2k test/);
   return phone;
 }
 
@@ -63,29 +58,16 @@ describe("Session Detail", () => {
   it("loads the splits on a retry after a read error", async () => {
     const phone = await renderAppWithSessions([recordTest()]);
     phone.storage.setFault("unreadable");
-    await pressControl(phone, "button", /^2k test/);
+    await pressButton(phone, /^2k test/);
 
     phone.storage.setFault("none");
-    await pressControl(phone, "button", "Try again");
+    await pressButton(phone, "Try again");
 
     expect(screen.getByText("Even pacing")).toBeOnTheScreen();
   });
 
   it("says so when no session has the route's ID", async () => {
-    const phone = createFakePhone();
-    renderComponent(
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen
-            name="SessionDetail"
-            component={SessionDetailScreen}
-            initialParams={{ sessionId: "unknown" }}
-          />
-        </Stack.Navigator>
-      </NavigationContainer>,
-      phone,
-    );
-    await advanceTime(phone, 0);
+    await renderScreen(SessionDetailScreen, { sessionId: "unknown" });
 
     expect(screen.getByText("Session not found")).toBeOnTheScreen();
   });
@@ -93,8 +75,8 @@ describe("Session Detail", () => {
   it("closes after its session is deleted", async () => {
     const phone = await openSession(recordTest());
 
-    await pressControl(phone, "button", "Delete");
-    await pressControl(phone, "button", "Delete session");
+    await pressButton(phone, "Delete");
+    await pressButton(phone, "Delete session");
 
     expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
   });

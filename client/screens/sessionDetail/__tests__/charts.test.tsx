@@ -1,13 +1,13 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { recordSession } from "@test/builders/recordSession";
-import { pressControl } from "@test/historyActions";
-import { renderHistory } from "@test/proActions";
+import { renderHistory } from "@test/screens/renderHistory";
+import { pressButton } from "@test/screens/userActions";
 
 async function openSession(script) {
   const records = script && [recordSession({ title: "New test", ...script })];
   const phone = await renderHistory({ hasSubscription: true, records });
-  await pressControl(phone, "button", /^New test/);
+  await pressButton(phone, /^New test/);
 }
 
 it("labels both axes of a constant session of 60 s", async () => {

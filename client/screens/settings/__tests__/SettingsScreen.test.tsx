@@ -1,10 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "@test/fakePhone";
-import { pressControl } from "@test/historyActions";
-import { launchStores } from "@test/launchStores";
-import { pairMonitor } from "@test/pairMonitor";
-import { renderApp } from "@test/renderApp";
+import { renderApp } from "@test/screens/renderApp";
+import { pressButton, pressControl, typeText } from "@test/screens/userActions";
+import { launchStores } from "@test/stores/launchStores";
+import { pairMonitor } from "@test/stores/seedStorage";
 
 async function openSettings(phone = createFakePhone()) {
   await renderApp(phone);
@@ -13,9 +13,9 @@ async function openSettings(phone = createFakePhone()) {
 }
 
 async function saveNumber(phone, rowName, label, text) {
-  await pressControl(phone, "button", rowName);
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await pressControl(phone, "button", "Save");
+  await pressButton(phone, rowName);
+  await typeText(phone, label, text);
+  await pressButton(phone, "Save");
 }
 
 async function readStoredSettings(phone) {
@@ -64,10 +64,10 @@ test("a stroke rate range in the wrong order is refused", async () => {
 
 test("Cancel discards the typed text", async () => {
   const phone = await openSettings();
-  await pressControl(phone, "button", /Body weight/);
-  fireEvent.changeText(screen.getByLabelText("Weight"), "90");
-  await pressControl(phone, "button", "Cancel");
-  await pressControl(phone, "button", /Body weight/);
+  await pressButton(phone, /Body weight/);
+  await typeText(phone, "Weight", "90");
+  await pressButton(phone, "Cancel");
+  await pressButton(phone, /Body weight/);
   expect(screen.getByLabelText("Weight")).toHaveDisplayValue("75");
 });
 
@@ -75,14 +75,14 @@ test("a confirmed Forget removes the monitor", async () => {
   const phone = createFakePhone();
   await pairMonitor(phone);
   await openSettings(phone);
-  await pressControl(phone, "button", "Forget PM5 430000001 Ski");
-  await pressControl(phone, "button", "Forget monitor");
+  await pressButton(phone, "Forget PM5 430000001 Ski");
+  await pressButton(phone, "Forget monitor");
   expect(screen.getByText("No monitor paired")).toBeOnTheScreen();
 });
 
 test("the health store can be connected after onboarding", async () => {
   const phone = await openSettings();
-  await pressControl(phone, "button", /Apple Health/);
-  await pressControl(phone, "button", "Connect Apple Health");
+  await pressButton(phone, /Apple Health/);
+  await pressButton(phone, "Connect Apple Health");
   expect(phone.health.getState().access).toBe("granted");
 });

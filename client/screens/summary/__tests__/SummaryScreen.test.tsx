@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchStores } from "@test/launchStores";
-import { pressButton, renderLiveSession, stopSession } from "@test/renderSession";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressButton } from "@test/screens/userActions";
+import { launchStores } from "@test/stores/launchStores";
 
 async function renderSummary(seconds) {
   const phone = await renderLiveSession(seconds);

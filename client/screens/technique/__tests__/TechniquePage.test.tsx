@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "@test/renderApp";
-import { renderLiveSession, stopSession } from "@test/renderSession";
+import { advanceTime } from "@test/screens/renderApp";
+import { renderLiveSession, stopSession } from "@test/screens/sessionActions";
+import { pressControl } from "@test/screens/userActions";
 
 async function openTechniquePage(phone) {
-  fireEvent.press(screen.getByRole("tab", { name: "Technique page" }));
-  await advanceTime(phone, 0);
+  await pressControl(phone, "tab", "Technique page");
 }
 
 test("the technique page is not mounted while it is hidden", async () => {

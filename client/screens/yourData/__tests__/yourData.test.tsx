@@ -2,17 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { buildLogbookCsv } from "@test/builders/logbook";
 import { recordSession } from "@test/builders/recordSession";
-import { readLastSharedText } from "@test/dataActions";
-import type { FakePhone } from "@test/fakePhone";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime } from "@test/renderApp";
+import { renderAppWithSessions } from "@test/screens/renderApp";
+import { pressButton, pressControl } from "@test/screens/userActions";
+import { readLastSharedText } from "@test/stores/dataActions";
 
 const RECORD = recordSession({ startedAt: "2027-01-13T07:00:00.000Z", seconds: 90, title: "Easy" });
-
-async function pressButton(phone: FakePhone, name: string | RegExp) {
-  await pressControl(phone, "button", name);
-  await advanceTime(phone, 0);
-}
 
 async function openYourData(records = [RECORD]) {
   const phone = await renderAppWithSessions(records);
@@ -21,14 +15,24 @@ async function openYourData(records = [RECORD]) {
   return phone;
 }
 
-test("a logbook is reviewed and then imported", async () => {
+async function openImportReview() {
   const phone = await openYourData([]);
   const content = buildLogbookCsv([{}, { Type: "RowErg" }, { "Work Distance": "far" }]);
   phone.files.setNextPick([{ name: "season.csv", content }]);
   await pressButton(phone, /^Import a Concept2 Logbook/);
-  expect(screen.getByText("RowErg")).toBeOnTheScreen();
-  expect(screen.getByText("Work Distance cannot be “far”.")).toBeOnTheScreen();
+  return phone;
+}
 
+test.each([
+  ["another machine", "RowErg"],
+  ["an unreadable row", "Work Distance cannot be “far”."],
+])("the review of a logbook names %s", async (_description, expectedText) => {
+  await openImportReview();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a confirmed import shows its session in History", async () => {
+  const phone = await openImportReview();
   await pressButton(phone, "Import 1 session");
   await pressButton(phone, "See history");
   expect(screen.getByRole("button", { name: /^2000m SkiErg.*imported/ })).toBeOnTheScreen();
@@ -41,7 +45,7 @@ test("a file with ambiguous dates is refused with its line", async () => {
   expect(screen.getByText(/day from the month in “03\/11\/2026” on line 2/)).toBeOnTheScreen();
 });
 
-test("a backup brings deleted data back", async () => {
+test("a backup restores deleted data", async () => {
   const phone = await openYourData();
   await pressButton(phone, /^Back up everything/);
   await pressButton(phone, "Save or send");

@@ -1,7 +1,7 @@
 import { expect, it, vi } from "vitest";
 
 import { createFakeClock } from "@test/fakes/fakeClock";
-import { createFakeRandomSource } from "@test/fakes/fakeSystem";
+import { createFakeRandomSource } from "@test/fakes/fakeRandomSource";
 import { createFakeTokenStorage } from "@test/fakes/fakeTokenStorage";
 
 import { createLeaderboardService } from "../leaderboardService";

@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { toStandardUuid } from "@/services/bluetooth/bluetoothTransport";
 import { createFakePhone } from "@test/fakePhone";
 import { createSimulatedPm5 } from "@test/fakes/monitor/simulatedPm5";
+import { STEADY_EFFORT } from "@test/fakes/simulatedAthlete";
 
 import { createMonitorService } from "../monitorService";
 import { FTMS_SERVICE_UUID } from "../monitorUuids";
@@ -10,7 +11,7 @@ import { FTMS_SERVICE_UUID } from "../monitorUuids";
 function createHarness(wrapTransport = (transport) => transport) {
   const phone = createFakePhone();
   const { clock, monitor, athlete } = phone;
-  athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
+  athlete.setEffort(STEADY_EFFORT);
   const service = createMonitorService({ transport: wrapTransport(phone.bluetooth), clock });
   const samples = [];
   service.onSample((sample) => samples.push(sample));

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { createFakePhone } from "@test/fakePhone";
 import { flushMicrotasks } from "@test/fakes/fakeClock";
-import { launchAppStorage } from "@test/launchAppStorage";
+import { launchAppStorage } from "@test/stores/launchStores";
 
 import { createDurableQueue } from "../durableQueue";
 

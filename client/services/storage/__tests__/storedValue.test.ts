@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { z } from "zod";
 
 import { createFakePhone } from "@test/fakePhone";
-import { launchAppStorage } from "@test/launchAppStorage";
+import { launchAppStorage } from "@test/stores/launchStores";
 
 import { createStoredValue } from "../storedValue";
 

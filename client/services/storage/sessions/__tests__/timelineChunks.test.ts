@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
-import { launchAppStorage } from "@test/launchAppStorage";
+import { launchAppStorage } from "@test/stores/launchStores";
 
 import { readTimeline, writeTimeline } from "../timelineChunks";
 import { decodeTimeline, encodeTimeline } from "../timelineEncoding";

@@ -1,8 +1,8 @@
-import { recordSession } from "./builders/recordSession";
-import { createFakePhone, type FakePhone } from "./fakePhone";
-import { pressControl } from "./historyActions";
+import { recordSession } from "../builders/recordSession";
+import { createFakePhone, type FakePhone } from "../fakePhone";
 import { renderApp } from "./renderApp";
-import { storeSessions } from "./storeSessions";
+import { pressControl } from "./userActions";
+import { storeSessions } from "../stores/seedStorage";
 
 const TEST_RECORDS = [
   recordSession({

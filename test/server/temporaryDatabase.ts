@@ -2,8 +2,8 @@ import { randomBytes } from "node:crypto";
 
 import { Client } from "pg";
 
-import { parseConfig } from "../server/config";
-import { applyMigrations } from "../server/db/applyMigrations";
+import { parseConfig } from "../../server/config";
+import { applyMigrations } from "../../server/db/applyMigrations";
 
 export interface TemporaryDatabase {
   url: string;

@@ -1,22 +1,29 @@
 import type { StartOptions } from "@/stores/recording/recordingState";
-import type { Stores } from "@/stores/stores";
 
-import { createFakePhone, type FakePhone } from "./fakePhone";
-import { launchStores } from "./launchStores";
-import { pairMonitor } from "./pairMonitor";
+import { createFakePhone, type FakePhone } from "../fakePhone";
+import { launchStores, type LaunchedPhone } from "./launchStores";
+import { pairMonitor } from "./seedStorage";
+import { STEADY_EFFORT } from "../fakes/simulatedAthlete";
 
-export interface LaunchedPhone extends Stores {
-  phone: FakePhone;
+/** A phone with a paired monitor, and an athlete at `STEADY_EFFORT` once started. */
+export async function createPairedPhone(): Promise<FakePhone> {
+  const phone = createFakePhone();
+  phone.athlete.setEffort(STEADY_EFFORT);
+  await pairMonitor(phone);
+  return phone;
 }
 
-/** A launched app with a connected monitor, and an athlete who skis exactly 4 m/s once started. */
+/** Launches the stores on `createPairedPhone`, and lets the monitor connect. */
 export async function launchPairedPhone(): Promise<LaunchedPhone> {
-  const phone = createFakePhone();
-  phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 });
-  await pairMonitor(phone);
+  const phone = await createPairedPhone();
   const stores = await launchStores(phone);
   await phone.clock.advanceTime(1_000);
   return { ...stores, phone };
+}
+
+export async function skiFor(phone: FakePhone, seconds: number): Promise<void> {
+  phone.athlete.startSkiing();
+  await phone.clock.advanceTime(seconds * 1_000);
 }
 
 /** Starts a session and skis for `seconds`. The athlete is still skiing afterwards. */
@@ -27,8 +34,7 @@ export async function skiSession(
 ): Promise<void> {
   await recording.getState().start(options);
   await phone.clock.advanceTime(1_000);
-  phone.athlete.startSkiing();
-  await phone.clock.advanceTime(seconds * 1_000);
+  await skiFor(phone, seconds);
 }
 
 export async function launchSkiingPhone(seconds: number): Promise<LaunchedPhone> {

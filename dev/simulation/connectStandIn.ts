@@ -3,9 +3,9 @@ import Constants from "expo-constants";
 
 import type { TokenStorage } from "@/services/leaderboard/tokenStorage";
 import type { FakePhone } from "@test/fakePhone";
-import { createFakeRandomSource } from "@test/fakes/fakeSystem";
+import { createFakeRandomSource } from "@test/fakes/fakeRandomSource";
 
-import { getNamespaceUrl, STAND_IN_PORT, TIME_HEADER } from "./server/controls";
+import { getNamespaceUrl, STAND_IN_PORT, TIME_HEADER } from "../server/controls";
 
 const TOKEN_KEY = "dev:leaderboardToken";
 
