@@ -3,7 +3,7 @@ export const SCORE_KINDS = ["t500", "t1000", "t2000", "rolling14d"] as const;
 
 export type ScoreKind = (typeof SCORE_KINDS)[number];
 
-const MAXIMUM_SESSION_SECONDS = 24 * 60 * 60;
+export const MAXIMUM_SESSION_SECONDS = 24 * 60 * 60;
 
 /** Inclusive. The fastest times and the longest total lie a little beyond the world records. */
 const PLAUSIBLE_RANGES: Record<ScoreKind, { minimum: number; maximum: number }> = {

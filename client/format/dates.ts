@@ -1,7 +1,11 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { format } from "date-fns/format";
 
-import { toLocalDate, type CalendarDay } from "@/domain/history/calendarDay";
+import {
+  getLocalStart,
+  isSameYear,
+  toLocalDate,
+  type CalendarDay,
+} from "@/domain/history/calendarDay";
 import type { Session } from "@/domain/session/session";
 import { i18n } from "@/locales/i18n";
 
@@ -28,15 +32,13 @@ export function formatRelativeDay(
 ): string {
   if (day === today) return i18n.t("days.today");
   if (day === today - 1) return i18n.t("days.yesterday");
-  const isCurrentYear = toLocalDate(day).getFullYear() === toLocalDate(today).getFullYear();
-  return formatDay(day, isCurrentYear ? pattern : "dayMonthYear");
+  return formatDay(day, isSameYear(day, today) ? pattern : "dayMonthYear");
 }
 
 /** The time on the athlete's clock where the session was recorded. */
 export function getStartTimeOfDay(session: SessionStart): { hours: number; minutes: number } {
-  const offsetMs = session.utcOffsetMinutes * millisecondsInMinute;
-  const shiftedStart = new Date(Date.parse(session.startedAt) + offsetMs);
-  return { hours: shiftedStart.getUTCHours(), minutes: shiftedStart.getUTCMinutes() };
+  const localStart = getLocalStart(session);
+  return { hours: localStart.getUTCHours(), minutes: localStart.getUTCMinutes() };
 }
 
 /** "07:12" or "7:12 AM" */

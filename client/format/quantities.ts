@@ -1,3 +1,6 @@
+import { secondsInHour } from "date-fns/constants";
+
+import { roundTo } from "@/domain/session/arithmetic";
 import type { Settings } from "@/domain/settings/settings";
 import { i18n } from "@/locales/i18n";
 
@@ -13,7 +16,7 @@ export interface Quantity {
 
 export const METERS_PER_MILE = 1609.344;
 const KMH_PER_MPS = 3.6;
-const MPH_PER_MPS = 3600 / METERS_PER_MILE;
+const MPH_PER_MPS = secondsInHour / METERS_PER_MILE;
 export const POUNDS_PER_KILOGRAM = 1 / 0.45359237;
 
 export function joinQuantity({ value, unit }: Quantity): string {
@@ -59,7 +62,7 @@ export function getSpeedQuantity(speedMps: number | null, units: Units): Quantit
 export function getWeightQuantity(weightKg: number, units: Units): Quantity {
   const weight = units === "metric" ? weightKg : weightKg * POUNDS_PER_KILOGRAM;
   return {
-    value: String(Math.round(weight * 10) / 10),
+    value: String(roundTo(weight, 1)),
     unit: i18n.t(units === "metric" ? "units.kg" : "units.lb"),
   };
 }

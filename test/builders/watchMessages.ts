@@ -1,5 +1,6 @@
+import { getCalendarDay } from "@/domain/history/calendarDay";
 import { WATCH_START_EPOCH_MS } from "@test/fakes/fakeWatchPlatform";
-import { getEpochDay, type LiveStats, type PhoneContext } from "@watch/messages";
+import type { LiveStats, PhoneContext } from "@watch/messages";
 
 export function buildPhoneContext(overrides: Partial<PhoneContext> = {}): PhoneContext {
   return {
@@ -8,7 +9,7 @@ export function buildPhoneContext(overrides: Partial<PhoneContext> = {}): PhoneC
     weightKg: 75,
     baseline: null,
     usualStrokeLengthM: 5.5,
-    epochDay: getEpochDay(WATCH_START_EPOCH_MS, 60),
+    epochDay: getCalendarDay(WATCH_START_EPOCH_MS, 60),
     todayDistanceM: 0,
     acknowledgedSessionIds: [],
     ...overrides,

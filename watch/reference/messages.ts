@@ -47,7 +47,7 @@ const phoneContextSchema = z.object({
   weightKg: z.number().positive(),
   baseline: baselineSchema,
   usualStrokeLengthM: strokeLengthSchema,
-  /** The local day of `todayDistanceM`, from `getEpochDay`. */
+  /** The local day of `todayDistanceM`, as days since 1970-01-01. */
   epochDay: z.int(),
   todayDistanceM: amountSchema,
   /** The acknowledgement: the watch deletes these recordings. */
@@ -131,9 +131,4 @@ export function createSequenceFilter(): (message: PhoneMessage | WatchMessage) =
     sequenceByType.set(type, sequence);
     return true;
   };
-}
-
-/** Local calendar days since 1970-01-01. */
-export function getEpochDay(epochMs: number, utcOffsetMinutes: number): number {
-  return Math.floor((epochMs + utcOffsetMinutes * 60_000) / 86_400_000);
 }

@@ -1,9 +1,9 @@
+import { getCalendarDay } from "@/domain/history/calendarDay";
 import { canSaveSession } from "@/domain/session/minimumLength";
 
 import {
   decodePhoneMessage,
   encodeMessage,
-  getEpochDay,
   getNextSequence,
   type MessageBody,
   type PhoneContext,
@@ -109,10 +109,11 @@ export function createPhoneSync(platform: WatchPlatform): PhoneSync {
         context.baseline,
       ),
     getTodayDistanceM() {
-      const today = getEpochDay(platform.getEpochMs(), platform.getUtcOffsetMinutes());
+      const today = getCalendarDay(platform.getEpochMs(), platform.getUtcOffsetMinutes());
       return pendingRecordings
         .filter(
-          ({ header }) => getEpochDay(header.startedAtEpochMs, header.utcOffsetMinutes) === today,
+          ({ header }) =>
+            getCalendarDay(header.startedAtEpochMs, header.utcOffsetMinutes) === today,
         )
         .map((recording) => recording.getStats())
         .filter(canSaveSession)

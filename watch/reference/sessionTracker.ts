@@ -1,17 +1,20 @@
+import { HEART_RATE_TIMEOUT_MS } from "@/domain/heartRate/readings";
+import { sumBy } from "@/domain/session/arithmetic";
 import { estimateKcal, estimatePowerW } from "@/domain/session/calories";
+import { getPaceSeconds, getStrokeRate } from "@/domain/session/pace";
 import {
   getNextState,
   type SessionState,
   type SessionTrigger,
   STROKE_TIMEOUT_MS,
 } from "@/domain/session/sessionState";
+import { MAXIMUM_SESSION_SECONDS } from "@shared/plausibility";
 
 import type { LiveStats } from "./messages";
 import { createPlanProgress, interpolateTotals, type Totals } from "./planProgress";
 import type { RecordingHeader, StrokeEvent, WatchEvent } from "./recordingDocument";
 
-export const HEART_RATE_TIMEOUT_MS = 15_000;
-const MAX_MOVING_MS = 24 * 3_600_000;
+const MAX_MOVING_MS = MAXIMUM_SESSION_SECONDS * 1000;
 const RATE_STROKE_COUNT = 3;
 
 /** Derives state and totals from events. The result does not depend on when `advanceTo` runs. */
@@ -133,9 +136,12 @@ export function createSessionTracker(
   function getRates(): Pick<LiveStats, "paceSeconds" | "spm"> {
     const idleMs = timeMs - (recentStrokes.at(-1)?.timeMs ?? -Infinity);
     if (state !== "running" || idleMs >= STROKE_TIMEOUT_MS) return { paceSeconds: null, spm: null };
-    const seconds = recentStrokes.reduce((sum, stroke) => sum + stroke.durationMs, 0) / 1000;
-    const lengthM = recentStrokes.reduce((sum, stroke) => sum + stroke.lengthM, 0);
-    return { paceSeconds: (500 * seconds) / lengthM, spm: (60 * recentStrokes.length) / seconds };
+    const seconds = sumBy(recentStrokes, (stroke) => stroke.durationMs) / 1000;
+    const lengthM = sumBy(recentStrokes, (stroke) => stroke.lengthM);
+    return {
+      paceSeconds: getPaceSeconds(seconds, lengthM),
+      spm: getStrokeRate(seconds, recentStrokes.length),
+    };
   }
 
   return {

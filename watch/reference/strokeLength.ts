@@ -1,3 +1,5 @@
+import { clamp } from "@/domain/session/arithmetic";
+
 export const MIN_STROKE_LENGTH_M = 1.5;
 export const MAX_STROKE_LENGTH_M = 12;
 /** The athlete's usual stroke length, until their monitor sessions provide one. */
@@ -14,7 +16,7 @@ export function estimateStrokeLengthM(
 ): number {
   if (normalizedPeakAcceleration === null || baseline === null) return usualStrokeLengthM;
   const lengthM = (BASELINE_STROKE_LENGTH_M * normalizedPeakAcceleration) / baseline;
-  return Math.min(Math.max(lengthM, MIN_STROKE_LENGTH_M), MAX_STROKE_LENGTH_M);
+  return clamp(lengthM, MIN_STROKE_LENGTH_M, MAX_STROKE_LENGTH_M);
 }
 
 /**

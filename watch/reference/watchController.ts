@@ -1,3 +1,4 @@
+import { HEART_RATE_TIMEOUT_MS } from "@/domain/heartRate/readings";
 import { canSaveSession } from "@/domain/session/minimumLength";
 import { isInProgress } from "@/domain/session/sessionState";
 
@@ -10,7 +11,6 @@ import {
   type SessionSetup,
 } from "./messages";
 import { createPhoneSync } from "./phoneSync";
-import { HEART_RATE_TIMEOUT_MS } from "./sessionTracker";
 import { createStrokeDetector, type MotionSample } from "./strokeDetector";
 import type { WatchPlatform, WorkoutState } from "./watchPlatform";
 import {

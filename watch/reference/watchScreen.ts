@@ -1,10 +1,9 @@
+import { PACE_DISTANCE_M } from "@/domain/session/pace";
 import { isInProgress } from "@/domain/session/sessionState";
 
 import type { LiveStats } from "./messages";
 import type { Haptic, WorkoutState } from "./watchPlatform";
 import type { DecodeError } from "./wireFormat";
-
-const SPLIT_DISTANCE_M = 500;
 
 export type SyncState = "pending" | "synced" | "tooShort";
 export type WatchProblem = DecodeError | "storageFailed";
@@ -32,8 +31,8 @@ export interface WatchScreen {
 export function getHaptic(previous: LiveStats, current: LiveStats): Haptic | null {
   if (!isInProgress(current.state)) return isInProgress(previous.state) ? "finish" : null;
   if (current.segment?.index !== previous.segment?.index) return "segment";
-  const previousSplitCount = Math.floor(previous.distanceM / SPLIT_DISTANCE_M);
-  return Math.floor(current.distanceM / SPLIT_DISTANCE_M) > previousSplitCount ? "split" : null;
+  const previousSplitCount = Math.floor(previous.distanceM / PACE_DISTANCE_M);
+  return Math.floor(current.distanceM / PACE_DISTANCE_M) > previousSplitCount ? "split" : null;
 }
 
 /** An auto-pause keeps the sensors on, since only they can end it. */

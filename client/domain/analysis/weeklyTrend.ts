@@ -2,6 +2,7 @@ import { subtractRounded } from "./metrics";
 import { getSessionKind, type SessionKind } from "./sessionKind";
 import { DAYS_PER_WEEK, getWeekStart, type CalendarDay } from "../history/calendarDay";
 import { listPeriodSessions, sumSessions, type PeriodTotals } from "../history/totals";
+import { sumBy } from "../session/arithmetic";
 import { getPaceSeconds } from "../session/pace";
 import type { Session, SessionSource } from "../session/session";
 
@@ -54,8 +55,8 @@ export function listMatchingSessions(
 /** Total work time over total work distance, so that a long session weighs more than a short one. */
 export function getOverallPaceSeconds(sessions: readonly Session[]): number | null {
   return getPaceSeconds(
-    sessions.reduce((sum, session) => sum + session.workSeconds, 0),
-    sessions.reduce((sum, session) => sum + session.workDistanceM, 0),
+    sumBy(sessions, (session) => session.workSeconds),
+    sumBy(sessions, (session) => session.workDistanceM),
   );
 }
 

@@ -1,7 +1,7 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import Papa from "papaparse";
 
 import { listExportSamples, type ExportSample } from "./exportSamples";
+import { getLocalStart } from "../history/calendarDay";
 import { roundTo } from "../session/arithmetic";
 import { getAveragePaceSeconds, getPaceSeconds } from "../session/pace";
 import type { RecordedSession } from "../session/recordedSession";
@@ -29,9 +29,8 @@ function formatEstimateFlag({ distanceEstimated }: Session): string {
 }
 
 /** "2027-01-14 07:12:30", on the athlete's clock where the session was recorded. */
-export function formatLocalStart({ startedAt, utcOffsetMinutes }: Session): string {
-  const localStart = new Date(Date.parse(startedAt) + utcOffsetMinutes * millisecondsInMinute);
-  return localStart.toISOString().slice(0, 19).replace("T", " ");
+export function formatLocalStart(session: Session): string {
+  return getLocalStart(session).toISOString().slice(0, 19).replace("T", " ");
 }
 
 const SAMPLE_COLUMNS: Columns<ExportSample> = {

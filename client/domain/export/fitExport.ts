@@ -2,13 +2,13 @@ import type { FitWriter } from "@markw65/fit-file-writer";
 import { secondsInMinute } from "date-fns/constants";
 
 import { listExportSamples } from "./exportSamples";
-import { getMean } from "../session/arithmetic";
+import { getMaximum, getMean } from "../session/arithmetic";
 import { getAverageSpeedMps, getSpeedMps } from "../session/pace";
 import type { SegmentKind } from "../session/plannedSegment";
 import type { RecordedSession } from "../session/recordedSession";
 import { getSplits } from "../session/splits";
-import type { Timeline } from "../session/timeline";
-import { getLength, sliceColumn } from "../session/timelineLookup";
+import type { Pause, Timeline } from "../session/timeline";
+import { getElapsedSeconds, getLength, sliceColumn } from "../session/timelineLookup";
 
 interface Lap {
   kind: SegmentKind;
@@ -43,75 +43,78 @@ function toInteger(value: number | null): number | undefined {
   return value === null ? undefined : Math.round(value);
 }
 
-function getMaximum(values: (number | null)[]): number | null {
-  return values.reduce((max, value) => (value !== null && value > (max ?? 0) ? value : max), null);
+/** The FIT file that is being written. */
+interface Activity extends RecordedSession {
+  writer: FitWriter;
+  startTimestamp: number;
 }
 
-function writeActivity(writer: FitWriter, { session, timeline }: RecordedSession): void {
-  const { samples, pauses } = timeline;
-  const startTimestamp = Math.floor(writer.time(new Date(session.startedAt)));
-  const laps = listLaps(timeline);
-  const timerSeconds = timeline.segments.at(-1)?.end.seconds ?? session.movingSeconds;
+function getTimestamp({ timeline, startTimestamp }: Activity, movingSeconds: number): number {
+  return startTimestamp + Math.ceil(getElapsedSeconds(timeline, movingSeconds));
+}
 
-  /** Moving time plus the pauses before it. */
-  function getElapsedSeconds(movingSeconds: number): number {
-    return pauses.reduce(
-      (sum, pause) => sum + (pause.position.seconds < movingSeconds ? pause.durationSeconds : 0),
-      movingSeconds,
-    );
-  }
+function writeTimerEvent(writer: FitWriter, type: "start" | "stop_all", timestamp: number): void {
+  writer.writeMessage("event", { timestamp, event: "timer", event_type: type });
+}
 
-  function getTimestamp(movingSeconds: number): number {
-    return startTimestamp + Math.ceil(getElapsedSeconds(movingSeconds));
-  }
+function writePause({ writer, timeline, startTimestamp }: Activity, pause: Pause): void {
+  const startSeconds = getElapsedSeconds(timeline, pause.position.seconds);
+  const endSeconds = startSeconds + pause.durationSeconds;
+  writeTimerEvent(writer, "stop_all", startTimestamp + Math.ceil(startSeconds));
+  writeTimerEvent(writer, "start", startTimestamp + Math.ceil(endSeconds));
+}
 
-  function writeTimerEvent(type: "start" | "stop_all", timestamp: number): void {
-    writer.writeMessage("event", { timestamp, event: "timer", event_type: type });
-  }
-
-  function writeRecords(): void {
-    let pauseIndex = 0;
-    for (const { seconds, distanceM, speedMps, spm, powerW, hr } of listExportSamples(timeline)) {
-      let pause = pauses[pauseIndex];
-      for (; pause && pause.position.seconds < seconds; pause = pauses[++pauseIndex]) {
-        const pauseSeconds = getElapsedSeconds(pause.position.seconds);
-        writeTimerEvent("stop_all", startTimestamp + Math.ceil(pauseSeconds));
-        writeTimerEvent("start", startTimestamp + Math.ceil(pauseSeconds + pause.durationSeconds));
-      }
-      writer.writeMessage("record", {
-        timestamp: getTimestamp(seconds),
-        distance: distanceM,
-        speed: speedMps,
-        cadence: toInteger(spm),
-        power: toInteger(powerW),
-        heart_rate: toInteger(hr),
-      });
+function writeRecords(activity: Activity): void {
+  const { writer, timeline } = activity;
+  let pauseIndex = 0;
+  for (const { seconds, distanceM, speedMps, spm, powerW, hr } of listExportSamples(timeline)) {
+    let pause = timeline.pauses[pauseIndex];
+    while (pause && pause.position.seconds < seconds) {
+      writePause(activity, pause);
+      pause = timeline.pauses[++pauseIndex];
     }
-  }
-
-  function writeLap({ kind, startSeconds, endSeconds, distanceM }: Lap, index: number): void {
-    const heartRates = sliceColumn(samples.hr, startSeconds, endSeconds);
-    const rates = sliceColumn(samples.spm, startSeconds, endSeconds).filter((spm) => spm > 0);
-    writer.writeMessage("lap", {
-      ...SPORT,
-      message_index: { value: index },
-      event: "lap",
-      event_type: "stop",
-      intensity: kind === "work" ? "active" : "rest",
-      start_time: getTimestamp(startSeconds),
-      timestamp: getTimestamp(endSeconds),
-      total_elapsed_time: getElapsedSeconds(endSeconds) - getElapsedSeconds(startSeconds),
-      total_timer_time: endSeconds - startSeconds,
-      total_distance: distanceM,
-      avg_speed: getSpeedMps(endSeconds - startSeconds, distanceM),
-      avg_cadence: toInteger(getMean(rates)),
-      avg_power: toInteger(getMean(sliceColumn(samples.powerW, startSeconds, endSeconds))),
-      avg_heart_rate: toInteger(getMean(heartRates)),
-      max_heart_rate: toInteger(getMaximum(heartRates)),
+    writer.writeMessage("record", {
+      timestamp: getTimestamp(activity, seconds),
+      distance: distanceM,
+      speed: speedMps,
+      cadence: toInteger(spm),
+      power: toInteger(powerW),
+      heart_rate: toInteger(hr),
     });
   }
+}
 
-  const endTimestamp = getTimestamp(timerSeconds);
+function writeLap(activity: Activity, lap: Lap, index: number): void {
+  const { writer, timeline } = activity;
+  const { samples } = timeline;
+  const { kind, startSeconds, endSeconds, distanceM } = lap;
+  const heartRates = sliceColumn(samples.hr, startSeconds, endSeconds);
+  const rates = sliceColumn(samples.spm, startSeconds, endSeconds).filter((spm) => spm > 0);
+  writer.writeMessage("lap", {
+    ...SPORT,
+    message_index: { value: index },
+    event: "lap",
+    event_type: "stop",
+    intensity: kind === "work" ? "active" : "rest",
+    start_time: getTimestamp(activity, startSeconds),
+    timestamp: getTimestamp(activity, endSeconds),
+    total_elapsed_time:
+      getElapsedSeconds(timeline, endSeconds) - getElapsedSeconds(timeline, startSeconds),
+    total_timer_time: endSeconds - startSeconds,
+    total_distance: distanceM,
+    avg_speed: getSpeedMps(endSeconds - startSeconds, distanceM),
+    avg_cadence: toInteger(getMean(rates)),
+    avg_power: toInteger(getMean(sliceColumn(samples.powerW, startSeconds, endSeconds))),
+    avg_heart_rate: toInteger(getMean(heartRates)),
+    max_heart_rate: toInteger(getMaximum(heartRates)),
+  });
+}
+
+function writeActivity(activity: Activity): void {
+  const { writer, session, timeline, startTimestamp } = activity;
+  const laps = listLaps(timeline);
+  const timerSeconds = timeline.segments.at(-1)?.end.seconds ?? session.movingSeconds;
+  const endTimestamp = getTimestamp(activity, timerSeconds);
   writer.writeMessage("file_id", {
     type: "activity",
     manufacturer: "development",
@@ -119,10 +122,10 @@ function writeActivity(writer: FitWriter, { session, timeline }: RecordedSession
     product_name: "Staka",
     time_created: startTimestamp,
   });
-  writeTimerEvent("start", startTimestamp);
-  writeRecords();
-  writeTimerEvent("stop_all", endTimestamp);
-  laps.forEach(writeLap);
+  writeTimerEvent(writer, "start", startTimestamp);
+  writeRecords(activity);
+  writeTimerEvent(writer, "stop_all", endTimestamp);
+  laps.forEach((lap, index) => writeLap(activity, lap, index));
   writer.writeMessage("session", {
     ...SPORT,
     message_index: { value: 0 },
@@ -132,7 +135,7 @@ function writeActivity(writer: FitWriter, { session, timeline }: RecordedSession
     timestamp: endTimestamp,
     first_lap_index: 0,
     num_laps: laps.length,
-    total_elapsed_time: getElapsedSeconds(timerSeconds),
+    total_elapsed_time: getElapsedSeconds(timeline, timerSeconds),
     total_timer_time: timerSeconds,
     total_distance: session.distanceM,
     total_cycles: toInteger(session.strokes),
@@ -159,7 +162,8 @@ export async function encodeFitActivity(recorded: RecordedSession): Promise<Uint
   const { FitWriter: Writer } = await import("@markw65/fit-file-writer");
   // Not every importer reads compressed timestamps.
   const writer = new Writer({ noCompressedTimestamps: true });
-  writeActivity(writer, recorded);
+  const startTimestamp = Math.floor(writer.time(new Date(recorded.session.startedAt)));
+  writeActivity({ ...recorded, writer, startTimestamp });
   const view = writer.finish();
   return new Uint8Array(view.buffer, view.byteOffset, view.byteLength).slice();
 }

@@ -2,11 +2,8 @@ import { millisecondsInMinute } from "date-fns/constants";
 
 import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
+import { getElapsedSeconds } from "@/domain/session/timelineLookup";
+import { getSessionPeriod, type TimeRange } from "@/domain/session/timeRange";
 
 export interface TimedValue {
   epochMs: number;
@@ -34,10 +31,7 @@ function buildSeries(timeline: Timeline, column: "hr" | "powerW", range: TimeRan
   const step = Math.max(MIN_SAMPLE_INTERVAL_SECONDS, Math.ceil(values.length / MAX_SAMPLE_COUNT));
   const series: TimedValue[] = [];
   for (let seconds = 0; seconds < values.length; seconds += step) {
-    const pausedSeconds = timeline.pauses
-      .filter((pause) => pause.position.seconds < seconds)
-      .reduce((sum, pause) => sum + pause.durationSeconds, 0);
-    const epochMs = range.startMs + Math.round((seconds + pausedSeconds) * 1000);
+    const epochMs = range.startMs + Math.round(getElapsedSeconds(timeline, seconds) * 1000);
     const value = values[seconds] ?? null;
     if (value !== null && epochMs < range.endMs) series.push({ epochMs, value });
   }
@@ -46,7 +40,7 @@ function buildSeries(timeline: Timeline, column: "hr" | "powerW", range: TimeRan
 
 /** Without a `timeline`, the workout has totals only. */
 export function buildHealthWorkout(session: Session, timeline: Timeline | null): HealthWorkout {
-  const range = { startMs: Date.parse(session.startedAt), endMs: Date.parse(session.endedAt) };
+  const range = getSessionPeriod(session);
   return {
     ...range,
     sessionId: session.id,

@@ -1,4 +1,4 @@
-import type { TimeRange } from "./healthWorkout";
+import type { TimeRange } from "../session/timeRange";
 
 export interface EnergySample extends TimeRange {
   kcal: number;

@@ -24,6 +24,11 @@ export function getSessionDay(
   return getCalendarDay(Date.parse(session.startedAt), session.utcOffsetMinutes);
 }
 
+/** A date whose UTC fields show the athlete's clock at the start of `session`. */
+export function getLocalStart(session: Pick<Session, "startedAt" | "utcOffsetMinutes">): Date {
+  return new Date(Date.parse(session.startedAt) + session.utcOffsetMinutes * millisecondsInMinute);
+}
+
 /** The first day of the week that contains `day`. `firstWeekday` is 0 for Sunday. */
 export function getWeekStart(day: CalendarDay, firstWeekday: number): CalendarDay {
   const offsetDays = (day + EPOCH_WEEKDAY - firstWeekday) % DAYS_PER_WEEK;

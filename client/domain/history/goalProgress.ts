@@ -1,3 +1,5 @@
+import { sumBy } from "@/domain/session/arithmetic";
+
 import type { Totals } from "./totals";
 
 interface GoalProgress {
@@ -23,7 +25,7 @@ export function getDailyGoalProgress(
   goals: DailyGoalAmounts,
 ): DailyGoalProgress {
   function sumField(field: keyof GoalContribution): number {
-    return contributions.reduce((sum, contribution) => sum + contribution[field], 0);
+    return sumBy(contributions, (contribution) => contribution[field]);
   }
   return {
     distanceM: getGoalProgress(sumField("distanceM"), goals.distanceM),

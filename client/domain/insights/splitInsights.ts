@@ -1,3 +1,4 @@
+import { sumBy } from "../session/arithmetic";
 import { PACE_DISTANCE_M } from "../session/pace";
 import type { Split } from "../session/splits";
 
@@ -53,5 +54,5 @@ function getPacingKind(relativeDifference: number): Pacing["kind"] {
 }
 
 function getMeanSeconds(splits: readonly Split[]): number {
-  return splits.reduce((sum, split) => sum + split.seconds, 0) / splits.length;
+  return sumBy(splits, (split) => split.seconds) / splits.length;
 }

@@ -3,6 +3,7 @@ import type { LogbookFile, RowProblem } from "./logbookFile";
 import { matchRecordedSessions } from "./recordedMatches";
 import { sortOldestFirst } from "../history/sessionOrder";
 import { MAX_NOTE_LENGTH } from "../history/sessionText";
+import { sumBy } from "../session/arithmetic";
 import type { Session } from "../session/session";
 
 export const SKIP_REASONS = [
@@ -76,5 +77,5 @@ export function planImport(
 }
 
 export function countSkippedRows({ skippedCounts }: ImportPlan): number {
-  return SKIP_REASONS.reduce((sum, reason) => sum + skippedCounts[reason], 0);
+  return sumBy(SKIP_REASONS, (reason) => skippedCounts[reason]);
 }

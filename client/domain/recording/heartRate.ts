@@ -1,10 +1,8 @@
 import { z } from "zod";
 
-import { HEART_RATE_SOURCES, type HeartRateSource } from "./recordingEvent";
+import { HEART_RATE_TIMEOUT_MS, isPlausibleHeartRate } from "@/domain/heartRate/readings";
 
-const EXPIRY_MS = 15_000;
-const MINIMUM_BPM = 25;
-const MAXIMUM_BPM = 250;
+import { HEART_RATE_SOURCES, type HeartRateSource } from "./recordingEvent";
 
 export const heartRatesSchema = z.partialRecord(
   z.enum(HEART_RATE_SOURCES),
@@ -14,22 +12,22 @@ export const heartRatesSchema = z.partialRecord(
 /** The latest reading of each source. */
 type HeartRates = z.infer<typeof heartRatesSchema>;
 
-/** Ignores a `bpm` that no heart has, such as the markers 0 and 255. */
+/** Ignores an implausible `bpm`. */
 export function addHeartRate(
   heartRates: HeartRates,
   source: HeartRateSource,
   bpm: number,
   atMs: number,
 ): HeartRates {
-  const isPlausible = bpm >= MINIMUM_BPM && bpm <= MAXIMUM_BPM;
-  return isPlausible ? { ...heartRates, [source]: { bpm: Math.round(bpm), atMs } } : heartRates;
+  if (!isPlausibleHeartRate(bpm)) return heartRates;
+  return { ...heartRates, [source]: { bpm: Math.round(bpm), atMs } };
 }
 
 /** The source with the highest priority that has an unexpired reading. */
 export function getHeartRateSource(heartRates: HeartRates, nowMs: number): HeartRateSource | null {
   for (const source of HEART_RATE_SOURCES) {
     const reading = heartRates[source];
-    if (reading && nowMs - reading.atMs <= EXPIRY_MS) return source;
+    if (reading && nowMs - reading.atMs <= HEART_RATE_TIMEOUT_MS) return source;
   }
   return null;
 }

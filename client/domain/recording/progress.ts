@@ -4,6 +4,7 @@ import { getSpeedMps } from "@/domain/session/pace";
 import { getNextState } from "@/domain/session/sessionState";
 import type { TimelinePoint } from "@/domain/session/timeline";
 import { getLength } from "@/domain/session/timelineLookup";
+import { MAXIMUM_SESSION_SECONDS } from "@shared/plausibility";
 
 import { MAXIMUM_SPEED_MPS } from "./distanceCounter";
 import { getHeartRate } from "./heartRate";
@@ -12,8 +13,6 @@ import type { Recording } from "./recording";
 import { appendSample, CHUNK_SAMPLE_COUNT, createEmptyChunk, type Sample } from "./recordingChunk";
 import { addPoints, getSegmentAmount, getWorkTotal, startSegment } from "./segments";
 import { getCurrentValues } from "./strokeValues";
-
-const MAXIMUM_SESSION_SECONDS = 24 * 60 * 60;
 
 /** An increase of moving time and distance. */
 export type Step = TimelinePoint;

@@ -1,4 +1,4 @@
-import { roundTo } from "@/domain/session/arithmetic";
+import { getMaximum, roundTo } from "@/domain/session/arithmetic";
 import { findFastestWindows } from "@/domain/session/fastestWindow";
 import { getIntervalSegments } from "@/domain/session/intervalSegments";
 import type { RecordedSession } from "@/domain/session/recordedSession";
@@ -48,7 +48,6 @@ function summarizeWork(timeline: Timeline): WorkSummary {
 export function buildRecordedSession(recording: Recording): RecordedSession {
   const { options, position } = recording;
   const timeline = buildTimeline(recording);
-  const maxHr = timeline.samples.hr.reduce((maximum: number, hr) => Math.max(maximum, hr ?? 0), 0);
   const durationMs = Math.max(recording.nowMs, position.seconds * 1000);
   const session: Session = {
     id: options.id,
@@ -65,7 +64,7 @@ export function buildRecordedSession(recording: Recording): RecordedSession {
     strokes: recording.strokes,
     ...summarizeWork(timeline),
     kcal: roundTo(getKcal(recording), 1),
-    maxHr: maxHr > 0 ? maxHr : null,
+    maxHr: getMaximum(timeline.samples.hr),
     hasWatchHeartRate: recording.heartRates.watch !== undefined,
     dragFactor: recording.strokeValues.dragFactor,
     fastestWindows: findFastestWindows(timeline),

@@ -10,6 +10,15 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** The largest positive value, or null when there is none. */
+export function getMaximum(values: readonly (number | null)[]): number | null {
+  return values.reduce((max, value) => (value !== null && value > (max ?? 0) ? value : max), null);
+}
+
 /** The mean of the values that are not null, or null when there is none. */
 export function getMean(values: readonly (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);

@@ -1,4 +1,4 @@
-import { getMean } from "./arithmetic";
+import { getMean, sumBy } from "./arithmetic";
 import { getPaceSeconds, getStrokeRate } from "./pace";
 import type { Segment, Timeline, TimelinePoint } from "./timeline";
 import { getLength, sliceColumn } from "./timelineLookup";
@@ -16,9 +16,9 @@ export function getSegmentAverages(
   segments: readonly Segment[],
 ): SegmentAverages {
   const lengths = segments.map(getLength);
-  const seconds = lengths.reduce((sum, length) => sum + length.seconds, 0);
-  const distanceM = lengths.reduce((sum, length) => sum + length.distanceM, 0);
-  const strokes = segments.reduce((sum, segment) => sum + segment.strokes, 0);
+  const seconds = sumBy(lengths, (length) => length.seconds);
+  const distanceM = sumBy(lengths, (length) => length.distanceM);
+  const strokes = sumBy(segments, (segment) => segment.strokes);
   const getColumnMean = (column: (number | null)[]): number | null =>
     getMean(segments.flatMap(({ start, end }) => sliceColumn(column, start.seconds, end.seconds)));
   return {

@@ -1,4 +1,4 @@
-import { clamp } from "./arithmetic";
+import { clamp, sumBy } from "./arithmetic";
 import type { Segment, Timeline, TimelinePoint } from "./timeline";
 
 export function getWorkSegments({ segments }: Pick<Timeline, "segments">): Segment[] {
@@ -8,6 +8,12 @@ export function getWorkSegments({ segments }: Pick<Timeline, "segments">): Segme
 /** The moving time and the distance between two points. */
 export function getLength({ start, end }: Pick<Segment, "start" | "end">): TimelinePoint {
   return { seconds: end.seconds - start.seconds, distanceM: end.distanceM - start.distanceM };
+}
+
+/** `movingSeconds` plus the duration of the pauses before that moving time. */
+export function getElapsedSeconds({ pauses }: Timeline, movingSeconds: number): number {
+  const earlierPauses = pauses.filter(({ position }) => position.seconds < movingSeconds);
+  return movingSeconds + sumBy(earlierPauses, (pause) => pause.durationSeconds);
 }
 
 /** The samples of `column` after `startSeconds`, up to and including `endSeconds`. */

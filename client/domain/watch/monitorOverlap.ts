@@ -1,17 +1,14 @@
-import type { TimeRange } from "@/domain/health/healthWorkout";
-import { findFirstIndex, getMean } from "@/domain/session/arithmetic";
+import { HEART_RATE_TIMEOUT_MS } from "@/domain/heartRate/readings";
+import { findFirstIndex, getMaximum } from "@/domain/session/arithmetic";
 import type { RecordedSession } from "@/domain/session/recordedSession";
+import { getSegmentAverages } from "@/domain/session/segmentAverages";
 import type { Session } from "@/domain/session/session";
-import { getWorkSegments, sliceColumn } from "@/domain/session/timelineLookup";
+import { getElapsedSeconds, getWorkSegments } from "@/domain/session/timelineLookup";
+import { getSessionPeriod, type TimeRange } from "@/domain/session/timeRange";
 import type { RecordingDocument, WatchEvent } from "@watch/recordingDocument";
-import { HEART_RATE_TIMEOUT_MS } from "@watch/sessionTracker";
 
 /** After this long without moving time, the athlete may be training elsewhere. */
 const IDLE_TIMEOUT_MS = 600_000;
-
-export function getSessionPeriod({ startedAt, endedAt }: Session): TimeRange {
-  return { startMs: Date.parse(startedAt), endMs: Date.parse(endedAt) };
-}
 
 /**
  * The session's period without its long pauses. A timeline omits the wait for the first stroke,
@@ -94,26 +91,20 @@ export function addWatchHeartRate(
 ): RecordedSession {
   const getHeartRate = createHeartRateLookup(document.events);
   const clockStartMs = findClockStartMs(document, session);
-  const hr = timeline.samples.hr.map((sampleHr, second) => {
-    const pausedSeconds = timeline.pauses
-      .filter(({ position }) => position.seconds < second)
-      .reduce((sum, pause) => sum + pause.durationSeconds, 0);
-    return sampleHr ?? getHeartRate(clockStartMs + (second + pausedSeconds) * 1000);
-  });
-  const meanHr = getMean(
-    getWorkSegments(timeline).flatMap(({ start, end }) =>
-      sliceColumn(hr, start.seconds, end.seconds),
-    ),
+  const hr = timeline.samples.hr.map(
+    (sampleHr, second) =>
+      sampleHr ?? getHeartRate(clockStartMs + getElapsedSeconds(timeline, second) * 1000),
   );
-  const maxHr = hr.reduce((maximum: number, value) => Math.max(maximum, value ?? 0), 0);
+  const mergedTimeline = { ...timeline, samples: { ...timeline.samples, hr } };
+  const meanHr = getSegmentAverages(mergedTimeline, getWorkSegments(timeline)).hr;
   return {
     session: {
       ...session,
       avgHr: meanHr && Math.round(meanHr),
-      maxHr: maxHr || null,
+      maxHr: getMaximum(hr),
       hasWatchHeartRate:
         session.hasWatchHeartRate || document.events.some(({ type }) => type === "heartRate"),
     },
-    timeline: { ...timeline, samples: { ...timeline.samples, hr } },
+    timeline: mergedTimeline,
   };
 }

@@ -1,4 +1,4 @@
-import { clamp, roundTo } from "@/domain/session/arithmetic";
+import { clamp, roundTo, sumBy } from "@/domain/session/arithmetic";
 import type { Session } from "@/domain/session/session";
 import {
   DEFAULT_USUAL_STROKE_LENGTH_M,
@@ -14,7 +14,7 @@ export function getUsualStrokeLengthM(sessions: readonly Session[]): number {
     .filter(({ source, strokes }) => source === "monitor" && strokes > 0)
     .slice(0, RECENT_SESSION_COUNT);
   if (measured.length === 0) return DEFAULT_USUAL_STROKE_LENGTH_M;
-  const distanceM = measured.reduce((sum, session) => sum + session.distanceM, 0);
-  const strokes = measured.reduce((sum, session) => sum + session.strokes, 0);
+  const distanceM = sumBy(measured, (session) => session.distanceM);
+  const strokes = sumBy(measured, (session) => session.strokes);
   return clamp(roundTo(distanceM / strokes, 2), MIN_STROKE_LENGTH_M, MAX_STROKE_LENGTH_M);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from "@/domain/session/arithmetic";
 import { estimateKcal, estimatePowerW } from "@/domain/session/calories";
 import { PACE_DISTANCE_M } from "@/domain/session/pace";
 import type { PlannedSegment } from "@/domain/session/plannedSegment";
@@ -36,7 +37,7 @@ export function estimatePlan(plan: readonly PlannedSegment[]): PlanEstimate {
     0,
   );
   return {
-    seconds: plan.reduce((sum, segment) => sum + estimateSegmentSeconds(segment), 0),
+    seconds: sumBy(plan, estimateSegmentSeconds),
     isTimeExact: plan.every(({ goal }) => goal.unit === "seconds"),
     workDistanceM: Math.round(distanceM / stepM) * stepM,
     isDistanceExact,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_TITLE_LENGTH } from "@/domain/history/sessionText";
+import { sumBy } from "@/domain/session/arithmetic";
 import { getPaceSeconds } from "@/domain/session/pace";
 import type { SegmentGoal } from "@/domain/session/plannedSegment";
 import type { NumberRange } from "@/domain/settings/settings";
@@ -66,7 +67,7 @@ const stepSchema = z
 export type WorkoutStep = z.infer<typeof stepSchema>;
 
 export function countIntervals(steps: readonly WorkoutStep[]): number {
-  return steps.reduce((sum, step) => sum + step.repeatCount, 0);
+  return sumBy(steps, (step) => step.repeatCount);
 }
 
 export const workoutDefinitionSchema = z.object({

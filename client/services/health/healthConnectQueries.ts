@@ -8,8 +8,9 @@ import {
   type RecordResult,
 } from "react-native-health-connect";
 
-import type { TimedValue, TimeRange } from "@/domain/health/healthWorkout";
+import type { TimedValue } from "@/domain/health/healthWorkout";
 import type { EnergySample } from "@/domain/health/watchEnergy";
+import type { TimeRange } from "@/domain/session/timeRange";
 
 export const READ_TYPES = ["HeartRate", "ActiveCaloriesBurned", "Weight"] as const;
 

@@ -9,8 +9,9 @@ import {
 } from "@kingstinct/react-native-healthkit";
 
 import type { ActivityRings } from "@/domain/health/activityRings";
-import type { TimedValue, TimeRange } from "@/domain/health/healthWorkout";
+import type { TimedValue } from "@/domain/health/healthWorkout";
 import type { EnergySample } from "@/domain/health/watchEnergy";
+import type { TimeRange } from "@/domain/session/timeRange";
 
 export const HEART_RATE_TYPE = "HKQuantityTypeIdentifierHeartRate";
 export const ENERGY_TYPE = "HKQuantityTypeIdentifierActiveEnergyBurned";

@@ -1,7 +1,8 @@
 import type { ActivityRings } from "@/domain/health/activityRings";
 import type { HealthAccess } from "@/domain/health/healthAccess";
-import type { HealthWorkout, TimedValue, TimeRange } from "@/domain/health/healthWorkout";
+import type { HealthWorkout, TimedValue } from "@/domain/health/healthWorkout";
 import type { EnergySample } from "@/domain/health/watchEnergy";
+import type { TimeRange } from "@/domain/session/timeRange";
 import type { Unsubscribe } from "@/utils/emitter";
 
 export type HealthProvider = "appleHealth" | "healthConnect";

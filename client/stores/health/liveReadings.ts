@@ -1,4 +1,5 @@
 import { getMeasuredKcal } from "@/domain/health/watchEnergy";
+import { HEART_RATE_TIMEOUT_MS } from "@/domain/heartRate/readings";
 import type { Clock } from "@/services/clock/clock";
 import type { HealthService } from "@/services/health/healthService";
 import { didResolve } from "@/utils/didResolve";
@@ -7,7 +8,6 @@ import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 import { subscribeSessionActivity } from "../recording/sessionActivity";
 import type { RecordingStore } from "../recordingStore";
 
-const MAX_HEART_RATE_AGE_MS = 15_000;
 const ENERGY_POLL_INTERVAL_MS = 20_000;
 
 /** Reports the health store's heart rate and measured energy to the session in progress. */
@@ -22,7 +22,7 @@ export function subscribeLiveReadings(dependencies: {
   function subscribeHeartRate(): Unsubscribe {
     let reportedEpochMs: number | null = null;
     return health.subscribeHeartRate(({ epochMs, value }) => {
-      const isStale = clock.getEpochMs() - epochMs > MAX_HEART_RATE_AGE_MS;
+      const isStale = clock.getEpochMs() - epochMs > HEART_RATE_TIMEOUT_MS;
       if (isStale || epochMs === reportedEpochMs) return;
       reportedEpochMs = epochMs;
       recording.getState().reportHeartRate("health", value);

@@ -1,9 +1,8 @@
-import type { TimeRange } from "@/domain/health/healthWorkout";
 import type { RecordedSession } from "@/domain/session/recordedSession";
+import { getSessionPeriod, type TimeRange } from "@/domain/session/timeRange";
 import {
   addWatchHeartRate,
   excludeOverlap,
-  getSessionPeriod,
   isOverlapping,
   listActivePeriods,
 } from "@/domain/watch/monitorOverlap";

@@ -1,3 +1,4 @@
+import { isPlausibleHeartRate } from "@/domain/heartRate/readings";
 import type { MonitorSample } from "@/domain/recording/monitorSample";
 
 /** "unknown" is a monitor that does not say, such as a PM5 with old firmware. */
@@ -16,12 +17,8 @@ export function readUnsigned(bytes: Uint8Array, offset: number, byteCount: numbe
   return value;
 }
 
-const MIN_HEART_RATE = 25;
-const MAX_HEART_RATE = 250;
-
-/** Monitors send 0 or 255 when no sensor is connected. */
 export function toHeartRate(value: number): number | null {
-  return value >= MIN_HEART_RATE && value <= MAX_HEART_RATE ? value : null;
+  return isPlausibleHeartRate(value) ? value : null;
 }
 
 // Each limit is well above what an athlete can reach, so only a corrupt packet exceeds one.
