@@ -19,7 +19,7 @@ const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
 const GROUPED_INTEGER_PATTERN = /^\d{1,3}([.,\s]\d{3})+$/;
 
 /** NaN for text that is no number. In a whole number, "5,000" and "5.000" mean five thousand. */
-function parseNumber(text: string, hasTenths: boolean): number {
+export function parseNumber(text: string, hasTenths: boolean): number {
   if (!hasTenths && GROUPED_INTEGER_PATTERN.test(text)) return Number(text.replace(/\D/g, ""));
   if (!DECIMAL_PATTERN.test(text)) return NaN;
   const value = Number(text.replace(",", "."));

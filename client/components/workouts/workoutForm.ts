@@ -14,6 +14,7 @@ import {
   type WorkoutStep,
 } from "@/domain/workouts/workout";
 import { formatDuration } from "@/format/durations";
+import { parseNumber } from "@/format/numberInput";
 import { formatInteger, padTwoDigits } from "@/format/numbers";
 import { i18n } from "@/locales/i18n";
 
@@ -75,13 +76,14 @@ export function toWorkoutValues({ name, steps }: WorkoutDefinition): WorkoutValu
   return { name, steps: steps.map(toStepValues) };
 }
 
-/** 0 for empty text, and NaN, which the schema refuses, for anything but digits. */
-function parseDigits(text: string): number {
-  return /^\s*\d*\s*$/.test(text) ? Number(text) : NaN;
+/** 0 for empty text, and NaN, which the schema refuses, for anything but a whole number. */
+function parseWholeNumber(text: string): number {
+  const value = parseNumber(text.trim() || "0", false);
+  return Number.isInteger(value) ? value : NaN;
 }
 
 function parseDuration({ minutes, seconds }: DurationText): number {
-  return parseDigits(minutes) * secondsInMinute + parseDigits(seconds);
+  return parseWholeNumber(minutes) * secondsInMinute + parseWholeNumber(seconds);
 }
 
 /** The step that `values` describe, which may be outside the limits. */
@@ -90,15 +92,15 @@ export function parseStep(values: StepValues): WorkoutStep {
   return {
     goal: {
       unit,
-      amount: unit === "seconds" ? parseDuration(values.seconds) : parseDigits(values[unit]),
+      amount: unit === "seconds" ? parseDuration(values.seconds) : parseWholeNumber(values[unit]),
     },
-    repeatCount: parseDigits(values.repeatCount),
+    repeatCount: parseWholeNumber(values.repeatCount),
     restSeconds: parseDuration(values.restSeconds),
     target:
       targetKind === "none"
         ? null
         : { kind: targetKind, seconds: parseDuration(values[targetKind]) },
-    targetSpm: targetSpm.trim() === "" ? null : parseDigits(targetSpm),
+    targetSpm: targetSpm.trim() === "" ? null : parseWholeNumber(targetSpm),
   };
 }
 
@@ -134,7 +136,10 @@ function describeStepIssue(
     }
     case "target":
       return step.targetKind === "time"
-        ? ["time", formatRangeError(getGoalTimeRange(parseDigits(step.meters)), formatDuration)]
+        ? [
+            "time",
+            formatRangeError(getGoalTimeRange(parseWholeNumber(step.meters)), formatDuration),
+          ]
         : ["pace", formatRangeError(WORKOUT_RANGES.paceSeconds, formatDuration)];
     case "restSeconds":
       return [property, formatRangeError(WORKOUT_RANGES[property], formatDuration)];

@@ -24,6 +24,10 @@ it("reads empty minutes and 90 seconds as 1:30", () => {
   expect(values.steps[0].restSeconds).toBe(90);
 });
 
+it("reads a distance with a thousands separator", () => {
+  expect(resolveSteps({ meters: "1,000" }).errors).toEqual({});
+});
+
 it("ignores invalid text in the field of another unit", () => {
   expect(resolveSteps({ kcal: "many" }).errors).toEqual({});
 });
