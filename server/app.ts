@@ -13,7 +13,7 @@ import { createHealthRouter } from "./routes/health";
 import { createScoreRouter } from "./routes/scores";
 import type { ServiceContext } from "./services/context";
 
-const MAXIMUM_BODY_BYTES = 2048;
+const MAX_BODY_BYTES = 2048;
 
 interface AppDependencies extends ServiceContext {
   logger: Logger;
@@ -38,7 +38,7 @@ export function createApp({ logger, trustedProxyCount, ...context }: AppDependen
 
   app.use(authenticate);
   app.use(createRequestLimiter("device"));
-  app.use(express.json({ limit: MAXIMUM_BODY_BYTES }));
+  app.use(express.json({ limit: MAX_BODY_BYTES }));
   app.use(createScoreRouter(context));
   app.use(createChallengeRouter(context));
   app.use(createDeviceRouter(context));

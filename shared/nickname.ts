@@ -1,7 +1,7 @@
 import type { ApiErrorCode } from "./apiError";
 
-export const MINIMUM_NICKNAME_LENGTH = 2;
-export const MAXIMUM_NICKNAME_LENGTH = 20;
+export const MIN_NICKNAME_LENGTH = 2;
+export const MAX_NICKNAME_LENGTH = 20;
 
 export type NicknameErrorCode = Extract<ApiErrorCode, `nickname_${string}`>;
 
@@ -29,8 +29,8 @@ export function normalizeNickname(input: string): string {
 export function findNicknameError(input: string): NicknameErrorCode | null {
   const nickname = normalizeNickname(input);
   const codePointCount = Array.from(nickname).length;
-  if (codePointCount < MINIMUM_NICKNAME_LENGTH) return "nickname_too_short";
-  if (codePointCount > MAXIMUM_NICKNAME_LENGTH) return "nickname_too_long";
+  if (codePointCount < MIN_NICKNAME_LENGTH) return "nickname_too_short";
+  if (codePointCount > MAX_NICKNAME_LENGTH) return "nickname_too_long";
 
   const isReadable =
     ALLOWED_CHARACTERS.test(nickname) &&

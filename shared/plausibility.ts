@@ -3,13 +3,13 @@ export const SCORE_KINDS = ["t500", "t1000", "t2000", "rolling14d"] as const;
 
 export type ScoreKind = (typeof SCORE_KINDS)[number];
 
-export const MAXIMUM_SESSION_SECONDS = 24 * 60 * 60;
+export const MAX_SESSION_SECONDS = 24 * 60 * 60;
 
 /** Inclusive. The fastest times and the longest total lie a little beyond the world records. */
 const PLAUSIBLE_RANGES: Record<ScoreKind, { minimum: number; maximum: number }> = {
-  t500: { minimum: 65, maximum: MAXIMUM_SESSION_SECONDS },
-  t1000: { minimum: 150, maximum: MAXIMUM_SESSION_SECONDS },
-  t2000: { minimum: 325, maximum: MAXIMUM_SESSION_SECONDS },
+  t500: { minimum: 65, maximum: MAX_SESSION_SECONDS },
+  t1000: { minimum: 150, maximum: MAX_SESSION_SECONDS },
+  t2000: { minimum: 325, maximum: MAX_SESSION_SECONDS },
   rolling14d: { minimum: 1, maximum: 4_000_000 },
 };
 

@@ -5,7 +5,7 @@ import { SCORE_KINDS } from "./plausibility";
 export const SCORE_SOURCES = ["monitor", "watch"] as const;
 export type ScoreSource = (typeof SCORE_SOURCES)[number];
 
-export const MAXIMUM_LEADERBOARD_LIMIT = 100;
+export const MAX_LEADERBOARD_LIMIT = 100;
 
 export const sessionIdSchema = z.string().regex(/^\w[\w:.-]{0,99}$/);
 
@@ -28,7 +28,7 @@ export const submitScoresRequestSchema = z.object({
 export const leaderboardRequestSchema = z.object({
   kind: z.enum(SCORE_KINDS),
   source: z.enum(SCORE_SOURCES),
-  limit: z.coerce.number().int().min(1).max(MAXIMUM_LEADERBOARD_LIMIT).default(50),
+  limit: z.coerce.number().int().min(1).max(MAX_LEADERBOARD_LIMIT).default(50),
 });
 
 const leaderboardEntrySchema = z.object({

@@ -93,7 +93,7 @@ export function createRaceStore(dependencies: {
     return recording.getState().start({ source, arcadeTarget: distanceM, ghost });
   }
 
-  function announce(text: string, pattern: HapticPattern): void {
+  function playAnnouncement(text: string, pattern: HapticPattern): void {
     haptics.playPattern(pattern);
     if (settings.getState().settings.voice) voice.speakText(text);
   }
@@ -101,7 +101,7 @@ export function createRaceStore(dependencies: {
   function announceResult({ session, timeline }: RecordedSession): void {
     const result = getRaceResult(session, timeline);
     if (!result || result.outcome === "stopped") return;
-    announce(formatResultTitle(result), result.outcome === "won" ? "success" : "impact");
+    playAnnouncement(formatResultTitle(result), result.outcome === "won" ? "success" : "impact");
   }
 
   function updateStanding(standing: Standing): void {
@@ -109,7 +109,8 @@ export function createRaceStore(dependencies: {
     if (previous && isBetweenReadings(standing, previous)) return;
     store.setState({ standing });
     announcer = previous ? applyStanding(announcer, standing, previous) : INITIAL_ANNOUNCER;
-    if (announcer.cue) announce(i18n.t(`race:cues.${announcer.cue}`), CUE_HAPTICS[announcer.cue]);
+    if (announcer.cue)
+      playAnnouncement(i18n.t(`race:cues.${announcer.cue}`), CUE_HAPTICS[announcer.cue]);
   }
 
   recording.subscribe(({ options, live, finished }, previous) => {

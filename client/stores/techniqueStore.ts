@@ -19,7 +19,7 @@ export type TechniqueStore = StoreApi<TechniqueState>;
 const INITIAL_STATE: TechniqueState = { lastCurve: null, average: null, isCurveMissing: false };
 
 /** More than one, since a curve with a lost packet is dropped. */
-const MAX_STROKES_WITHOUT_CURVE = 3;
+const MAX_MISSED_CURVE_COUNT = 3;
 
 export function createTechniqueStore(dependencies: {
   monitor: MonitorService;
@@ -27,12 +27,12 @@ export function createTechniqueStore(dependencies: {
 }): TechniqueStore {
   const { monitor, recording } = dependencies;
   const store = createStore(() => INITIAL_STATE);
-  let strokesWithoutCurve = 0;
+  let missedCurveCount = 0;
 
   monitor.onForceCurve((curve) => {
     const { sessionState, live } = recording.getState();
     if (sessionState !== "running" && sessionState !== "autoPaused") return;
-    strokesWithoutCurve = 0;
+    missedCurveCount = 0;
     store.setState(({ average }) => ({
       lastCurve: curve,
       average: live?.segment.kind === "work" ? addToAverage(average, curve) : average,
@@ -42,12 +42,12 @@ export function createTechniqueStore(dependencies: {
 
   recording.subscribe(({ options, live }, previousState) => {
     if (options?.id !== previousState.options?.id) {
-      strokesWithoutCurve = 0;
+      missedCurveCount = 0;
       store.setState(INITIAL_STATE);
     } else if (live?.strokes !== previousState.live?.strokes) {
       // The strokes of a lost link arrive in one step, and so count once.
-      strokesWithoutCurve++;
-      if (strokesWithoutCurve > MAX_STROKES_WITHOUT_CURVE) store.setState({ isCurveMissing: true });
+      missedCurveCount++;
+      if (missedCurveCount > MAX_MISSED_CURVE_COUNT) store.setState({ isCurveMissing: true });
     }
   });
 

@@ -14,7 +14,7 @@ import { estimateIntervalsMs } from "./packetIntervals";
 const TICK_INTERVAL_MS = 1_000;
 
 /** Ticks after this long in a silence change nothing, since a session ends at 24 hours. */
-const MAXIMUM_SILENCE_MS = millisecondsInDay;
+const MAX_SILENCE_MS = millisecondsInDay;
 
 const notificationSchema = z.object({
   timeMs: z.number().nullish(),
@@ -68,7 +68,7 @@ export function replayCapture(notifications: Notification[], autoPause: boolean)
     buildRecordingOptions({ id: "replay", startedAtMs: previousAtMs, autoPause }),
   );
   for (const { atMs, sample } of timedSamples) {
-    const lastTickMs = Math.min(atMs, previousAtMs + MAXIMUM_SILENCE_MS);
+    const lastTickMs = Math.min(atMs, previousAtMs + MAX_SILENCE_MS);
     for (
       let tickMs = previousAtMs + TICK_INTERVAL_MS;
       tickMs < lastTickMs;

@@ -11,7 +11,7 @@ import { createNamespace } from "./namespace";
 import { createProxy } from "./proxy";
 import { createErrorHandler } from "../../server/middleware/errorHandler";
 
-const MAXIMUM_NAMESPACE_COUNT = 100;
+const MAX_NAMESPACE_COUNT = 100;
 
 const resetRequestSchema = z.object({ isSeeded: z.boolean().default(true) }).prefault({});
 
@@ -29,7 +29,7 @@ export function createStandIn(): Express {
     const namespace = replacement ?? namespaces.get(name) ?? createNamespace(true, logger);
     namespaces.delete(name);
     namespaces.set(name, namespace);
-    for (const staleName of [...namespaces.keys()].slice(0, -MAXIMUM_NAMESPACE_COUNT)) {
+    for (const staleName of [...namespaces.keys()].slice(0, -MAX_NAMESPACE_COUNT)) {
       namespaces.delete(staleName);
     }
     return namespace;

@@ -1,6 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 
-import { MAXIMUM_LEADERBOARD_LIMIT } from "@shared/scores";
+import { MAX_LEADERBOARD_LIMIT } from "@shared/scores";
 
 import type { Database } from "./connection";
 import { buildEntryCountSql, buildRankSql } from "./rankBuckets";
@@ -23,7 +23,7 @@ export function prepareBoardReader(database: Database, board: Board): BoardReade
     select json_agg(nickname) as nicknames, json_agg(sort_key) as sort_keys,
       array_position(array_agg(device_id), ${callerId}) - 1 as own_index
     from (select nickname, sort_key, device_id from ${bestScores} where ${isOnBoard}
-      order by sort_key, achieved_at, device_id limit ${MAXIMUM_LEADERBOARD_LIMIT}) top_rows`;
+      order by sort_key, achieved_at, device_id limit ${MAX_LEADERBOARD_LIMIT}) top_rows`;
   const ownRow = sql`
     select json_build_object('nickname', nickname, 'sortKey', sort_key, 'isOwn', true,
       'rank', ${buildRankSql(board, bestScores.sortKey)})

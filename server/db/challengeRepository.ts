@@ -4,8 +4,8 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { lockDevice } from "./bestScores";
 import { runTransaction, type Database, type Transaction } from "./connection";
 import {
-  MAXIMUM_LISTED_CHALLENGE_COUNT,
-  MAXIMUM_OPEN_CHALLENGE_COUNT,
+  MAX_LISTED_CHALLENGE_COUNT,
+  MAX_OPEN_CHALLENGE_COUNT,
   type ChallengeRepository,
   type Participant,
   type StoredChallenge,
@@ -36,7 +36,7 @@ async function canAddChallenge(
 ): Promise<boolean> {
   if (!(await lockDevice(transaction, deviceId))) return false;
   const isOpen = and(matchParticipant(deviceId), gt(challenges.endsAt, now));
-  return (await drizzle(transaction).$count(challenges, isOpen)) < MAXIMUM_OPEN_CHALLENGE_COUNT;
+  return (await drizzle(transaction).$count(challenges, isOpen)) < MAX_OPEN_CHALLENGE_COUNT;
 }
 
 export function createChallengeRepository(database: Database): ChallengeRepository {
@@ -55,7 +55,7 @@ export function createChallengeRepository(database: Database): ChallengeReposito
       .from(challenges)
       .where(condition)
       .orderBy(desc(challenges.startsAt), challenges.code)
-      .limit(MAXIMUM_LISTED_CHALLENGE_COUNT);
+      .limit(MAX_LISTED_CHALLENGE_COUNT);
   }
 
   function matchUnansweredChallenge(code: string): SQL | undefined {

@@ -2,8 +2,8 @@ import type { Challenge } from "@shared/challenges";
 import type { ScoreKind } from "@shared/plausibility";
 import type { ScoreSource } from "@shared/scores";
 
-export const MAXIMUM_LISTED_CHALLENGE_COUNT = 100;
-export const MAXIMUM_OPEN_CHALLENGE_COUNT = 20;
+export const MAX_LISTED_CHALLENGE_COUNT = 100;
+export const MAX_OPEN_CHALLENGE_COUNT = 20;
 
 export interface Board {
   kind: ScoreKind;
@@ -23,7 +23,7 @@ export interface BoardRow {
 }
 
 export interface BoardSnapshot {
-  /** The best `MAXIMUM_LEADERBOARD_LIMIT` devices, by `sortKey` and then by `achievedAt`. */
+  /** The best `MAX_LEADERBOARD_LIMIT` devices, by `sortKey` and then by `achievedAt`. */
   topRows: BoardRow[];
   ownRow: (BoardRow & { rank: number }) | null;
   entryCount: number;
@@ -74,16 +74,16 @@ export interface ScoreRepository {
 export interface ChallengeRepository {
   /**
    * Does nothing if `code` exists, if the creator has used `requestId`, or if the creator has
-   * `MAXIMUM_OPEN_CHALLENGE_COUNT` open challenges at `startsAt`.
+   * `MAX_OPEN_CHALLENGE_COUNT` open challenges at `startsAt`.
    */
   insertChallenge(challenge: NewChallenge): Promise<void>;
   findChallenge(code: string): Promise<StoredChallenge | null>;
   findChallengeByRequest(creatorId: string, requestId: string): Promise<StoredChallenge | null>;
-  /** The device's newest `MAXIMUM_LISTED_CHALLENGE_COUNT` challenges, newest first. */
+  /** The device's newest `MAX_LISTED_CHALLENGE_COUNT` challenges, newest first. */
   listChallenges(deviceId: string): Promise<StoredChallenge[]>;
   /**
    * Does nothing if the challenge has an opponent, or if `opponentId` has
-   * `MAXIMUM_OPEN_CHALLENGE_COUNT` open challenges at `now`.
+   * `MAX_OPEN_CHALLENGE_COUNT` open challenges at `now`.
    */
   setOpponent(code: string, opponentId: string, now: Date): Promise<void>;
   /** Does nothing if the challenge has an opponent or another creator. */

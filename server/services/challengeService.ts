@@ -15,9 +15,9 @@ import { ApiError } from "../apiError";
 import { createChallengeView } from "./challengeView";
 import type { ServiceContext } from "./context";
 import { ensureDevice } from "./deviceService";
-import { MAXIMUM_OPEN_CHALLENGE_COUNT, type StoredChallenge } from "../db/repository";
+import { MAX_OPEN_CHALLENGE_COUNT, type StoredChallenge } from "../db/repository";
 
-const MAXIMUM_CODE_ATTEMPT_COUNT = 5;
+const MAX_CODE_ATTEMPT_COUNT = 5;
 
 function generateCode(): string {
   return Array.from({ length: CHALLENGE_CODE_LENGTH }, () =>
@@ -26,7 +26,7 @@ function generateCode(): string {
 }
 
 function createOpenLimitError(): ApiError {
-  const message = `A device can have at most ${MAXIMUM_OPEN_CHALLENGE_COUNT} open challenges.`;
+  const message = `A device can have at most ${MAX_OPEN_CHALLENGE_COUNT} open challenges.`;
   return new ApiError("too_many_challenges", message);
 }
 
@@ -73,14 +73,14 @@ export async function createChallenge(
 
   // Counted in hours, so that the server's daylight saving time has no effect.
   const period = { startsAt: now, endsAt: addHours(now, CHALLENGE_DURATION_DAYS * 24) };
-  for (let attempt = 0; attempt < MAXIMUM_CODE_ATTEMPT_COUNT; attempt++) {
+  for (let attempt = 0; attempt < MAX_CODE_ATTEMPT_COUNT; attempt++) {
     await repository.insertChallenge({ ...request, ...period, creatorId, code: generateCode() });
     const challenge = await repository.findChallengeByRequest(creatorId, request.requestId);
     if (challenge) return createChallengeView(challenge, creatorId, now);
     const openCount = await countOpenChallenges(context, creatorId);
-    if (openCount >= MAXIMUM_OPEN_CHALLENGE_COUNT) throw createOpenLimitError();
+    if (openCount >= MAX_OPEN_CHALLENGE_COUNT) throw createOpenLimitError();
   }
-  throw new Error(`${MAXIMUM_CODE_ATTEMPT_COUNT} generated challenge codes were all in use.`);
+  throw new Error(`${MAX_CODE_ATTEMPT_COUNT} generated challenge codes were all in use.`);
 }
 
 export async function getInvitation(

@@ -3,8 +3,8 @@ import { createHash, randomBytes } from "node:crypto";
 import {
   findNicknameError,
   generateNickname,
-  MAXIMUM_NICKNAME_LENGTH,
-  MINIMUM_NICKNAME_LENGTH,
+  MAX_NICKNAME_LENGTH,
+  MIN_NICKNAME_LENGTH,
   normalizeNickname,
   type NicknameErrorCode,
 } from "@shared/nickname";
@@ -14,8 +14,8 @@ import { containsProfanity } from "./profanity";
 import type { DeviceRepository } from "../db/repository";
 
 const NICKNAME_ERROR_MESSAGES: Record<NicknameErrorCode, string> = {
-  nickname_too_short: `nickname must have at least ${MINIMUM_NICKNAME_LENGTH} characters.`,
-  nickname_too_long: `nickname must have at most ${MAXIMUM_NICKNAME_LENGTH} characters.`,
+  nickname_too_short: `nickname must have at least ${MIN_NICKNAME_LENGTH} characters.`,
+  nickname_too_long: `nickname must have at most ${MAX_NICKNAME_LENGTH} characters.`,
   nickname_invalid_characters:
     "nickname must consist of visible letters or digits, with spaces and . ' _ - as punctuation.",
   nickname_offensive: "nickname contains an offensive word.",

@@ -14,7 +14,7 @@ import { ensureDevice } from "./deviceService";
 import { convertFromSortKey, convertToSortKey } from "./sortKey";
 import type { BoardRow } from "../db/repository";
 
-const MAXIMUM_CLOCK_SKEW_HOURS = 24;
+const MAX_CLOCK_SKEW_HOURS = 24;
 const EARLIEST_SCORE_DATE = new Date("2000-01-01T00:00:00Z");
 
 export async function submitScores(
@@ -23,8 +23,8 @@ export async function submitScores(
   request: SubmitScoresRequest,
 ): Promise<void> {
   const achievedAt = new Date(request.achievedAt);
-  if (achievedAt > addHours(getCurrentDate(), MAXIMUM_CLOCK_SKEW_HOURS)) {
-    const message = `achievedAt is more than ${MAXIMUM_CLOCK_SKEW_HOURS} hours in the future.`;
+  if (achievedAt > addHours(getCurrentDate(), MAX_CLOCK_SKEW_HOURS)) {
+    const message = `achievedAt is more than ${MAX_CLOCK_SKEW_HOURS} hours in the future.`;
     throw new ApiError("future_score", message);
   }
   if (achievedAt < EARLIEST_SCORE_DATE) {

@@ -1,10 +1,10 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 
-import { MAXIMUM_LEADERBOARD_LIMIT } from "@shared/scores";
+import { MAX_LEADERBOARD_LIMIT } from "@shared/scores";
 
 import {
-  MAXIMUM_LISTED_CHALLENGE_COUNT,
-  MAXIMUM_OPEN_CHALLENGE_COUNT,
+  MAX_LISTED_CHALLENGE_COUNT,
+  MAX_OPEN_CHALLENGE_COUNT,
   type Board,
   type NewChallenge,
   type Participant,
@@ -67,7 +67,7 @@ export function createInMemoryRepository(): Repository {
 
   function canAddChallenge(deviceId: string, now: Date): boolean {
     const openRows = listChallengeRows(deviceId).filter((row) => row.endsAt > now);
-    return devices.has(deviceId) && openRows.length < MAXIMUM_OPEN_CHALLENGE_COUNT;
+    return devices.has(deviceId) && openRows.length < MAX_OPEN_CHALLENGE_COUNT;
   }
 
   function findRowByRequest(creatorId: string, requestId: string): ChallengeRow | undefined {
@@ -110,7 +110,7 @@ export function createInMemoryRepository(): Repository {
       const ownRow = rows.find((row) => row.isOwn);
       const rank = rows.findIndex((row) => row.sortKey === ownRow?.sortKey) + 1;
       return {
-        topRows: rows.slice(0, MAXIMUM_LEADERBOARD_LIMIT),
+        topRows: rows.slice(0, MAX_LEADERBOARD_LIMIT),
         ownRow: ownRow ? { ...ownRow, rank } : null,
         entryCount: rows.length,
       };
@@ -136,7 +136,7 @@ export function createInMemoryRepository(): Repository {
     listChallenges: async (deviceId) =>
       listChallengeRows(deviceId)
         .sort((left, right) => right.startsAt.getTime() - left.startsAt.getTime())
-        .slice(0, MAXIMUM_LISTED_CHALLENGE_COUNT)
+        .slice(0, MAX_LISTED_CHALLENGE_COUNT)
         .map(resolveChallenge),
 
     async setOpponent(code, opponentId, now) {

@@ -8,13 +8,13 @@ import {
   type SessionTrigger,
   STROKE_TIMEOUT_MS,
 } from "@/domain/session/sessionState";
-import { MAXIMUM_SESSION_SECONDS } from "@shared/plausibility";
+import { MAX_SESSION_SECONDS } from "@shared/plausibility";
 
 import type { LiveStats } from "./messages";
 import { createPlanProgress, interpolateTotals, type Totals } from "./planProgress";
 import type { RecordingHeader, StrokeEvent, WatchEvent } from "./recordingDocument";
 
-const MAX_MOVING_MS = MAXIMUM_SESSION_SECONDS * 1000;
+const MAX_MOVING_MS = MAX_SESSION_SECONDS * 1000;
 const RATE_STROKE_COUNT = 3;
 
 /** Derives state and totals from events. The result does not depend on when `advanceTo` runs. */

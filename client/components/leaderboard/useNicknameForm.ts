@@ -3,11 +3,7 @@ import { useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useAppContext } from "@/hooks/useAppContext";
-import {
-  findNicknameError,
-  MAXIMUM_NICKNAME_LENGTH,
-  MINIMUM_NICKNAME_LENGTH,
-} from "@shared/nickname";
+import { findNicknameError, MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH } from "@shared/nickname";
 
 export interface NicknameForm {
   control: Control<{ nickname: string }>;
@@ -30,7 +26,7 @@ export function useNicknameForm(onSaved?: () => void): NicknameForm {
     const result = findNicknameError(nickname) ?? (await saveNickname(nickname));
     if (result === "saved") return onSaved?.();
     if (result === "storageFailed") return;
-    const limits = { minimum: MINIMUM_NICKNAME_LENGTH, maximum: MAXIMUM_NICKNAME_LENGTH };
+    const limits = { minimum: MIN_NICKNAME_LENGTH, maximum: MAX_NICKNAME_LENGTH };
     setError("nickname", { message: t(`nickname.errors.${result}`, limits) });
   }
 

@@ -36,7 +36,7 @@ export function sumSessions(sessions: readonly Session[]): Totals {
   return totals;
 }
 
-/** Holds only the days with a session. Each day's sessions are oldest first. */
+/** Contains only the days with a session. Each day's sessions are oldest first. */
 export const indexSessionsByDay = memoizeByReference(
   (sessions: readonly Session[]): ReadonlyMap<CalendarDay, readonly Session[]> => {
     const sessionsByDay = new Map<CalendarDay, Session[]>();

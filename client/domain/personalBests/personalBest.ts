@@ -1,4 +1,5 @@
 import type { CalendarDay } from "../history/calendarDay";
+import { roundTo } from "../session/arithmetic";
 import type { RaceDistanceM, SessionSource } from "../session/session";
 
 export const PERSONAL_BEST_KINDS = [
@@ -41,7 +42,7 @@ export function isTimeKind(kind: PersonalBestKind): kind is TimeKind {
 
 /** Rounds to the displayed precision: 0.1 s or 1 m. */
 export function roundValue(kind: PersonalBestKind, value: number): number {
-  return isTimeKind(kind) ? Math.round(value * 10) / 10 : Math.round(value);
+  return roundTo(value, isTimeKind(kind) ? 1 : 0);
 }
 
 /** Compares rounded values, so that a new record never reads the same as the previous one. */

@@ -1,17 +1,13 @@
 // A PM5 resets its counters between two status packets. The tail is the motion from the last
 // reading up to that reset, which no status packet shows.
 import { EPSILON } from "@/domain/session/arithmetic";
-import { MAXIMUM_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
+import { MAX_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
 
-import {
-  type CounterChange,
-  type DistanceCounter,
-  MAXIMUM_LATENCY_SECONDS,
-} from "./distanceCounter";
+import { type CounterChange, type DistanceCounter, MAX_LATENCY_SECONDS } from "./distanceCounter";
 import type { Step } from "./progress";
 import type { Recording } from "./recording";
 
-const MAXIMUM_TAIL_M = 30;
+const MAX_TAIL_M = 30;
 
 /** A total describes the counter reset that lies within this time of it, on either side. */
 export const TOTAL_WINDOW_MS = 5_000;
@@ -19,7 +15,7 @@ export const TOTAL_WINDOW_MS = 5_000;
 /** How far `totalM` lies beyond the last reading, or 0 if that is negative or implausible. */
 export function getMissedDistanceM(totalM: number, lastReadingM: number): number {
   const missedM = totalM - lastReadingM;
-  return missedM > 0 && missedM <= MAXIMUM_TAIL_M ? missedM : 0;
+  return missedM > 0 && missedM <= MAX_TAIL_M ? missedM : 0;
 }
 
 /** The total that has arrived ahead of its reset, unless it has expired by `nowMs`. */
@@ -32,9 +28,7 @@ export function getEarlyTotal(
 
 /** Whether the athlete was skiing from one interval into the next, with no gap in the readings. */
 export function isMovingAtReset({ previous, wallSeconds }: CounterChange): boolean {
-  return (
-    previous.isIntervalWorkout && previous.isRising && wallSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS
-  );
+  return previous.isIntervalWorkout && previous.isRising && wallSeconds <= MAX_BRIDGED_GAP_SECONDS;
 }
 
 /** The counter's values at its reset, as far as a total or the interval's goal gives them. */
@@ -61,7 +55,7 @@ function getTailSeconds(change: CounterChange, speedMps: number): number {
   } else if (end.distanceM !== undefined && previous.phase === current.phase && speedMps > 0) {
     seconds = (end.distanceM - previous.distanceM) / speedMps;
   }
-  const isPlausible = seconds <= wallSeconds + MAXIMUM_LATENCY_SECONDS;
+  const isPlausible = seconds <= wallSeconds + MAX_LATENCY_SECONDS;
   return Math.max(0, isPlausible ? seconds : wallSeconds - (monitorSeconds ?? 0));
 }
 

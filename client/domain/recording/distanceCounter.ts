@@ -3,12 +3,12 @@ import { z } from "zod";
 import { type MonitorSample, WORKOUT_PHASES } from "./monitorSample";
 
 /** Well above the world record for 100 m. */
-export const MAXIMUM_SPEED_MPS = 10;
+export const MAX_SPEED_MPS = 10;
 
 /** Packets can arrive this much later than the monitor measured them. */
-export const MAXIMUM_LATENCY_SECONDS = 2;
+export const MAX_LATENCY_SECONDS = 2;
 
-const MAXIMUM_STEP_BACK_M = 10;
+const MAX_STEP_BACK_M = 10;
 
 /** Some monitors repeat a distance between updates, so a standstill must last this long. */
 const STANDSTILL_DELAY_MS = 1_500;
@@ -53,7 +53,7 @@ function isCounterReset(
   const decreaseM = previous.distanceM - distanceM;
   if (decreaseM <= 0) return false;
   const hasClockRestarted = (elapsedSeconds ?? Infinity) < (previous.elapsedSeconds ?? 0) / 2;
-  return hasClockRestarted || decreaseM > Math.min(MAXIMUM_STEP_BACK_M, distanceM);
+  return hasClockRestarted || decreaseM > Math.min(MAX_STEP_BACK_M, distanceM);
 }
 
 export function createDistanceCounter(
@@ -86,8 +86,8 @@ export function compareCounters(
   if (isRepeat && previous.isRising && wallMs < STANDSTILL_DELAY_MS) return null;
 
   // An impossible jump, such as a stale value, only moves the baseline.
-  const maximumSeconds = wallMs / 1000 + MAXIMUM_LATENCY_SECONDS;
-  const distanceM = increaseM <= MAXIMUM_SPEED_MPS * maximumSeconds ? increaseM : 0;
+  const maximumSeconds = wallMs / 1000 + MAX_LATENCY_SECONDS;
+  const distanceM = increaseM <= MAX_SPEED_MPS * maximumSeconds ? increaseM : 0;
   const startSeconds = isReset ? 0 : previous.elapsedSeconds;
   const monitorSeconds = (reading.elapsedSeconds ?? NaN) - (startSeconds ?? NaN);
   return {

@@ -1,13 +1,13 @@
 import { getNextState, STROKE_TIMEOUT_MS } from "@/domain/session/sessionState";
-import { MAXIMUM_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
+import { MAX_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
 
-import { MAXIMUM_LATENCY_SECONDS } from "./distanceCounter";
+import { MAX_LATENCY_SECONDS } from "./distanceCounter";
 import { openPause } from "./pauses";
-import { advance } from "./progress";
+import { advancePosition } from "./progress";
 import type { Recording } from "./recording";
 
 /** A longer time between two events means a suspended process or a changed system clock. */
-const MAXIMUM_EVENT_INTERVAL_MS = 10_000;
+const MAX_EVENT_INTERVAL_MS = 10_000;
 
 function isResting({ segment, distanceCounter }: Recording): boolean {
   return segment.kind === "rest" && (segment.plan !== null || distanceCounter?.phase === "rest");
@@ -25,7 +25,7 @@ function hasStrokeTimedOut(recording: Recording, atMs: number): boolean {
 export function advanceClock(recording: Recording, atMs: number): Recording {
   const intervalMs = Math.max(0, atMs - recording.lastEventAtMs);
   const nowMs = recording.nowMs + intervalMs;
-  const unobservedMs = intervalMs > MAXIMUM_EVENT_INTERVAL_MS ? intervalMs : 0;
+  const unobservedMs = intervalMs > MAX_EVENT_INTERVAL_MS ? intervalMs : 0;
   return {
     ...recording,
     lastEventAtMs: atMs,
@@ -54,7 +54,7 @@ export function passIdleTime(recording: Recording, untilMs: number): Recording {
   const counted =
     recording.openPause || seconds <= 0
       ? recording
-      : advance({ ...recording, countedAtMs: endMs }, { seconds, distanceM: 0 });
+      : advancePosition({ ...recording, countedAtMs: endMs }, { seconds, distanceM: 0 });
   return isTimedOut ? autoPause(counted) : counted;
 }
 
@@ -71,10 +71,10 @@ export function passTimeWithoutReading(recording: Recording, isFinal: boolean): 
   const canWait = !isFinal && !hasStrokeTimedOut(recording, nowMs);
   if (counter.phase !== null) {
     // A PM5 reports even when idle, so its silence is a lost link and not a stop.
-    if (canWait || silenceSeconds > MAXIMUM_LATENCY_SECONDS) return recording;
+    if (canWait || silenceSeconds > MAX_LATENCY_SECONDS) return recording;
     return counter.isRising ? applyStrokeTimeout(recording) : passIdleTime(recording, nowMs);
   }
-  const isReadingDue = counter.isRising && silenceSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS;
+  const isReadingDue = counter.isRising && silenceSeconds <= MAX_BRIDGED_GAP_SECONDS;
   const isWaiting = canWait && isReadingDue && !isResting(recording);
   return isWaiting ? recording : passIdleTime(recording, nowMs);
 }

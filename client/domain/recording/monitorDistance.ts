@@ -1,11 +1,11 @@
-import { MAXIMUM_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
+import { MAX_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
 
 import { getTail, isMovingAtReset } from "./counterTail";
 import {
   compareCounters,
   type CounterChange,
   type DistanceCounter,
-  MAXIMUM_LATENCY_SECONDS,
+  MAX_LATENCY_SECONDS,
 } from "./distanceCounter";
 import { applyStrokeTimeout, autoPause, passIdleTime } from "./idleTime";
 import { addMonitorStep } from "./monitorIntervals";
@@ -14,7 +14,7 @@ import { appendEntry, type Recording } from "./recording";
 import { noteSpeed } from "./strokeValues";
 
 /** Limits the time that is credited for a gap in which the athlete mostly stood still. */
-const MINIMUM_GAP_SPEED_MPS = 1;
+const MIN_GAP_SPEED_MPS = 1;
 
 /**
  * The time that the change in distance took. A PM5's clock is free of Bluetooth latency, but it
@@ -22,8 +22,8 @@ const MINIMUM_GAP_SPEED_MPS = 1;
  */
 function getMotionSeconds(change: CounterChange): number {
   const { previous, monitorSeconds, wallSeconds, distanceM, isReset } = change;
-  if (wallSeconds > MAXIMUM_BRIDGED_GAP_SECONDS) {
-    return Math.min(monitorSeconds ?? wallSeconds, distanceM / MINIMUM_GAP_SPEED_MPS);
+  if (wallSeconds > MAX_BRIDGED_GAP_SECONDS) {
+    return Math.min(monitorSeconds ?? wallSeconds, distanceM / MIN_GAP_SPEED_MPS);
   }
   const hasExactClock = previous.phase !== null && (previous.phase !== "rest" || isReset);
   return hasExactClock ? (monitorSeconds ?? wallSeconds) : wallSeconds;
@@ -71,7 +71,7 @@ function applyTimeBeforeMotion(
     return markMotionEdge(applyTail(idle, change));
   }
   // The stroke packets of a dropout are lost, so the stroke timeout starts again after it.
-  const isDropout = wallSeconds > MAXIMUM_LATENCY_SECONDS;
+  const isDropout = wallSeconds > MAX_LATENCY_SECONDS;
   const checked = isDropout
     ? { ...recording, activeAtMs: recording.nowMs }
     : applyStrokeTimeout(recording);
@@ -88,7 +88,7 @@ function applyMotion(recording: Recording, change: CounterChange): Recording {
       : 0;
   const seconds = Math.max(0, motionSeconds - countedSeconds);
   const prepared = applyTimeBeforeMotion(recording, change, motionSeconds);
-  if (motionSeconds <= MAXIMUM_BRIDGED_GAP_SECONDS) {
+  if (motionSeconds <= MAX_BRIDGED_GAP_SECONDS) {
     const strokeValues = noteSpeed(
       prepared.strokeValues,
       distanceM / (motionSeconds || 1),
@@ -111,7 +111,7 @@ function applyMotionBeforePause(recording: Recording, change: CounterChange): Re
 
 function applyChange(recording: Recording, change: CounterChange): Recording {
   const { isLinkLost, pauseReason, isAwaitingFirstStroke } = recording;
-  // After a reset out of sight, the counter may hold the meters of another athlete.
+  // After an unobserved reset, the counter may contain the meters of another athlete.
   if (change.distanceM === 0 || (isLinkLost && change.isReset)) {
     return applyStandstill(recording, change);
   }

@@ -2,7 +2,7 @@ import { roundTo } from "@/domain/session/arithmetic";
 
 import { getEarlyTotal, getMissedDistanceM, TOTAL_WINDOW_MS } from "./counterTail";
 import type { MonitorSample } from "./monitorSample";
-import { advance } from "./progress";
+import { advancePosition } from "./progress";
 import type { Recording } from "./recording";
 import { addPoints, getSegmentLength } from "./segments";
 
@@ -38,7 +38,7 @@ function addLateTail(recording: Recording, tailM: number): Recording {
   const hasJustStarted = getSegmentLength(recording).seconds <= TOTAL_WINDOW_MS / 1000;
   return monitorInterval && intervalNumber > 1 && hasJustStarted
     ? extendPreviousSegment(recording, tailM)
-    : advance(recording, { seconds: 0, distanceM: tailM });
+    : advancePosition(recording, { seconds: 0, distanceM: tailM });
 }
 
 /** A total describes skiing that the session left out if it arrives before the start or in a pause. */
@@ -53,7 +53,7 @@ export function applyEarlyTotal(recording: Recording): Recording {
   if (!total || !canApplyTotal(recording)) return recording;
   const tailM = getMissedDistanceM(total.distanceM, counter.distanceM);
   const distanceCounter = { ...counter, distanceM: counter.distanceM + tailM, earlyTotal: null };
-  return advance({ ...recording, distanceCounter }, { seconds: 0, distanceM: tailM });
+  return advancePosition({ ...recording, distanceCounter }, { seconds: 0, distanceM: tailM });
 }
 
 /**

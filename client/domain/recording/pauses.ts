@@ -1,11 +1,11 @@
 import { getNextState, STROKE_TIMEOUT_MS } from "@/domain/session/sessionState";
 
-import { advance, type Step } from "./progress";
+import { advancePosition, type Step } from "./progress";
 import { appendEntry, type Recording } from "./recording";
 import { addPoints } from "./segments";
 
 /** An auto-pause that backdating has shortened to less than this did not interrupt anything. */
-const MINIMUM_AUTO_PAUSE_SECONDS = 0.5;
+const MIN_AUTO_PAUSE_SECONDS = 0.5;
 
 /** Stops moving time from `startedAtMs`, unless it stands still already. */
 export function openPause(recording: Recording, startedAtMs: number): Recording {
@@ -22,10 +22,10 @@ export function closePause(recording: Recording): Recording {
   const durationSeconds = Math.max(0, (nowMs - pause.startedAtMs) / 1000 - step.seconds);
   const coastDistanceM = position.distanceM - pause.position.distanceM;
   const isInterruption =
-    recording.pauseReason !== null || durationSeconds >= MINIMUM_AUTO_PAUSE_SECONDS;
+    recording.pauseReason !== null || durationSeconds >= MIN_AUTO_PAUSE_SECONDS;
   const isRecorded = coastDistanceM > 0 || (isInterruption && !recording.isAwaitingFirstStroke);
   const entry = { position: pause.position, durationSeconds, coastDistanceM };
-  return advance(
+  return advancePosition(
     {
       ...(isRecorded ? appendEntry(recording, "pauses", entry) : recording),
       openPause: null,
@@ -43,14 +43,14 @@ export function settlePendingStep(recording: Recording): Recording {
   if (!pause?.pendingStep) return recording;
   const settled = { ...recording, openPause: { ...pause, pendingStep: null } };
   if (recording.isAwaitingFirstStroke && recording.segment.plan) return settled;
-  return advance(settled, { seconds: 0, distanceM: pause.pendingStep.distanceM });
+  return advancePosition(settled, { seconds: 0, distanceM: pause.pendingStep.distanceM });
 }
 
-/** Adds `step` while moving time runs, holds it in an auto-pause, and drops it in other pauses. */
+/** Adds `step` while moving time runs, defers it in an auto-pause, and drops it in other pauses. */
 export function addMotion(recording: Recording, step: Step): Recording {
   if (recording.state === "paused") return recording;
   const pause = recording.openPause;
-  if (!pause) return advance(recording, step);
+  if (!pause) return advancePosition(recording, step);
   if (step.distanceM === 0) return recording;
 
   const pendingStep = pause.pendingStep ? addPoints(pause.pendingStep, step) : step;

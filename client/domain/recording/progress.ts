@@ -4,9 +4,9 @@ import { getSpeedMps } from "@/domain/session/pace";
 import { getNextState } from "@/domain/session/sessionState";
 import type { TimelinePoint } from "@/domain/session/timeline";
 import { getLength } from "@/domain/session/timelineLookup";
-import { MAXIMUM_SESSION_SECONDS } from "@shared/plausibility";
+import { MAX_SESSION_SECONDS } from "@shared/plausibility";
 
-import { MAXIMUM_SPEED_MPS } from "./distanceCounter";
+import { MAX_SPEED_MPS } from "./distanceCounter";
 import { getHeartRate } from "./heartRate";
 import { advanceSplit } from "./liveSplit";
 import type { Recording } from "./recording";
@@ -25,7 +25,7 @@ export function scaleStep({ seconds, distanceM }: Step, factor: number): Step {
 function getStepValues(recording: Recording, step: Step): Omit<Sample, "distanceM"> {
   const { strokeValues, heartRates, nowMs } = recording;
   const { spm, speedMps, powerW } = getCurrentValues(strokeValues, nowMs);
-  const stepSpeedMps = Math.min(MAXIMUM_SPEED_MPS, getSpeedMps(step.seconds, step.distanceM));
+  const stepSpeedMps = Math.min(MAX_SPEED_MPS, getSpeedMps(step.seconds, step.distanceM));
   const idlePowerW = strokeValues.hasPower && step.distanceM === 0 ? 0 : null;
   return {
     spm: roundTo(spm ?? 0, 1),
@@ -86,9 +86,9 @@ export function finishRecording(recording: Recording): Recording {
  * Adds `step` to the session, which is the only way its moving time and distance change. A goal of
  * the plan or the 24-hour limit cuts the step at the exact point where it is reached.
  */
-export function advance(recording: Recording, step: Step): Recording {
+export function advancePosition(recording: Recording, step: Step): Recording {
   if (recording.state === "finished") return recording;
-  const remainingSeconds = MAXIMUM_SESSION_SECONDS - recording.position.seconds;
+  const remainingSeconds = MAX_SESSION_SECONDS - recording.position.seconds;
   const limitFraction = getFraction(remainingSeconds, step.seconds);
   const fraction = Math.min(limitFraction, getGoalFraction(recording, step));
   if (fraction === Infinity) return applyStep(recording, step);
@@ -99,5 +99,5 @@ export function advance(recording: Recording, step: Step): Recording {
   const nextPlan = recording.options.plan[nextIndex];
   if (!nextPlan || fraction === limitFraction) return finishRecording(atBoundary);
   const remainingStep = getLength({ start: completedStep, end: step });
-  return advance(startSegment(atBoundary, nextPlan.kind, nextIndex), remainingStep);
+  return advancePosition(startSegment(atBoundary, nextPlan.kind, nextIndex), remainingStep);
 }

@@ -1,6 +1,6 @@
 import { isInProgress } from "@/domain/session/sessionState";
 
-import { MAXIMUM_LATENCY_SECONDS } from "./distanceCounter";
+import { MAX_LATENCY_SECONDS } from "./distanceCounter";
 import { addHeartRate } from "./heartRate";
 import { advanceClock, passTimeWithoutReading } from "./idleTime";
 import { addMeasuredEnergy } from "./measuredEnergy";
@@ -21,7 +21,7 @@ function clearCounters(recording: Recording): Recording {
 /** Whether the monitor's counters may have risen unobserved during a manual pause. */
 function hasUnobservedPause({ pauseReason, distanceCounter, nowMs }: Recording): boolean {
   const silenceMs = nowMs - (distanceCounter?.readAtMs ?? nowMs);
-  return pauseReason === "manual" && silenceMs > MAXIMUM_LATENCY_SECONDS * 1000;
+  return pauseReason === "manual" && silenceMs > MAX_LATENCY_SECONDS * 1000;
 }
 
 function stopRecording(recording: Recording): Recording {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { MonitorSample } from "./monitorSample";
 
-const MAXIMUM_STROKES_PER_SECOND = 2;
+const MAX_STROKES_PER_SECOND = 2;
 
 export const strokeCounterSchema = z.object({
   /** The monitor's latest stroke count, or null before the first. */
@@ -46,7 +46,7 @@ function countNewStrokes(counter: StrokeCounter, count: number, nowMs: number): 
   if (counter.count === null) return counter.isDriving !== null && count > 0 ? 1 : 0;
 
   const increase = count > counter.count ? count - counter.count : count;
-  const maximumIncrease = 2 + (MAXIMUM_STROKES_PER_SECOND * (nowMs - counter.changedAtMs)) / 1000;
+  const maximumIncrease = 2 + (MAX_STROKES_PER_SECOND * (nowMs - counter.changedAtMs)) / 1000;
   return increase <= maximumIncrease ? increase : 1;
 }
 

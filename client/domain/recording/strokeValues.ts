@@ -6,7 +6,7 @@ import { STROKE_TIMEOUT_MS } from "@/domain/session/sessionState";
 import type { MonitorSample } from "./monitorSample";
 
 /** Strokes that are noted closer together arrived in one burst of packets. */
-const MINIMUM_STROKE_SECONDS = 0.5;
+const MIN_STROKE_SECONDS = 0.5;
 
 /** The time constant for the speed that is derived from distance. It spans about two strokes. */
 const SPEED_SMOOTHING_SECONDS = 3;
@@ -73,8 +73,7 @@ export function noteStrokes(values: StrokeValues, strokes: number, nowMs: number
   const seconds = (nowMs - (values.strokeAtMs ?? nowMs)) / 1000;
   return {
     ...values,
-    derivedSpm:
-      seconds >= MINIMUM_STROKE_SECONDS ? getStrokeRate(seconds, strokes) : values.derivedSpm,
+    derivedSpm: seconds >= MIN_STROKE_SECONDS ? getStrokeRate(seconds, strokes) : values.derivedSpm,
     strokeAtMs: nowMs,
     consecutiveStrokes: values.consecutiveStrokes + strokes,
   };

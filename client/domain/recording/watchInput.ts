@@ -1,7 +1,7 @@
-import { MAXIMUM_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
+import { MAX_BRIDGED_GAP_SECONDS } from "@/domain/session/timeline";
 
 import { closePause, openPause } from "./pauses";
-import { advance } from "./progress";
+import { advancePosition } from "./progress";
 import { appendEntry, type Recording } from "./recording";
 import type { WatchReading } from "./recordingEvent";
 import { noteStrokes } from "./strokeValues";
@@ -17,7 +17,7 @@ function applyTotals(recording: Recording, reading: WatchReading): Recording {
 
   const { strokeValues } = recording;
   const noted = newStrokes > 0 ? noteStrokes(strokeValues, newStrokes, nowMs) : strokeValues;
-  const advanced = advance(
+  const advanced = advancePosition(
     {
       ...closePause(recording),
       strokes: strokes + newStrokes,
@@ -25,7 +25,7 @@ function applyTotals(recording: Recording, reading: WatchReading): Recording {
     },
     step,
   );
-  const isGap = step.seconds > MAXIMUM_BRIDGED_GAP_SECONDS && newStrokes > 1;
+  const isGap = step.seconds > MAX_BRIDGED_GAP_SECONDS && newStrokes > 1;
   return isGap
     ? appendEntry(advanced, "gaps", { start: position, end: advanced.position })
     : advanced;

@@ -3,7 +3,7 @@ import { isPlausibleScore } from "@shared/plausibility";
 import { EPSILON, findFirstIndex, roundTo } from "./arithmetic";
 import { buildDistanceCurve, type DistanceCurve, interpolateSeconds } from "./distanceCurve";
 import { type FastestWindow, RACE_DISTANCES_M, type Session } from "./session";
-import { type Gap, MAXIMUM_BRIDGED_GAP_SECONDS, type Timeline } from "./timeline";
+import { type Gap, MAX_BRIDGED_GAP_SECONDS, type Timeline } from "./timeline";
 import { getLength, getWorkSegments } from "./timelineLookup";
 
 /** The pauses and long gaps that no window may include, in order. */
@@ -12,8 +12,10 @@ function getInterruptions({ pauses, gaps }: Timeline): Gap[] {
     start: position,
     end: { ...position, distanceM: position.distanceM + coastDistanceM },
   }));
-  const longGaps = gaps.filter((gap) => getLength(gap).seconds > MAXIMUM_BRIDGED_GAP_SECONDS);
-  return [...pauseSpans, ...longGaps].sort((a, b) => a.start.seconds - b.start.seconds);
+  const longGaps = gaps.filter((gap) => getLength(gap).seconds > MAX_BRIDGED_GAP_SECONDS);
+  return [...pauseSpans, ...longGaps].sort(
+    (first, second) => first.start.seconds - second.start.seconds,
+  );
 }
 
 /** One curve for each uninterrupted part of a work segment. */

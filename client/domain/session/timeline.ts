@@ -35,7 +35,7 @@ export interface Pause {
 }
 
 /** Readings up to this far apart count as continuous. */
-export const MAXIMUM_BRIDGED_GAP_SECONDS = 5;
+export const MAX_BRIDGED_GAP_SECONDS = 5;
 
 /** A stretch without readings, whose distance is spread evenly. */
 export interface Gap {

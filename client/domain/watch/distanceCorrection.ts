@@ -1,7 +1,7 @@
 import { roundTo } from "@/domain/session/arithmetic";
 import { estimateKcal, estimatePowerW } from "@/domain/session/calories";
 import { findFastestWindows } from "@/domain/session/fastestWindow";
-import { MINIMUM_SESSION_DISTANCE_M } from "@/domain/session/minimumLength";
+import { MIN_SESSION_DISTANCE_M } from "@/domain/session/minimumLength";
 import type { RecordedSession } from "@/domain/session/recordedSession";
 import type { Session, WatchEstimate } from "@/domain/session/session";
 import type { Gap, Timeline, TimelinePoint } from "@/domain/session/timeline";
@@ -23,7 +23,7 @@ export function getWatchEstimate(document: RecordingDocument, session: Session):
 /** The whole meters that the session's strokes can have covered, and that can be saved. */
 export function getCorrectionRange({ strokes }: Pick<Session, "strokes">): NumberRange {
   return {
-    min: Math.max(MINIMUM_SESSION_DISTANCE_M, Math.ceil(strokes * MIN_STROKE_LENGTH_M)),
+    min: Math.max(MIN_SESSION_DISTANCE_M, Math.ceil(strokes * MIN_STROKE_LENGTH_M)),
     max: Math.floor(strokes * MAX_STROKE_LENGTH_M),
   };
 }

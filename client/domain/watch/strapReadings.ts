@@ -10,7 +10,7 @@ export function getEpochSecond(epochMs: number): number {
   return Math.floor(epochMs / 1000);
 }
 
-/** Puts `readings`, of which there is one per second, in the place of the watch's heart rate. */
+/** Replaces the watch's heart rate in each second for which `readings` has an entry. */
 export function addStrapReadings(
   document: RecordingDocument,
   readings: StrapReadings,

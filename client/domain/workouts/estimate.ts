@@ -32,9 +32,9 @@ export function estimateSegmentSeconds(segment: PlannedSegment): number {
 export function estimatePlan(plan: readonly PlannedSegment[]): PlanEstimate {
   const isDistanceExact = plan.every(({ kind, goal }) => kind === "rest" || goal.unit === "meters");
   const stepM = isDistanceExact ? 1 : ESTIMATE_STEP_M;
-  const distanceM = plan.reduce(
-    (sum, segment) => sum + estimateSegmentSeconds(segment) * getPlannedSpeedMps(segment),
-    0,
+  const distanceM = sumBy(
+    plan,
+    (segment) => estimateSegmentSeconds(segment) * getPlannedSpeedMps(segment),
   );
   return {
     seconds: sumBy(plan, estimateSegmentSeconds),

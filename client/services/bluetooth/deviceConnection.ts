@@ -1,5 +1,5 @@
 import type { Clock } from "@/services/clock/clock";
-import type { Unsubscribe } from "@/utils/emitter";
+import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 
 import type {
   BluetoothBlocker,
@@ -40,16 +40,16 @@ export function openDeviceConnection(options: DeviceConnectionOptions): Unsubscr
   const { transport, clock, deviceId } = options;
   const abortController = new AbortController();
   const { signal } = abortController;
-  const cleanups: Unsubscribe[] = [];
+  const subscriptions: Unsubscribe[] = [];
 
-  function close(): void {
+  function closeConnection(): void {
     abortController.abort();
-    cleanups.splice(0).forEach((cleanUp) => cleanUp());
+    unsubscribeAll(subscriptions.splice(0));
   }
 
   function closeWithReason(reason: CloseReason): void {
     if (signal.aborted) return;
-    close();
+    closeConnection();
     options.onClose(reason);
   }
 
@@ -62,7 +62,7 @@ export function openDeviceConnection(options: DeviceConnectionOptions): Unsubscr
       () => closeWithReason("outOfReach"),
       CONNECT_TIMEOUT_MS,
     );
-    cleanups.push(cancelTimeout);
+    subscriptions.push(cancelTimeout);
     const connection = await transport.connect(deviceId, signal);
     cancelTimeout();
     if (signal.aborted) connection.disconnect();
@@ -71,7 +71,7 @@ export function openDeviceConnection(options: DeviceConnectionOptions): Unsubscr
 
   function receivePackets(connection: BluetoothConnection): void {
     let silenceDeadlineMs = clock.getMonotonicMs() + FIRST_PACKET_TIMEOUT_MS;
-    cleanups.push(
+    subscriptions.push(
       connection.disconnect,
       connection.onDisconnect(() => closeWithReason("outOfReach")),
       clock.scheduleInterval(() => {
@@ -83,9 +83,9 @@ export function openDeviceConnection(options: DeviceConnectionOptions): Unsubscr
       options.onPacket();
     });
     if (typeof result === "string") closeWithReason(result);
-    else cleanups.push(result);
+    else subscriptions.push(result);
   }
 
   connect().catch(() => closeWithReason("outOfReach"));
-  return close;
+  return closeConnection;
 }

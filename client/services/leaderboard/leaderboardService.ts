@@ -17,7 +17,7 @@ import { deviceResponseSchema } from "@shared/device";
 import type { ScoreKind } from "@shared/plausibility";
 import {
   leaderboardResponseSchema,
-  MAXIMUM_LEADERBOARD_LIMIT,
+  MAX_LEADERBOARD_LIMIT,
   type LeaderboardResponse,
   type ScoreSource,
   type SubmitScoresRequest,
@@ -95,7 +95,7 @@ export function createLeaderboardService(dependencies: {
       return sendWrite({ method: "DELETE", path, schema: noContentSchema });
     },
     getLeaderboard(kind, source) {
-      const path = `/leaderboards/${kind}?source=${source}&limit=${MAXIMUM_LEADERBOARD_LIMIT}`;
+      const path = `/leaderboards/${kind}?source=${source}&limit=${MAX_LEADERBOARD_LIMIT}`;
       return sendRead(path, leaderboardResponseSchema);
     },
     listChallenges: () => sendRead("/challenges", challengeListResponseSchema),

@@ -65,11 +65,11 @@ export function createMonitorService(dependencies: {
   async function identifyMachine(): Promise<MachineKind> {
     if (machineKind) return machineKind;
     return new Promise((resolve) => {
-      const cancelTimeout = clock.scheduleTimeout(() => finish("unknown"), IDENTIFY_TIMEOUT_MS);
+      const cancelTimeout = clock.scheduleTimeout(() => settleKind("unknown"), IDENTIFY_TIMEOUT_MS);
       const unsubscribe = packetEmitter.subscribe((packet) => {
-        if (packet.machineKind) finish(packet.machineKind);
+        if (packet.machineKind) settleKind(packet.machineKind);
       });
-      function finish(kind: MachineKind): void {
+      function settleKind(kind: MachineKind): void {
         cancelTimeout();
         unsubscribe();
         resolve(kind);

@@ -6,7 +6,7 @@ import type { SharedFile, Sharing } from "./sharing";
 
 const FILE_TYPES: Record<SharedFile["type"], SharingOptions> = {
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
-  // Neither system knows these two formats.
+  // Neither system registers a type for these two formats.
   fit: { mimeType: "application/octet-stream", UTI: "public.data" },
   backup: { mimeType: "application/octet-stream", UTI: "public.data" },
 };

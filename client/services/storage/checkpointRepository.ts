@@ -74,7 +74,7 @@ export function createCheckpointRepository(storage: AppStorage): CheckpointRepos
     storedChunkCount = 0;
     isPlanStored = false;
     await storage.removeKeys([CHECKPOINT_KEY]);
-    // Values that stay behind only take up space.
+    // Orphaned values only use space.
     await storage.removeKeys([...chunkKeys, getPlanKey(sessionId)]).catch(() => undefined);
   }
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { didResolve } from "@/utils/didResolve";
 import { createEmitter, type Unsubscribe } from "@/utils/emitter";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 
@@ -99,7 +100,7 @@ export function createDurableQueue<Item>(
       waitingDrain ??= runSerially(async () => {
         waitingDrain = null;
         // The failed entry stays first for the next drain.
-        await handleEntries().catch(() => undefined);
+        await didResolve(handleEntries());
       });
       return waitingDrain;
     },

@@ -1,4 +1,5 @@
 import type { Clock } from "@/services/clock/clock";
+import { didResolve } from "@/utils/didResolve";
 
 import type { SpeechEngine } from "./speechEngine";
 
@@ -32,9 +33,9 @@ export function createVoice(engine: SpeechEngine, clock: Clock): Voice {
     const isAudioGranted = await engine.startDucking().catch(() => false);
     for (let utterance = queue.shift(); utterance; utterance = queue.shift()) {
       const isStale = clock.getMonotonicMs() - utterance.queuedAtMs >= UTTERANCE_TIMEOUT_MS;
-      if (isAudioGranted && !isStale) await speakWithTimeout(utterance.text).catch(ignoreFailure);
+      if (isAudioGranted && !isStale) await didResolve(speakWithTimeout(utterance.text));
     }
-    await engine.stopDucking().catch(ignoreFailure);
+    await didResolve(engine.stopDucking());
   }
 
   async function drainQueue(): Promise<void> {
@@ -50,9 +51,7 @@ export function createVoice(engine: SpeechEngine, clock: Clock): Voice {
     },
     cancelSpeech() {
       queue = [];
-      if (isDraining) engine.stopSpeaking().catch(ignoreFailure);
+      if (isDraining) void didResolve(engine.stopSpeaking());
     },
   };
 }
-
-function ignoreFailure(): void {}

@@ -2,7 +2,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { Unsubscribe } from "@/utils/emitter";
 
 const INITIAL_DELAY_MS = 30_000;
-const MAXIMUM_DELAY_MS = 15 * 60_000;
+const MAX_DELAY_MS = 15 * 60_000;
 
 interface RetryScheduler {
   /** Replaces the scheduled retry, and doubles the delay of the next. */
@@ -17,7 +17,7 @@ export function createRetryScheduler(clock: Clock, retry: () => void): RetrySche
     scheduleRetry() {
       cancelTimeout?.();
       cancelTimeout = clock.scheduleTimeout(retry, delayMs);
-      delayMs = Math.min(2 * delayMs, MAXIMUM_DELAY_MS);
+      delayMs = Math.min(2 * delayMs, MAX_DELAY_MS);
     },
     resetRetry() {
       cancelTimeout?.();

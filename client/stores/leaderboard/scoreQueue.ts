@@ -33,7 +33,7 @@ interface ScoreQueue extends Pick<DurableQueue<ScoreChange>, "load" | "drain" | 
 }
 
 /** Keeps the list of IDs below the size limit of one stored value. */
-const MAXIMUM_SUBMITTED_ID_COUNT = 10_000;
+const MAX_SUBMITTED_ID_COUNT = 10_000;
 
 export function createScoreQueue(dependencies: {
   storage: AppStorage;
@@ -77,7 +77,7 @@ export function createScoreQueue(dependencies: {
     await loadAllSessions(history);
     const submittedIds = await storedSubmittedIds.update((ids) =>
       kind === "saved" && !ids.includes(session.id)
-        ? [...ids, session.id].slice(-MAXIMUM_SUBMITTED_ID_COUNT)
+        ? [...ids, session.id].slice(-MAX_SUBMITTED_ID_COUNT)
         : ids,
     );
 

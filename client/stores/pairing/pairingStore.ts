@@ -87,7 +87,7 @@ export function createPairingStore(dependencies: {
     unsubscribeAll(scanSubscriptions.splice(0));
   }
 
-  /** Gives the link back to the paired device, if any. */
+  /** Restores the link to the paired device, if any. */
   function releaseCandidate(): void {
     const { pairedDevice, restoreLink } = deviceStore.getState();
     if (service.getLink().deviceId !== pairedDevice?.deviceId) service.disconnect();

@@ -35,7 +35,7 @@ export function createStrapLog(dependencies: {
   let openChunk: { key: string; readings: StrapReadings } | null = null;
   let lastEpochSecond: number | null = null;
 
-  /** After a failed write, the watch's heart rate stands in for the chunk. */
+  /** After a failed write, the chunk's seconds keep the watch's heart rate. */
   function storeOpenChunk(): void {
     if (!openChunk) return;
     const { key, readings } = openChunk;

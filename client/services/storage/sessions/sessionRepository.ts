@@ -1,6 +1,7 @@
 import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
 import type { RandomSource } from "@/services/random/randomSource";
+import { didResolve } from "@/utils/didResolve";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { QUARANTINE_KEY_PREFIX, type AppStorage } from "../appStorage";
@@ -95,8 +96,8 @@ export function createSessionRepository(
 
   async function removeTimeline({ session, timeline }: PageEntry): Promise<void> {
     if (!timeline) return;
-    // The change is already stored; chunks that stay behind only take up space.
-    await storage.removeKeys(getChunkKeys(session.id, timeline)).catch(() => undefined);
+    // The change is already stored; orphaned chunks only use space.
+    await didResolve(storage.removeKeys(getChunkKeys(session.id, timeline)));
   }
 
   return {
