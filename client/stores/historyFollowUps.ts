@@ -27,7 +27,7 @@ export function createFollowUpDispatcher(repository: SessionRepository): FollowU
 
   return {
     addListener: (listener) => void listeners.push(listener),
-    // A follow-up that fails stays stored until the next change or launch.
+    // A follow-up that fails stays stored until the next change, foreground event or launch.
     dispatchFollowUps: () => void runSerially(deliverFollowUps).catch(() => undefined),
   };
 }

@@ -5,6 +5,7 @@ import type { Session } from "@/domain/session/session";
 import type { Timeline } from "@/domain/session/timeline";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
+import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { RandomSource } from "@/services/random/randomSource";
 import type { AppStorage } from "@/services/storage/appStorage";
 import { getPageNumber } from "@/services/storage/sessions/sessionPages";
@@ -64,10 +65,11 @@ const PAGES_PER_BATCH = 12;
 export function createHistoryStore(dependencies: {
   storage: AppStorage;
   clock: Clock;
+  lifecycle: AppLifecycle;
   random: RandomSource;
   toast: ToastStore;
 }): HistoryStore {
-  const { storage, clock, random, toast } = dependencies;
+  const { storage, clock, lifecycle, random, toast } = dependencies;
   const repository = createSessionRepository(storage, random);
   const dispatcher = createFollowUpDispatcher(repository);
   let fullLoad: Promise<boolean> | null = null;
@@ -95,6 +97,11 @@ export function createHistoryStore(dependencies: {
 
   let isBatching = false;
 
+  // The athlete leaves the app to free storage, which a failed follow-up waits for.
+  lifecycle.onForegroundChange((isForeground) => {
+    if (isForeground) dispatcher.dispatchFollowUps();
+  });
+
   return createStore<HistoryState>((set, get) => {
     async function runLoad(loadPages: () => Promise<boolean>): Promise<boolean> {
       set({ hasLoadFailed: false });
@@ -115,7 +122,8 @@ export function createHistoryStore(dependencies: {
       const isStored = await didResolve(change);
       if (!isStored) toast.getState().showToast("error", i18n.t(`storage:${failureKey}`));
       set({ sessions: repository.getSessions() });
-      dispatcher.dispatchFollowUps();
+      // A listener can change the history, so a dispatch after a failure could repeat without end.
+      if (isStored) dispatcher.dispatchFollowUps();
       return isStored;
     }
 

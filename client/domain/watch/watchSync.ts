@@ -37,16 +37,18 @@ export function isAcknowledged(sync: WatchSync, sessionId: string): boolean {
   return sync.acknowledgedSessionIds.includes(sessionId);
 }
 
+export function addAcknowledgedId(sync: WatchSync, sessionId: string): WatchSync {
+  if (isAcknowledged(sync, sessionId)) return sync;
+  const sessionIds = [sessionId, ...sync.acknowledgedSessionIds];
+  return { ...sync, acknowledgedSessionIds: sessionIds.slice(0, MAX_ACKNOWLEDGED_COUNT) };
+}
+
 /** Acknowledges `document`, and adopts its baseline if none is stored. */
 export function addAcknowledgement(sync: WatchSync, document: RecordingDocument): WatchSync {
   const { sessionId } = document.header;
   if (isAcknowledged(sync, sessionId)) return sync;
-  const sessionIds = [sessionId, ...sync.acknowledgedSessionIds];
-  return {
-    ...sync,
-    baseline: sync.baseline ?? document.calibratedBaseline,
-    acknowledgedSessionIds: sessionIds.slice(0, MAX_ACKNOWLEDGED_COUNT),
-  };
+  const baseline = sync.baseline ?? document.calibratedBaseline;
+  return { ...addAcknowledgedId(sync, sessionId), baseline };
 }
 
 export function findReview({ reviews }: WatchSync, sessionId: string): Review | undefined {

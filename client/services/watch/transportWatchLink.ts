@@ -63,10 +63,13 @@ export function createWatchLink(transport: WatchTransport, clock: Clock): WatchL
   let connection: WatchConnection = { isAvailable: false, isReachable: false };
   let getContext = (): PhoneContext | null => null;
   let sequence = 0;
+  const launchEpochMs = clock.getEpochMs() - clock.getMonotonicMs();
 
   function sendMessage(body: MessageBody<PhoneMessage>): void {
     if (!connection.isReachable) return;
-    sequence = getNextSequence(sequence, clock.getEpochMs());
+    // Monotonic time keeps the sequence advancing after the system clock is set back.
+    const epochMs = Math.max(clock.getEpochMs(), launchEpochMs + clock.getMonotonicMs());
+    sequence = getNextSequence(sequence, epochMs);
     transport.sendText(encodeMessage(body, sequence));
   }
 

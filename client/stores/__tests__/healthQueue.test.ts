@@ -72,6 +72,26 @@ test("a failed write is retried at the next save", async () => {
   expect(listWorkoutIds(app)).toEqual(["first", "second"]);
 });
 
+async function saveUntilStorageFills(app, keyCount) {
+  const { storage, lifecycle, clock } = app.phone;
+  storage.scheduleCrash(keyCount, () => storage.setFault("full"));
+  await saveSession(app, FIRST);
+  lifecycle.setForeground(false);
+  storage.setFault("none");
+  lifecycle.setForeground(true);
+  await clock.advanceTime(0);
+}
+
+// The first three keys are the session's own.
+test.each([3, 4, 5, 6])(
+  "a write that full storage interrupted at key %i completes in the foreground",
+  async (keyCount) => {
+    const app = await launchWithHealth();
+    await saveUntilStorageFills(app, keyCount);
+    expect(app.history.getState().sessions[0].healthWorkoutId).toMatch(/^workout-/);
+  },
+);
+
 test("a failed write is retried at launch", async () => {
   const app = await launchWithHealth({ fault: "write" });
   await saveSession(app, FIRST);

@@ -55,7 +55,10 @@ export function createWorkoutQueue(dependencies: {
     if (!session) return;
     const timeline = await history.getState().loadTimeline(session);
     const healthWorkoutId = await health.saveWorkout(buildHealthWorkout(session, timeline));
-    await history.getState().updateSession(session, { healthWorkoutId });
+    // Without the ID, a deletion while access is off would leave the workout behind.
+    if (!(await history.getState().updateSession(session, { healthWorkoutId }))) {
+      throw new Error(`healthWorkoutId could not be stored for session ${sessionId}`);
+    }
   }
 
   async function isWriteRefused(): Promise<boolean> {

@@ -4,6 +4,7 @@ import { correctDistance, getWatchEstimate } from "@/domain/watch/distanceCorrec
 import { decodeMetadata } from "@/domain/watch/sessionMetadata";
 import { addStrapReadings } from "@/domain/watch/strapReadings";
 import {
+  addAcknowledgedId,
   addAcknowledgement,
   addReview,
   findReview,
@@ -116,6 +117,12 @@ export function createRecordingImporter(dependencies: {
     // A repeated transfer means that the watch has missed the acknowledgement.
     if (recordings.length > 0) link.sendContext();
   }
+
+  // A deleted session whose import was interrupted after its save would be imported again.
+  history.getState().addFollowUpListener(async ({ kind, session: { id, source } }) => {
+    if (kind !== "deleted" || source !== "watch") return;
+    await storedSync.update((sync) => removeReview(addAcknowledgedId(sync, id), id));
+  });
 
   // The storage layer reports its failures, and the next transfer or launch tries again.
   return async () => void (await didResolve(runSerially(importAll)));
