@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { selectOption } from "./support/formActions";
 import {
   controlStandIn,
   listRequests,
@@ -6,11 +7,9 @@ import {
   openLeaderboards,
   readStoredNickname,
   readToken,
-  saveShortSession,
-  selectOption,
-  setAirplaneMode,
 } from "./support/leaderboardActions";
-import { openPairedApp, skiFor } from "./support/sessionActions";
+import { setAirplaneMode } from "./support/phoneActions";
+import { openPairedApp, saveShortSession, setEffort, skiFor } from "./support/sessionActions";
 
 test("check 9: a session saved in airplane mode is submitted after a relaunch online", async ({
   app,
@@ -89,7 +88,7 @@ test("a shared challenge gets an opponent, whose time can be raced and beaten", 
 
   await app.advanceTime(31_000);
   await app.getButton("Race Polar Fox 7").click();
-  await app.controlPhone((phone) => phone.athlete.setEffort({ paceSeconds: 110 }));
+  await setEffort(app, { paceSeconds: 110 });
   await app.getButton("Race").click();
   await expect(app.getText("On your marks")).toBeVisible();
   await skiFor(app, 120);

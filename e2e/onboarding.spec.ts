@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { selectOption } from "./support/formActions";
 
 test.beforeEach(async ({ app }) => {
   await app.openApp(["firstLaunch"]);
@@ -9,7 +10,7 @@ test("finished onboarding does not return after a restart", async ({ app, page }
   await app.getButton("Connect Apple Health").click();
   await expect(app.getButton("Join leaderboards")).toBeVisible();
   await app.getButton("Skip").click();
-  await page.getByRole("radio", { name: "Right" }).click();
+  await selectOption(page, "Right");
   await app.getButton("Continue").click();
   await expect(page.getByTestId("home-screen")).toBeVisible();
 

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { setMonitorFault } from "./support/phoneActions";
 
 const NEAR_MONITOR = "PM5 430000001 Ski, Strong signal";
 const DISTANT_MONITOR = "PM5 430000002 Ski, Weak signal";
@@ -32,18 +33,18 @@ test("the scan continues while it shows help", async ({ app }) => {
   await expect(app.getText("Looking for monitors")).toBeVisible();
   await app.advanceTime(10_000);
   await expect(app.getText("No monitors found yet")).toBeVisible();
-  await app.controlPhone((phone) => phone.monitor.setFault("none"));
+  await setMonitorFault(app, "none");
   await expect(app.getButton(NEAR_MONITOR)).toBeVisible();
 });
 
 test("a failed connection can be tried again", async ({ app }) => {
   await app.openApp();
-  await app.controlPhone((phone) => phone.monitor.setFault("silent"));
+  await setMonitorFault(app, "silent");
   await app.getButton("Pair Monitor").click();
   await app.getButton(NEAR_MONITOR).click();
   await app.advanceTime(10_000);
   await expect(app.getText("No data from the monitor")).toBeVisible();
-  await app.controlPhone((phone) => phone.monitor.setFault("none"));
+  await setMonitorFault(app, "none");
   await app.getButton("Try again").click();
   await expect(app.getText("Monitor connected")).toBeVisible();
 });

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { expect, test } from "./support/fixtures";
 import { openSession } from "./support/historyActions";
+import { setAirplaneMode } from "./support/phoneActions";
 import { dragCursor, openCompare, pickSessions } from "./support/proActions";
-
-const DAY_MS = 86_400_000;
 
 test("check 8: charts are locked until the subscription is bought", async ({ app, page }) => {
   await app.openApp(["twelveWeeks"]);
@@ -20,7 +21,7 @@ test("check 8: charts are locked until the subscription is bought", async ({ app
 });
 
 for (const [outcome, notice] of [
-  ["cancel", "Purchase cancelled"],
+  ["cancel", "Purchase canceled"],
   ["error", "The purchase didn’t go through"],
   ["expired", "No active subscription yet"],
   ["pending", "Waiting for approval"],
@@ -41,10 +42,10 @@ for (const [outcome, notice] of [
 test("offline, Pro lasts 7 days past the last check", async ({ app }) => {
   await app.openApp(["pro"], { speed: 0 });
   await app.openTab("Settings");
-  await app.controlPhone((phone) => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(app, true);
 
   for (const [skippedMs, status] of [
-    [7 * DAY_MS - 1, /^Yearly plan/],
+    [7 * millisecondsInDay - 1, /^Yearly plan/],
     [1, "Go online to confirm your subscription"],
   ] as const) {
     await app.terminateApp();

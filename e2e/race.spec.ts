@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
-import { skiAtPace, startRace } from "./support/raceActions";
-import { openPairedApp, restFor, skiFor } from "./support/sessionActions";
+import { startRace } from "./support/raceActions";
+import { openPairedApp, restFor, skiAtPace, skiFor } from "./support/sessionActions";
 
 test("check 11: a 500 m race ends at 500 m, and Summary shows the result against the ghost", async ({
   app,

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { setMonitorFault, setStorageFault } from "./support/phoneActions";
 import {
   openPairedApp,
   restFor,
@@ -11,7 +12,7 @@ async function readDistanceM(page): Promise<number> {
   return Number((await page.getByTestId("live-distance").innerText()).replace(/\D/g, ""));
 }
 
-test("a newcomer pairs, skis and saves, and Home has the meters after a restart", async ({
+test("a new athlete pairs, skis and saves, and Home has the meters after a restart", async ({
   app,
   page,
 }) => {
@@ -60,17 +61,17 @@ test.describe("a running monitor session", () => {
 
     await skiFor(app, 10);
 
-    await expect(app.getText("You are paused. Tap Resume to record.")).toBeVisible();
+    await expect(app.getText("You’re paused. Tap Resume to record.")).toBeVisible();
     expect(await readDistanceM(page)).toBe(pausedDistanceM);
   });
 
-  test("credits the meters of a lost link when the monitor returns", async ({ app, page }) => {
+  test("adds the meters of a lost link when the monitor reconnects", async ({ app, page }) => {
     const initialDistanceM = await readDistanceM(page);
-    await app.controlPhone((phone) => phone.monitor.setFault("outOfRange"));
+    await setMonitorFault(app, "outOfRange");
     await skiFor(app, 10);
     await expect(app.getText("Reconnecting")).toBeVisible();
 
-    await app.controlPhone((phone) => phone.monitor.setFault("none"));
+    await setMonitorFault(app, "none");
     await skiFor(app, 15);
 
     await expect(app.getText("Running")).toBeVisible();
@@ -78,11 +79,11 @@ test.describe("a running monitor session", () => {
   });
 
   test("pauses 30 s after a lost link, and Resume connects again", async ({ app }) => {
-    await app.controlPhone((phone) => phone.monitor.setFault("outOfRange"));
+    await setMonitorFault(app, "outOfRange");
     await skiFor(app, 40);
     await expect(app.getText("Monitor lost")).toBeVisible();
 
-    await app.controlPhone((phone) => phone.monitor.setFault("none"));
+    await setMonitorFault(app, "none");
     await app.getButton("Resume").click();
     await skiFor(app, 5);
 
@@ -107,8 +108,8 @@ test.describe("a running monitor session", () => {
     await expect(page.getByTestId("live-time")).toHaveText(/^3:(29|30)$/);
   });
 
-  test("minimises to a bar that follows the session on every tab", async ({ app }) => {
-    await app.getButton("Minimise session").click();
+  test("minimizes to a bar that follows the session on every tab", async ({ app }) => {
+    await app.getButton("Minimize session").click();
     await app.openTab("History");
     await skiFor(app, 30);
     await expect(app.getButton("Open session")).toContainText(/1:59|2:00/);
@@ -125,23 +126,13 @@ test.describe("a running monitor session", () => {
     await expect(app.getText("Running")).toBeVisible();
   });
 
-  test("needs the full hold to stop when motion is reduced", async ({ app, page }) => {
-    await page.emulateMedia({ reducedMotion: "reduce" });
-    await openPairedApp(app);
-    await startSession(app);
-
-    await app.getButton("Hold to stop").click({ delay: 300 });
-
-    await expect(app.getText("Hold the button for one second to stop.")).toBeVisible();
-  });
-
   test("can be saved after a failed save", async ({ app, page }) => {
     await stopSession(app, page);
-    await app.controlPhone((phone) => phone.storage.setFault("full"));
+    await setStorageFault(app, "full");
     await app.getButton("Save").click();
-    await expect(app.getText("Not saved yet. Free up space, then try again.")).toBeVisible();
+    await expect(app.getText("Not saved yet. Free up some space and try again.")).toBeVisible();
 
-    await app.controlPhone((phone) => phone.storage.setFault("none"));
+    await setStorageFault(app, "none");
     await app.getButton("Try again").click();
 
     await expect(app.getText("Last session")).toBeVisible();
@@ -167,4 +158,14 @@ test.describe("a running monitor session", () => {
 
     await expect(app.getButton("Save")).toBeVisible();
   });
+});
+
+test("Stop needs the full hold when motion is reduced", async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openPairedApp(app);
+  await startSession(app);
+
+  await app.getButton("Hold to stop").click({ delay: 300 });
+
+  await expect(app.getText("Hold the button for one second to stop.")).toBeVisible();
 });

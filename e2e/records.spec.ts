@@ -1,12 +1,18 @@
 import { expect, test } from "./support/fixtures";
-import { openPairedApp, skiFor, startSession, stopSession } from "./support/sessionActions";
+import {
+  openPairedApp,
+  setEffort,
+  skiFor,
+  startSession,
+  stopSession,
+} from "./support/sessionActions";
 
 test("check 5: a faster 2,000 m is flagged on Summary and shown in Records", async ({
   app,
   page,
 }) => {
   await openPairedApp(app, ["twelveWeeks"]);
-  await app.controlPhone((phone) => phone.athlete.setEffort({ paceSeconds: 115 }));
+  await setEffort(app, { paceSeconds: 115 });
   await startSession(app);
   await skiFor(app, 475);
   await stopSession(app, page);

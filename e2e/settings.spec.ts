@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { selectOption } from "./support/formActions";
 
 test.beforeEach(async ({ app }) => {
   await app.openApp();
@@ -18,7 +19,7 @@ test("a weight with a decimal comma survives a restart", async ({ app, page }) =
 });
 
 test("a refused weight names the range in the athlete's units", async ({ app, page }) => {
-  await page.getByRole("radio", { name: "Imperial" }).click();
+  await selectOption(page, "Imperial");
   await app.getButton(/^Body weight/).click();
   await page.getByRole("textbox", { name: "Weight" }).fill("20");
   await app.getButton("Save").click();

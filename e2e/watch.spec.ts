@@ -1,17 +1,16 @@
 import { expect, test } from "./support/fixtures";
+import { selectOption } from "./support/formActions";
 import { restFor, skiFor, stopSession } from "./support/sessionActions";
 import {
   openWatchApp,
+  openWatchPanel,
   setWatchInRange,
   startOnWatch,
   stopOnWatch,
-  WATCH_PANEL_URL,
 } from "./support/watchActions";
 
 test("check 4: Pause on the phone shows on the watch within 2 s", async ({ app, page }) => {
-  await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto(WATCH_PANEL_URL);
-  const watch = page.getByRole("group", { name: "Watch display" });
+  const watch = await openWatchPanel(page);
   await app.getButton("Start on the watch").click();
   await app.advanceTime(20_000);
   await expect(app.getText("Running")).toBeVisible();
@@ -28,7 +27,7 @@ test("check 10: 100 strokes with the watch on the right wrist count within 5%", 
 }) => {
   await openWatchApp(app);
   await app.openTab("Settings");
-  await page.getByRole("radio", { name: "Right" }).click();
+  await selectOption(page, "Right");
   await app.controlPhone((phone) => {
     phone.watch.setWrist("right");
     phone.athlete.setEffort({ variation: 0.08 });
@@ -47,8 +46,7 @@ test("check 10: 100 strokes with the watch on the right wrist count within 5%", 
 });
 
 test("the simulated watch's buttons pause, resume and stop a session", async ({ app, page }) => {
-  await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto(WATCH_PANEL_URL);
+  await openWatchPanel(page);
   await app.getButton("Start on the watch").click();
   await app.advanceTime(70_000);
   await app.getButton("Swipe on the watch").click();
@@ -74,10 +72,7 @@ test("a session stopped while disconnected reaches Summary complete", async ({ a
   await restFor(app, 3);
   await expect(app.getText("Watch disconnected")).toBeVisible();
 
-  await app.getButton("Hold to stop").hover();
-  await page.mouse.down();
-  await expect(app.getText("Received so far")).toBeVisible();
-  await page.mouse.up();
+  await stopSession(app, page, app.getText("Received so far"));
   await setWatchInRange(app, true);
   await app.advanceTime(2_000);
 

@@ -6,8 +6,9 @@ import { createTemporaryDatabase, executeStatement } from "@test/server/temporar
 import { spawnServer } from "../../bench/server/serverProcess";
 import { createProxy } from "../../dev/server/proxy";
 import { expect, test as appTest } from "../support/fixtures";
-import { openLeaderboards, saveShortSession, selectOption } from "../support/leaderboardActions";
-import { openPairedApp } from "../support/sessionActions";
+import { selectOption } from "../support/formActions";
+import { openLeaderboards } from "../support/leaderboardActions";
+import { openPairedApp, saveShortSession } from "../support/sessionActions";
 
 const test = appTest.extend<{ backend: { proxyUrl: string; databaseUrl: string } }>({
   async backend({ browserName: _browserName }, provideFixture) {

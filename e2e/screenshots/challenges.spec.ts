@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
-import { openChallengeSheet, setAirplaneMode } from "../support/leaderboardActions";
+import { openChallengeSheet } from "../support/leaderboardActions";
+import { setAirplaneMode } from "../support/phoneActions";
 
 test("challenges in each state", async ({ app, captureScreen }) => {
   await app.openApp(["challenges"]);

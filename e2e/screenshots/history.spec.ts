@@ -5,6 +5,7 @@ import {
   relaunchWithPendingReads,
   swipeSessionRow,
 } from "../support/historyActions";
+import { setStorageFault } from "../support/phoneActions";
 
 const LONG_TITLE = "Long Sunday session with the club before the Vasaloppet week";
 
@@ -30,11 +31,11 @@ test("History with twelve weeks", async ({ app, page, captureScreen }) => {
 test("History and Records with 3,650 sessions", async ({ app, page, captureScreen }) => {
   await app.openApp(["largeHistory"], { speed: 0 });
   await expect(app.getText("Last session")).toBeVisible();
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await setStorageFault(app, "unreadable");
   await app.openTab("History");
   await captureScreen("history-load-failed");
 
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
   await app.getButton("Try again").click();
   await openSession(app, page, "Four hours");
   await captureScreen("detail-four-hours", { height: 1600 });
@@ -69,11 +70,11 @@ test("Session Detail", async ({ app, page, captureScreen }) => {
   await captureScreen("detail-estimated", { height: 1600 });
 
   await app.getButton("Back").click();
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await setStorageFault(app, "unreadable");
   await openSession(app, page, "Warm-up");
   await captureScreen("detail-read-failed");
 
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
   await damageTimelines(app);
   await app.getButton("Try again").click();
   await captureScreen("detail-damaged");

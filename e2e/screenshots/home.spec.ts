@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures";
+import { setMonitorFault, setStorageFault } from "../support/phoneActions";
 import { openPairedApp, skiFor, startSession, stopSession } from "../support/sessionActions";
 
 test("Home without a source", async ({ app, captureScreen }) => {
@@ -13,7 +14,7 @@ test("Home with a monitor and a week of training", async ({ app, captureScreen }
   await captureScreen("home");
 
   await app.setSpeed(0);
-  await app.controlPhone((phone) => phone.monitor.setFault("outOfRange"));
+  await setMonitorFault(app, "outOfRange");
   await app.restartApp();
   await app.getButton("Start").click();
   await expect(app.getButton("Connecting…")).toBeVisible();
@@ -44,7 +45,7 @@ test("Home with storage problems", async ({ app, captureScreen }) => {
   await expect(app.getText("Some saved data is damaged")).toBeVisible();
   await captureScreen("home-damaged-data");
 
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await setStorageFault(app, "unreadable");
   await app.restartApp();
   await expect(app.getButton("Try again")).toBeVisible();
   await captureScreen("home-load-failed");
@@ -54,7 +55,7 @@ test("Home during a session and before its review", async ({ app, page, captureS
   await openPairedApp(app, ["firstWeek"]);
   await startSession(app);
   await skiFor(app, 180);
-  await app.getButton("Minimise session").click();
+  await app.getButton("Minimize session").click();
   await expect(app.getButton("Back to session")).toBeVisible();
   await captureScreen("home-session-in-progress");
 
@@ -68,9 +69,9 @@ test("Home during a session and before its review", async ({ app, page, captureS
 test("Home after a failed write", async ({ app, captureScreen }) => {
   await openPairedApp(app);
   await startSession(app);
-  await app.controlPhone((phone) => phone.storage.setFault("full"));
+  await setStorageFault(app, "full");
   await skiFor(app, 20);
-  await app.getButton("Minimise session").click();
+  await app.getButton("Minimize session").click();
   await expect(app.getText(/^Staka can.t save right now$/)).toBeVisible();
   await captureScreen("home-write-failed");
 });

@@ -1,25 +1,20 @@
 import { expect, test } from "../support/fixtures";
-import {
-  controlStandIn,
-  getServerUrl,
-  openLeaderboards,
-  saveShortSession,
-  selectOption,
-  setAirplaneMode,
-} from "../support/leaderboardActions";
-import { openPairedApp } from "../support/sessionActions";
+import { selectOption } from "../support/formActions";
+import { controlStandIn, getServerUrl, openLeaderboards } from "../support/leaderboardActions";
+import { setAirplaneMode } from "../support/phoneActions";
+import { openPairedApp, saveShortSession } from "../support/sessionActions";
 
 test("a ranked athlete", async ({ app, page, captureScreen }) => {
   await app.openApp(["twelveWeeks", "challenges"]);
   await app.openTab("Records");
-  await expect(app.getText(/^You are #/)).toBeVisible();
+  await expect(app.getText(/^You’re #/)).toBeVisible();
   await captureScreen("records-ranked");
   await openLeaderboards(app);
   await expect(page.getByTestId("own-entry")).toBeVisible();
   await captureScreen("leaderboards");
   await selectOption(page, "14 days");
   await selectOption(page, "Watch");
-  await expect(app.getText("You’re not on this board yet")).toBeVisible();
+  await expect(app.getText("You’re not on this leaderboard yet")).toBeVisible();
   await captureScreen("leaderboards-unranked");
 
   await app.getButton("Back").click();
@@ -56,7 +51,7 @@ test.describe("with a failing server", () => {
   test("offline, loading and error states", async ({ app, page, captureScreen }) => {
     await openPairedApp(app, ["challenges"]);
     await app.openTab("Records");
-    await expect(app.getText(/^You are #/)).toBeVisible();
+    await expect(app.getText(/^You’re #/)).toBeVisible();
     await app.openTab("Home");
     await setAirplaneMode(app, true);
     await saveShortSession(app, page);

@@ -1,4 +1,5 @@
 import { test } from "../support/fixtures";
+import { selectOption } from "../support/formActions";
 
 test("onboarding", async ({ app, page, captureScreen }) => {
   await app.openApp(["firstLaunch"]);
@@ -12,6 +13,6 @@ test("onboarding", async ({ app, page, captureScreen }) => {
   await captureScreen("onboarding-leaderboards");
   await app.getButton("Skip").click();
   await captureScreen("onboarding-wrist");
-  await page.getByRole("radio", { name: "Right" }).click();
+  await selectOption(page, "Right");
   await captureScreen("onboarding-wrist-right");
 });

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures";
+import { setMonitorFault } from "../support/phoneActions";
 
 test("scanning and pairing", async ({ app, captureScreen }) => {
   await app.openApp(["noMonitors"]);
@@ -18,7 +19,7 @@ test("scanning and pairing", async ({ app, captureScreen }) => {
   await app.advanceTime(10_000);
   await captureScreen("pair-failed");
 
-  await app.controlPhone((phone) => phone.monitor.setFault("none"));
+  await setMonitorFault(app, "none");
   await app.getButton("Try again").click();
   await expect(app.getText("Monitor connected")).toBeVisible();
   await captureScreen("pair-connected");

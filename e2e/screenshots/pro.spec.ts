@@ -1,12 +1,8 @@
 import { test } from "../support/fixtures";
+import { selectOption } from "../support/formActions";
 import { openSession } from "../support/historyActions";
-import {
-  dragCursor,
-  openCompare,
-  openProgress,
-  pickSessions,
-  selectOption,
-} from "../support/proActions";
+import { setAirplaneMode, setStorageFault } from "../support/phoneActions";
+import { dragCursor, openCompare, openProgress, pickSessions } from "../support/proActions";
 
 test("Paywall", async ({ app, page, captureScreen }) => {
   await app.openApp(["twelveWeeks"]);
@@ -42,7 +38,7 @@ test("Paywall without prices", async ({ app, captureScreen }) => {
   await captureScreen("paywall-loading");
   await app.advanceTime(15_000);
   await captureScreen("paywall-unavailable");
-  await app.controlPhone((phone) => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(app, true);
   await captureScreen("paywall-offline");
 });
 
@@ -93,7 +89,7 @@ test("Compare by session", async ({ app, page, captureScreen }) => {
   await selectOption(page, "By time");
   await captureScreen("compare-six", { height: 1600 });
 
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await setStorageFault(app, "unreadable");
   const removeButton = app.getButton(/^Remove/).last();
   for (let count = 0; count < 4; count++) await removeButton.click();
   await captureScreen("compare-read-failed");

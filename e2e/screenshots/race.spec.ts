@@ -1,12 +1,14 @@
 import { expect, test } from "../support/fixtures";
-import { skiAtPace, startRace } from "../support/raceActions";
-import { openPairedApp, restFor, skiFor, stopSession } from "../support/sessionActions";
+import { selectOption } from "../support/formActions";
+import { setMonitorFault } from "../support/phoneActions";
+import { startRace } from "../support/raceActions";
+import { openPairedApp, restFor, skiAtPace, skiFor, stopSession } from "../support/sessionActions";
 
 test("a race against a best", async ({ app, page, captureScreen }) => {
   await openPairedApp(app, ["twelveWeeks"]);
   await app.controlPhone((phone) => phone.monitor.setHasHeartRate(true));
   await app.getButton("Arcade Race").click();
-  await page.getByRole("radio", { name: "2,000 m" }).click();
+  await selectOption(page, "2,000 m");
   await captureScreen("race-setup");
   await app.getButton("Race").click();
   await captureScreen("race-ready");
@@ -34,11 +36,11 @@ test("an interrupted race", async ({ app, page, captureScreen }) => {
   await captureScreen("race-auto-paused");
 
   await skiAtPace(app, 170, 20);
-  await app.controlPhone((phone) => phone.monitor.setFault("outOfRange"));
+  await setMonitorFault(app, "outOfRange");
   await skiFor(app, 8);
   await captureScreen("race-reconnecting");
 
-  await app.controlPhone((phone) => phone.monitor.setFault("none"));
+  await setMonitorFault(app, "none");
   await skiFor(app, 120);
   await captureScreen("race-lost-with-pause");
 

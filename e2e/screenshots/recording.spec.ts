@@ -1,7 +1,10 @@
 import { expect, test } from "../support/fixtures";
+import { setMonitorFault, setStorageFault } from "../support/phoneActions";
 import {
   openPairedApp,
   restFor,
+  setEffort,
+  skiAtPace,
   skiFor,
   startSession,
   stopSession,
@@ -22,12 +25,12 @@ test("live session", async ({ app, captureScreen }) => {
   await skiFor(app, 720);
   await captureScreen("live-running");
 
-  await app.controlPhone((phone) => phone.athlete.setEffort({ spm: 25 }));
+  await setEffort(app, { spm: 25 });
   await skiFor(app, 15);
   await captureScreen("live-cue");
 
-  await app.getButton("Minimise session").click();
-  await captureScreen("live-minimised");
+  await app.getButton("Minimize session").click();
+  await captureScreen("live-minimized");
   await app.getButton("Open session").click();
 
   await restFor(app, 29);
@@ -42,12 +45,12 @@ test("live session", async ({ app, captureScreen }) => {
 });
 
 test("live session faults", async ({ app, captureScreen }) => {
-  await app.controlPhone((phone) => phone.storage.setFault("full"));
+  await setStorageFault(app, "full");
   await skiFor(app, 200);
   await captureScreen("live-checkpoint-failed");
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
 
-  await app.controlPhone((phone) => phone.monitor.setFault("outOfRange"));
+  await setMonitorFault(app, "outOfRange");
   await skiFor(app, 10);
   await captureScreen("live-reconnecting");
 
@@ -69,11 +72,7 @@ test("live session after a crash", async ({ app, captureScreen }) => {
 
 test("summary", async ({ app, page, captureScreen }) => {
   for (const paceSeconds of [117, 120, 122, 115]) {
-    await app.controlPhone(
-      (phone, pace) => phone.athlete.setEffort({ paceSeconds: pace }),
-      paceSeconds,
-    );
-    await skiFor(app, paceSeconds + 10);
+    await skiAtPace(app, paceSeconds, paceSeconds + 10);
   }
   await stopSession(app, page);
   await captureScreen("summary");
@@ -83,7 +82,7 @@ test("summary", async ({ app, page, captureScreen }) => {
   await captureScreen("summary-discard");
   await app.getButton("Keep it").click();
 
-  await app.controlPhone((phone) => phone.storage.setFault("full"));
+  await setStorageFault(app, "full");
   await app.getButton("Save").click();
   await captureScreen("summary-save-failed");
 });
@@ -95,7 +94,7 @@ test("summary of a short session", async ({ app, page, captureScreen }) => {
 });
 
 test("marathon", async ({ app, page, captureScreen }) => {
-  await app.controlPhone((phone) => phone.athlete.setEffort({ paceSeconds: 170.6, spm: 32 }));
+  await setEffort(app, { paceSeconds: 170.6, spm: 32 });
   await skiFor(app, 14_400);
   await captureScreen("live-marathon");
 

@@ -1,12 +1,19 @@
 import { test } from "../support/fixtures";
-import { openPairedApp, skiFor, startSession, stopSession } from "../support/sessionActions";
+import { selectOption } from "../support/formActions";
+import {
+  openPairedApp,
+  setEffort,
+  skiFor,
+  startSession,
+  stopSession,
+} from "../support/sessionActions";
 
 test("Records with twelve weeks", async ({ app, page, captureScreen }) => {
   await app.openApp(["twelveWeeks"]);
   await app.openTab("Records");
   await captureScreen("records");
   await captureScreen("records-whole", { height: 1400 });
-  await page.getByRole("radio", { name: "Watch" }).click();
+  await selectOption(page, "Watch");
   await captureScreen("records-watch");
 });
 
@@ -25,7 +32,7 @@ test("the records of a first session", async ({ app, page, captureScreen }) => {
 
 test("a new record on Summary", async ({ app, page, captureScreen }) => {
   await openPairedApp(app, ["twelveWeeks"]);
-  await app.controlPhone((phone) => phone.athlete.setEffort({ paceSeconds: 115 }));
+  await setEffort(app, { paceSeconds: 115 });
   await startSession(app);
   await skiFor(app, 475);
   await stopSession(app, page);

@@ -1,4 +1,5 @@
 import { test } from "../support/fixtures";
+import { selectOption } from "../support/formActions";
 
 test("share cards", async ({ app, page, captureScreen }) => {
   await app.openApp(["twelveWeeks"]);
@@ -14,7 +15,7 @@ test("share cards", async ({ app, page, captureScreen }) => {
   await captureScreen("share-failed");
   await app.getButton("Close").click();
 
-  await page.getByRole("radio", { name: "Watch" }).click();
+  await selectOption(page, "Watch");
   await app.getButton(/^Fastest 500 m/).click();
   await app.getButton(/^Edit/).first().click();
   await page

@@ -1,5 +1,11 @@
 import { expect, test } from "../support/fixtures";
-import { openPairedApp, skiFor, startSession, stopSession } from "../support/sessionActions";
+import {
+  openPairedApp,
+  setEffort,
+  skiFor,
+  startSession,
+  stopSession,
+} from "../support/sessionActions";
 import { getForceCurve, openTechniquePage } from "../support/techniqueActions";
 
 test("the technique page and heart rate zones", async ({ app, page, captureScreen }) => {
@@ -8,9 +14,9 @@ test("the technique page and heart rate zones", async ({ app, page, captureScree
   await openTechniquePage(page);
   await captureScreen("technique-waiting");
 
-  await app.controlPhone((phone) => phone.athlete.setEffort({ heartRate: 140, variation: 0.02 }));
+  await setEffort(app, { heartRate: 140, variation: 0.02 });
   await skiFor(app, 200);
-  await app.controlPhone((phone) => phone.athlete.setEffort({ heartRate: 176, paceSeconds: 115 }));
+  await setEffort(app, { heartRate: 176, paceSeconds: 115 });
   await skiFor(app, 70);
   await expect(getForceCurve(page)).toBeVisible();
   await captureScreen("technique-curve");

@@ -1,11 +1,11 @@
 import { expect, test } from "../support/fixtures";
-import { skiFor } from "../support/sessionActions";
+import { skiFor, stopSession } from "../support/sessionActions";
 import {
   openWatchApp,
+  openWatchPanel,
   setWatchInRange,
   startOnWatch,
   stopOnWatch,
-  WATCH_PANEL_URL,
 } from "../support/watchActions";
 
 test("a watch session", async ({ app, page, captureScreen }) => {
@@ -20,10 +20,7 @@ test("a watch session", async ({ app, page, captureScreen }) => {
   await setWatchInRange(app, false);
   await captureScreen("watch-live-disconnected");
 
-  await app.getButton("Hold to stop").hover();
-  await page.mouse.down();
-  await expect(app.getText("Received so far")).toBeVisible();
-  await page.mouse.up();
+  await stopSession(app, page, app.getText("Received so far"));
   await captureScreen("watch-transfer-disconnected");
   await setWatchInRange(app, true);
   await captureScreen("watch-transfer");
@@ -62,14 +59,13 @@ test("problems", async ({ app, captureScreen }) => {
 });
 
 test("the simulated watch", async ({ app, page }) => {
+  const display = await openWatchPanel(page);
+
   async function captureWatch(name, expectedText) {
-    const display = page.getByRole("group", { name: "Watch display" });
     await expect(display.getByText(expectedText)).toBeVisible();
     await display.screenshot({ path: `screenshots/watch/${name}.png` });
   }
 
-  await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto(WATCH_PANEL_URL);
   await captureWatch("start", "TODAY");
   await app.getButton("Start on the watch").click();
   await app.advanceTime(15_000);

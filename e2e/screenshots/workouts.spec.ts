@@ -1,27 +1,23 @@
 import { expect, test } from "../support/fixtures";
-import { skiAtPace } from "../support/raceActions";
+import { fillDuration, getField, selectOption } from "../support/formActions";
+import { setStorageFault } from "../support/phoneActions";
 import {
   openPairedApp,
   restFor,
+  setEffort,
+  skiAtPace,
   skiFor,
   startSession,
   stopSession,
 } from "../support/sessionActions";
-import {
-  fillDuration,
-  getField,
-  openEditor,
-  openWorkout,
-  selectOption,
-  startWorkout,
-} from "../support/workoutActions";
+import { openEditor, openWorkout, startWorkout } from "../support/workoutActions";
 
 test("the workout list and presets", async ({ app, captureScreen }) => {
   await app.openApp(["empty"], { speed: 0 });
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await setStorageFault(app, "unreadable");
   await app.getButton(/^Workouts/).click();
   await captureScreen("workouts-load-failed");
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
   await app.getButton("Try again").click();
   await captureScreen("workouts");
   await app.getButton(/^Pyramid/).click();
@@ -89,7 +85,7 @@ test("intervals with targets", async ({ app, page, captureScreen }) => {
 
 test("a long timed workout", async ({ app, captureScreen }) => {
   await openPairedApp(app);
-  await app.controlPhone((phone) => phone.athlete.setEffort({ variation: 0.05 }));
+  await setEffort(app, { variation: 0.05 });
   await openWorkout(app, "30/30");
   await captureScreen("workout-preset");
   await startWorkout(app);

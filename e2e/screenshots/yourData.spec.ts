@@ -2,8 +2,9 @@ import { buildLogbookCsv, buildSampleLogbook } from "@test/builders/logbook";
 import { DEFAULT_EPOCH_MS } from "@test/fakes/fakeClock";
 
 import { openYourData, pickFiles } from "../support/dataActions";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { damageTimelines, relaunchWithPendingReads } from "../support/historyActions";
+import { setStorageFault } from "../support/phoneActions";
 import { openPairedApp, startSession } from "../support/sessionActions";
 
 const IMPORT_BUTTON = /^Import a Concept2 Logbook/;
@@ -24,10 +25,10 @@ test("import", async ({ app, captureScreen }) => {
   await captureScreen("data-import-refused");
   await pickFiles(app, "Choose another file", [SEASON]);
   await captureScreen("data-import-review");
-  await app.controlPhone((phone) => phone.storage.setFault("full"));
+  await setStorageFault(app, "full");
   await app.getButton("Import 120 sessions").click();
   await captureScreen("data-import-failed");
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
 
   const longComment = buildLogbookCsv([{ "Log ID": "1", Comments: "Tr\ufffdning ".repeat(200) }]);
   await pickFiles(app, "Try again", [
@@ -55,7 +56,7 @@ test("backup, deletion and restore", async ({ app, captureScreen }) => {
   await captureScreen("data-working");
   await app.controlPhone((phone) => phone.files.setDelayMs(0));
   await app.setSpeed(1);
-  await app.getButton("Save or send").waitFor();
+  await expect(app.getButton("Save or send")).toBeVisible();
   await captureScreen("data-backup-ready");
   const content = await app.controlPhone(({ files }) =>
     new TextDecoder().decode(files.getContent(files.listUris()[0] ?? "")),
@@ -68,8 +69,8 @@ test("backup, deletion and restore", async ({ app, captureScreen }) => {
   await app.getButton(/^Delete all data/).click();
   await captureScreen("data-delete");
   await app.getButton("Delete everything").click();
-  await app.getText("All data deleted").waitFor();
-  await app.getText("All data deleted").waitFor({ state: "hidden" });
+  await expect(app.getText("All data deleted")).toBeVisible();
+  await expect(app.getText("All data deleted")).toBeHidden();
 
   const name = "staka-backup-2027-01-14.jsonl";
   await pickFiles(app, /^Restore a backup/, [{ name, content: content.slice(0, -99) }]);
@@ -87,23 +88,23 @@ test("while the history loads", async ({ app, captureScreen }) => {
 
 test("with unreadable and damaged storage", async ({ app, captureScreen }) => {
   await app.openApp(["twelveWeeks"], { speed: 0 });
-  await app.getText("Last session").waitFor();
-  await app.controlPhone((phone) => phone.storage.setFault("unreadable"));
+  await expect(app.getText("Last session")).toBeVisible();
+  await setStorageFault(app, "unreadable");
   await openYourData(app);
   await captureScreen("data-load-failed");
 
-  await app.controlPhone((phone) => phone.storage.setFault("none"));
+  await setStorageFault(app, "none");
   await app.getButton("Try again").click();
   await damageTimelines(app);
   await app.getButton(/^Back up everything/).click();
-  await app.getButton("Save or send").waitFor();
+  await expect(app.getButton("Save or send")).toBeVisible();
   await captureScreen("data-backup-damaged-samples");
 });
 
 test("during a session", async ({ app, captureScreen }) => {
   await openPairedApp(app);
   await startSession(app);
-  await app.getButton(/^Minimi[sz]e/).click();
+  await app.getButton("Minimize session").click();
   await openYourData(app);
   await captureScreen("data-during-session");
 });

@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
 import type { AppDriver } from "./appDriver";
+import { waitUntilStable } from "./waitUntilStable";
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
@@ -20,9 +21,6 @@ type VariantName = keyof typeof VARIANTS;
 // SCREENSHOT_VARIANTS=dark,light-small limits a run to those variants.
 const VARIANT_NAMES = (process.env.SCREENSHOT_VARIANTS?.split(",") ??
   Object.keys(VARIANTS)) as VariantName[];
-
-const ANIMATION_DURATION_MS = 700;
-const LAYOUT_DURATION_MS = 250;
 
 export interface CaptureOptions {
   /** Replaces the phone's height, to show all of a screen that scrolls. */
@@ -55,10 +53,10 @@ export async function captureScreen(
   { height }: CaptureOptions = {},
 ): Promise<void> {
   const speed = await app.setSpeed(0);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitUntilStable(page);
   for (const variantName of VARIANT_NAMES) {
     await applyVariant(page, app, variantName, height);
-    await page.waitForTimeout(LAYOUT_DURATION_MS);
+    await waitUntilStable(page);
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
   }
   await applyVariant(page, app, "dark");

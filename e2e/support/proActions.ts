@@ -12,10 +12,6 @@ export async function openProgress(app: AppDriver): Promise<void> {
   await app.getButton(/^Progress/).click();
 }
 
-export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole("radio", { name, exact: true }).click();
-}
-
 /** Ticks the newest `count` sessions that are not yet ticked, in the open picker. */
 export async function pickSessions(page: Page, count: number): Promise<void> {
   for (let index = 0; index < count; index++) {

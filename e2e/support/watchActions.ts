@@ -1,15 +1,10 @@
-import { expect } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import type { AppDriver } from "./appDriver";
+import { openAppWithSource } from "./sessionActions";
 
-/** Opens the app with a watch and time stopped. The athlete takes a stroke every 1.5 s. */
-export async function openWatchApp(app: AppDriver, scenarioNames: string[] = []): Promise<void> {
-  await app.openApp(["watch", ...scenarioNames], { speed: 0 });
-  await expect(app.getButton("Start")).toBeEnabled();
-  await app.controlPhone((phone) =>
-    phone.athlete.setEffort({ paceSeconds: 125, spm: 40, variation: 0 }),
-  );
-  await app.advanceTime(1_000);
+export function openWatchApp(app: AppDriver, scenarioNames: string[] = []): Promise<void> {
+  return openAppWithSource(app, ["watch", ...scenarioNames]);
 }
 
 export async function startOnWatch(app: AppDriver): Promise<void> {
@@ -27,5 +22,9 @@ export async function setWatchInRange(app: AppDriver, isInRange: boolean): Promi
   await app.advanceTime(0);
 }
 
-/** The dev entry with its control panel, which draws the watch. */
-export const WATCH_PANEL_URL = "/?scenario=watch&speed=0";
+/** Opens the dev entry with its control panel, and returns the watch that the panel draws. */
+export async function openWatchPanel(page: Page): Promise<Locator> {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto("/?scenario=watch&speed=0");
+  return page.getByRole("group", { name: "Watch display" });
+}

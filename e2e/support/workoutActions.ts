@@ -17,21 +17,8 @@ export async function startWorkout(app: AppDriver): Promise<void> {
   await expect(app.getButton("Hold to stop")).toBeVisible();
 }
 
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
-/** `text` is minutes and seconds, such as "1:30". */
-export async function fillDuration(page: Page, label: string, text: string): Promise<void> {
-  const [minutes = "", seconds = ""] = text.split(":");
-  await getField(page, `${label}, minutes`).fill(minutes);
-  await getField(page, `${label}, seconds`).fill(seconds);
-}
-
-export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole("radio", { name, exact: true }).click();
-}
-
 export function getIntervalRows(page: Page): Locator {
   return page.getByRole("group", { name: /^Interval \d/ });
 }
+
+export { fillDuration, getField, selectOption } from "./formActions";

@@ -120,7 +120,7 @@ describe("on a sheet", () => {
 });
 
 describe("during a session", () => {
-  it("minimises Live Session, which keeps running", async () => {
+  it("minimizes Live Session, which keeps running", async () => {
     const phone = await renderLiveSession(10);
 
     await pressBack(phone);

@@ -22,7 +22,7 @@ import type { Challenge } from "@shared/challenges";
 const MIN_ILLUSTRATION_HEIGHT = 72;
 
 export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement {
-  const { t } = useTranslation(["challenges", "leaderboards"]);
+  const { t } = useTranslation(["challenges", "leaderboards", "common"]);
   const expiredReason = t(`expiredReasons.${challenge.opponent ? "noTimes" : "noOpponent"}`);
   const detail = challenge.status === "expired" ? expiredReason : formatMargin(challenge);
   return (
@@ -56,15 +56,19 @@ export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement
         )}
       </View>
       <View style={styles.sides}>
-        <Side challenge={challenge} side="self" name={t("leaderboards:you")} />
+        <ParticipantColumn challenge={challenge} side="self" name={t("common:you")} />
         <Divider variant="vertical" />
-        <Side challenge={challenge} side="opponent" name={challenge.opponent?.nickname} />
+        <ParticipantColumn
+          challenge={challenge}
+          side="opponent"
+          name={challenge.opponent?.nickname}
+        />
       </View>
     </Card>
   );
 }
 
-function Side(props: {
+function ParticipantColumn(props: {
   challenge: Challenge;
   side: "self" | "opponent";
   name: string | undefined;

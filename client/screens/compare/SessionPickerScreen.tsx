@@ -20,11 +20,10 @@ import { formatSessionTitle, joinDetails } from "@/format/sessions";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useToday } from "@/hooks/useToday";
 import type { RootScreenProps } from "@/navigation/routes";
+import { LIST_WINDOW_SIZE } from "@/screens/listWindowSize";
 
 /** Fills the tallest phone. */
 const INITIAL_ROW_COUNT = 12;
-/** In screen heights. */
-const WINDOW_SIZE = 5;
 
 function InsetDivider(): ReactElement {
   return <Divider variant="inset" />;
@@ -108,7 +107,7 @@ export function SessionPickerScreen({
           renderItem={({ item }) => renderSession(item)}
           ItemSeparatorComponent={InsetDivider}
           initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={WINDOW_SIZE}
+          windowSize={LIST_WINDOW_SIZE}
           testID="session-picker"
         />
       )}

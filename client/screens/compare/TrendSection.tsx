@@ -8,7 +8,8 @@ import { ChipGroup } from "@/components/ChipGroup";
 import { Divider } from "@/components/Divider";
 import { getDifferenceColor } from "@/components/pro/metricColors";
 import { SectionLabel } from "@/components/SectionLabel";
-import { getSessionKind, SESSION_KINDS } from "@/domain/analysis/sessionKind";
+import { SESSION_KINDS } from "@/domain/analysis/sessionKind";
+import { findTrendCaveat } from "@/domain/analysis/trendCaveat";
 import {
   getPaceChange,
   getWeeklyTrend,
@@ -33,12 +34,6 @@ interface TrendSectionProps {
 
 const KIND_OPTIONS = ["all", ...SESSION_KINDS] as const;
 
-/** Why the pace of `sessions` can change without a change in fitness. */
-function findCaveat(sessions: readonly Session[]): "mixedSources" | "mixedKinds" | null {
-  if (new Set(sessions.map(({ source }) => source)).size > 1) return "mixedSources";
-  return new Set(sessions.map(getSessionKind)).size > 1 ? "mixedKinds" : null;
-}
-
 export const TrendSection = memo(function TrendSection({
   sessions,
   range,
@@ -53,7 +48,7 @@ export const TrendSection = memo(function TrendSection({
   );
   const matchingSessions = listMatchingSessions(sessions, range, filter);
   const change = getPaceChange(weeks);
-  const caveat = findCaveat(matchingSessions);
+  const caveat = findTrendCaveat(matchingSessions);
 
   return (
     <>

@@ -8,8 +8,8 @@ import { formatFileSize } from "@/format/files";
 import { useAppStore } from "@/hooks/useAppStore";
 import type { BackupResult } from "@/stores/data/transfer";
 
-import { StepLayout } from "./StepLayout";
 import { TotalsCard } from "./TotalsCard";
+import { TransferLayout } from "./TransferLayout";
 
 export function BackupReadyStep({
   file,
@@ -20,7 +20,7 @@ export function BackupReadyStep({
   const shareBackup = useAppStore("data", (state) => state.shareBackup);
   const isSharing = useAppStore("data", (state) => state.activeExport === "backup");
   return (
-    <StepLayout
+    <TransferLayout
       task="backup"
       action={{ label: t("backup.share"), icon: "share", loading: isSharing, onPress: shareBackup }}
       closeLabel="close"
@@ -36,6 +36,6 @@ export function BackupReadyStep({
         />
       )}
       <Banner tone="info" title={t("backup.noticeTitle")} message={t("backup.notice")} />
-    </StepLayout>
+    </TransferLayout>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import type { Totals } from "@/domain/history/totals";
 
 import { Outcome } from "./Outcome";
-import { StepLayout } from "./StepLayout";
 import { TotalsCard } from "./TotalsCard";
+import { TransferLayout } from "./TransferLayout";
 
 export function FinishedStep(props: { task: "import" | "restore"; totals: Totals }): ReactElement {
   const { task, totals } = props;
@@ -19,7 +19,7 @@ export function FinishedStep(props: { task: "import" | "restore"; totals: Totals
   }
 
   return (
-    <StepLayout
+    <TransferLayout
       task={task}
       action={{ label: t("transfer.openHistory"), onPress: openHistory }}
       closeLabel="done"
@@ -31,6 +31,6 @@ export function FinishedStep(props: { task: "import" | "restore"; totals: Totals
       >
         {hasSessions && <TotalsCard label={t("transfer.added")} totals={totals} />}
       </Outcome>
-    </StepLayout>
+    </TransferLayout>
   );
 }

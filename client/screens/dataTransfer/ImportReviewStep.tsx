@@ -16,8 +16,8 @@ import type { ImportReview } from "@/stores/data/transfer";
 import { PreviewList } from "./PreviewList";
 import { RefusedFileBanners } from "./RefusedFileBanners";
 import { SessionPreview } from "./SessionPreview";
-import { StepLayout } from "./StepLayout";
 import { TotalsCard } from "./TotalsCard";
+import { TransferLayout } from "./TransferLayout";
 
 const SKIP_ICONS: Record<SkipReason, IconName> = {
   otherMachine: "slash",
@@ -45,7 +45,7 @@ export function ImportReviewStep({ plan, fileNames, refusedFiles }: ImportReview
     : { label: t("transfer.chooseAgain"), onPress: pickLogbook };
 
   return (
-    <StepLayout task="import" action={action} closeLabel={hasSessions ? "cancel" : "close"}>
+    <TransferLayout task="import" action={action} closeLabel={hasSessions ? "cancel" : "close"}>
       <TotalsCard
         label={t(hasSessions ? "import.label" : "import.nothingLabel")}
         caption={t("import.files", { count: fileNames.length, name: fileNames[0] })}
@@ -90,6 +90,6 @@ export function ImportReviewStep({ plan, fileNames, refusedFiles }: ImportReview
           {t("import.notice")}
         </AppText>
       )}
-    </StepLayout>
+    </TransferLayout>
   );
 }

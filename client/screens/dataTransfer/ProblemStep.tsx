@@ -6,7 +6,7 @@ import type { Transfer } from "@/stores/data/transfer";
 
 import { Outcome } from "./Outcome";
 import { RefusedFileBanners } from "./RefusedFileBanners";
-import { StepLayout } from "./StepLayout";
+import { TransferLayout } from "./TransferLayout";
 
 const RETRY_ACTIONS = {
   readLogbook: "pickLogbook",
@@ -24,7 +24,7 @@ export function ProblemStep(
   const label = t(transfer.step === "refused" ? "transfer.chooseAgain" : "common:actions.retry");
 
   return (
-    <StepLayout task={transfer.task} action={{ label, onPress: retryTask }} closeLabel="close">
+    <TransferLayout task={transfer.task} action={{ label, onPress: retryTask }} closeLabel="close">
       {transfer.step === "refused" ? (
         <Outcome
           icon="file"
@@ -40,6 +40,6 @@ export function ProblemStep(
           message={t(`transfer.failed.${transfer.task}`)}
         />
       )}
-    </StepLayout>
+    </TransferLayout>
   );
 }

@@ -11,8 +11,8 @@ import { useAppStore } from "@/hooks/useAppStore";
 import type { RestoreReview } from "@/stores/data/transfer";
 
 import { SessionPreview } from "./SessionPreview";
-import { StepLayout } from "./StepLayout";
 import { TotalsCard } from "./TotalsCard";
+import { TransferLayout } from "./TransferLayout";
 
 export function RestoreReviewStep({ header, plan, newWorkouts }: RestoreReview): ReactElement {
   const { t } = useTranslation("data");
@@ -26,7 +26,7 @@ export function RestoreReviewStep({ header, plan, newWorkouts }: RestoreReview):
   ] as const;
 
   return (
-    <StepLayout
+    <TransferLayout
       task="restore"
       action={{ label: t("restore.confirm"), onPress: () => confirmRestore({ includesSettings }) }}
       closeLabel="cancel"
@@ -57,6 +57,6 @@ export function RestoreReviewStep({ header, plan, newWorkouts }: RestoreReview):
         />
       </RowGroup>
       <SessionPreview sessions={sessions} />
-    </StepLayout>
+    </TransferLayout>
   );
 }

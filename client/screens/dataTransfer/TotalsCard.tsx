@@ -20,14 +20,14 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({ label, caption, totals }: TotalsCardProps): ReactElement {
-  const { t } = useTranslation("data");
+  const { t } = useTranslation(["data", "summary"]);
   const { sessionCount, distanceM, distanceEstimated, movingSeconds } = totals;
   const stats = [
     {
       value: getMetersQuantity(distanceM, distanceEstimated).value,
-      label: t("transfer.stats.meters"),
+      label: t("summary:totals.meters"),
     },
-    { value: formatDuration(movingSeconds), label: t("transfer.stats.time") },
+    { value: formatDuration(movingSeconds), label: t("summary:totals.time") },
   ];
   return (
     <Card highlighted padded={false}>

@@ -8,21 +8,21 @@ import { ProgressBar } from "@/components/ProgressBar";
 import type { TransferTask } from "@/stores/data/transfer";
 import { spacing } from "@/theme/metrics";
 
-import { StepLayout } from "./StepLayout";
+import { TransferLayout } from "./TransferLayout";
 
 export function WorkingStep(props: { task: TransferTask; progress: number }): ReactElement {
   const { task, progress } = props;
   const { t } = useTranslation("data");
   const title = t(`transfer.working.${task}`);
   return (
-    <StepLayout task={task} closeLabel="cancel">
+    <TransferLayout task={task} closeLabel="cancel">
       <EmptyState title={title} message={t("transfer.keepOpen")}>
         <ProgressBar progress={progress} label={title} style={styles.bar} />
         <AppText variant="numberMedium">
           {t("transfer.percent", { percent: Math.floor(progress * 100) })}
         </AppText>
       </EmptyState>
-    </StepLayout>
+    </TransferLayout>
   );
 }
 

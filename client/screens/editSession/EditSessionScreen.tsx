@@ -30,7 +30,7 @@ export function EditSessionScreen({
     mode: "onChange",
   });
 
-  // The screen closes after the render that lifts the prevention.
+  // The screen closes after the render that disables the unsaved-changes guard.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -63,7 +63,7 @@ export function EditSessionScreen({
       <TextField
         control={control}
         name="note"
-        label={t("edit.noteLabel")}
+        label={t("detail.note")}
         placeholder={t("detail.addNoteHint")}
         autoFocus={field === "note"}
         multiline

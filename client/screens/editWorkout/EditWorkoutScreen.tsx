@@ -59,7 +59,7 @@ export function EditWorkoutScreen({
     setPreview({ stepValues, steps });
   }
 
-  // The screen closes after the render that lifts the prevention.
+  // The screen closes after the render that disables the unsaved-changes guard.
   useEffect(() => {
     if (savedId !== null) navigation.popTo("Workout", { workoutId: savedId });
   }, [savedId, navigation]);

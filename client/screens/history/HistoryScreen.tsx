@@ -14,10 +14,10 @@ import { useIsScrolled } from "@/hooks/useIsScrolled";
 import { SessionList } from "./SessionList";
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation(["history", "analysis"]);
+  const { t } = useTranslation(["history", "analysis", "common"]);
   const navigation = useNavigation();
   const sessions = useAllSessions();
-  // The session outlasts the sheet's visibility, so that its name stays while the sheet closes.
+  // The session is kept after the sheet is hidden, so that its name stays while the sheet closes.
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isScrolled, trackScroll] = useIsScrolled();
@@ -30,7 +30,7 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen
-      title={t("title")}
+      title={t("common:tabs.History")}
       layout={hasSessions ? "bare" : "scroll"}
       isListScrolled={hasSessions && isScrolled}
       headerRight={
@@ -49,7 +49,7 @@ export function HistoryScreen(): ReactElement {
           title={t("empty.title")}
           message={t("empty.message")}
           action={{
-            label: t("empty.action"),
+            label: t("common:actions.goHome"),
             onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
           }}
         />

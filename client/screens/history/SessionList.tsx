@@ -6,6 +6,7 @@ import { listHistoryDays } from "@/domain/history/historyDays";
 import type { Session } from "@/domain/session/session";
 import { useFirstWeekday } from "@/hooks/useFirstWeekday";
 import { useToday } from "@/hooks/useToday";
+import { LIST_WINDOW_SIZE } from "@/screens/listWindowSize";
 import { spacing } from "@/theme/metrics";
 
 import { DaySection } from "./DaySection";
@@ -19,8 +20,6 @@ interface SessionListProps extends Pick<ScrollViewProps, "onScroll"> {
 
 /** Fills the tallest phone beneath the chart. */
 const INITIAL_DAY_COUNT = 5;
-/** In screen heights. */
-const WINDOW_SIZE = 5;
 
 export function SessionList({ sessions, onDelete, onScroll }: SessionListProps): ReactElement {
   const today = useToday();
@@ -39,7 +38,7 @@ export function SessionList({ sessions, onDelete, onScroll }: SessionListProps):
       ListHeaderComponent={<WeeklyChartCard sessions={sessions} today={today} />}
       initialNumToRender={INITIAL_DAY_COUNT}
       maxToRenderPerBatch={INITIAL_DAY_COUNT}
-      windowSize={WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={styles.content}
       testID="session-list"
     />

@@ -19,7 +19,7 @@ interface StartActionsProps {
 }
 
 export function StartActions({ source, isRecording }: StartActionsProps): ReactElement {
-  const { t } = useTranslation(["home", "workouts"]);
+  const { t } = useTranslation(["home", "workouts", "race"]);
   const navigation = useNavigation();
   const start = useAppStore("recording", (state) => state.start);
   // `useSessionRouting` opens Live Session, and the store reports a failure.
@@ -56,7 +56,7 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
       {!isRecording && (
         <View style={styles.secondaryActions}>
           <ActionTile
-            label={t("arcadeRace")}
+            label={t("race:setup.title")}
             icon="flag"
             disabled={!hasSource}
             onPress={() => navigation.navigate("RaceSetup")}

@@ -18,7 +18,9 @@ import { sizes, spacing } from "@/theme/metrics";
 import { StartActions } from "./StartActions";
 import { TodayDistance } from "./TodayDistance";
 
-/** Today's distance, the input source and the ways to start. */
+const RIDGE_HEIGHT = 104;
+
+/** Today's distance, the input source and the start actions. */
 export function StartCard(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     top: spacing.xl,
     right: 0,
     width: "64%",
-    height: 104,
+    height: RIDGE_HEIGHT,
     opacity: 0.6,
   },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },

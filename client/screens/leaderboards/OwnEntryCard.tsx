@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { getTopPercent } from "@/domain/leaderboard/topPercent";
 import { isTimeKind, TIME_KIND_DISTANCES_M } from "@/domain/personalBests/personalBest";
 import { formatInteger } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
@@ -11,24 +12,19 @@ import { createStylesHook } from "@/theme/createStylesHook";
 
 import { useEntryText, type EntryProps } from "./useEntryText";
 
-/** "Top 90%" is no achievement, so the lower half sees its rank instead. */
-const MAXIMUM_SHOWN_PERCENT = 50;
-
 export function OwnEntryCard(props: EntryProps & { entryCount: number }): ReactElement {
   const { t } = useTranslation("leaderboards");
   const styles = useStyles();
   const { rank, nickname, value } = useEntryText(props);
   const total = formatInteger(props.entryCount);
-  const percent = Math.ceil((100 * props.entry.rank) / props.entryCount);
+  const percent = getTopPercent(props.entry.rank, props.entryCount);
   return (
     <Card accessible highlighted padded={false} style={styles.card} testID="own-entry">
       <ListRow
         leading={<AppText variant="numberSmall">{rank}</AppText>}
         title={nickname}
         subtitle={
-          percent <= MAXIMUM_SHOWN_PERCENT
-            ? t("topPercent", { percent, total })
-            : t("rankOf", { rank, total })
+          percent !== null ? t("topPercent", { percent, total }) : t("rankOf", { rank, total })
         }
         value={value}
       />

@@ -22,11 +22,11 @@ interface EntryText {
 }
 
 export function useEntryText({ entry, kind, source }: EntryProps): EntryText {
-  const { t } = useTranslation("leaderboards");
+  const { t } = useTranslation(["leaderboards", "common"]);
   const isEstimated = source === "watch";
   const parts = {
     rank: formatInteger(entry.rank),
-    nickname: entry.isOwn ? t("you") : entry.nickname,
+    nickname: entry.isOwn ? t("common:you") : entry.nickname,
     value: isTimeKind(kind)
       ? markEstimate(formatPreciseDuration(entry.value), isEstimated)
       : formatMeters(entry.value, isEstimated),

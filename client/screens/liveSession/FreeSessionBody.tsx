@@ -1,22 +1,18 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
-import {
-  selectDistanceText,
-  selectPaceText,
-  selectStrokeRateText,
-  selectTimeText,
-} from "@/components/session/liveSelectors";
+import { selectDistanceText, selectPaceText } from "@/components/session/liveSelectors";
 import { TodayRings } from "@/components/session/TodayRings";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
 import { spacing } from "@/theme/metrics";
 
-import { HeartRateCell } from "./HeartRateCell";
 import { HeroMetric } from "./HeroMetric";
+import { HeartRateCell, StrokeRateCell, TimeCell } from "./metricCells";
 import { MetricCell, MetricRow } from "./MetricGrid";
 import { SecondaryMetrics } from "./SecondaryMetrics";
 import { SplitProgress } from "./SplitProgress";
@@ -26,12 +22,12 @@ const MIN_HEIGHT_WITH_RINGS = { defaultText: 400, enlargedText: 460 };
 
 export function FreeSessionBody(): ReactElement {
   const { t } = useTranslation(["live", "common", "watch"]);
-  const [height, setHeight] = useState(Infinity);
+  const [height, measureHeight] = useMeasuredHeight();
   const isEstimated = useLiveValue((_live, options) => options.source === "watch");
   const textSize = useFontScale() > 1 ? "enlargedText" : "defaultText";
 
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
+    <View onLayout={measureHeight} style={styles.body}>
       <View style={styles.pace}>
         <HeroMetric
           label={t(isEstimated ? "watch:estimatedPace" : "metrics.pace")}
@@ -41,9 +37,7 @@ export function FreeSessionBody(): ReactElement {
       </View>
       <Card padded={false} style={styles.grid}>
         <MetricRow
-          left={
-            <MetricCell label={t("metrics.time")} selectText={selectTimeText} testID="live-time" />
-          }
+          left={<TimeCell testID="live-time" />}
           right={
             <MetricCell
               label={t("metrics.distance")}
@@ -54,18 +48,7 @@ export function FreeSessionBody(): ReactElement {
           }
         />
         <Divider />
-        <MetricRow
-          left={
-            <MetricCell
-              label={t("metrics.strokeRate")}
-              labelColor="strokeRate"
-              selectText={selectStrokeRateText}
-              unit={t("common:units.spm")}
-              testID="live-stroke-rate"
-            />
-          }
-          right={<HeartRateCell />}
-        />
+        <MetricRow left={<StrokeRateCell testID="live-stroke-rate" />} right={<HeartRateCell />} />
         <Divider />
         <SecondaryMetrics />
       </Card>

@@ -28,8 +28,8 @@ interface PageProps {
 }
 
 const SWIPE_ACTIVATION_DISTANCE = 16;
-/** A swipe ends on the page that it would reach by coasting for this long. */
-const COAST_SECONDS = 0.2;
+/** A swipe ends on the page that its final velocity reaches within this time. */
+const PROJECTION_SECONDS = 0.2;
 
 function Page({ index, isCurrent, position, pageStride, children }: PageProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
@@ -68,7 +68,7 @@ export function Pager({ pages }: PagerProps): ReactElement {
       position.set(clamp(position.get() - changeX / pageStride, 0, lastIndex));
     })
     .onEnd(({ velocityX }) => {
-      const endPosition = position.get() - (velocityX * COAST_SECONDS) / pageStride;
+      const endPosition = position.get() - (velocityX * PROJECTION_SECONDS) / pageStride;
       scheduleOnRN(showPage, Math.round(clamp(endPosition, 0, lastIndex)));
     });
 

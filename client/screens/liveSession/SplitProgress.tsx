@@ -6,9 +6,10 @@ import { AppText } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
 import { LiveNumber } from "@/components/session/LiveNumber";
 import { formatPrecisePace } from "@/format/durations";
-import { useFontScale } from "@/hooks/useFontScale";
 import { useLiveValue, type LiveSelector } from "@/hooks/useLiveValue";
 import { spacing } from "@/theme/metrics";
+
+import { useInlineNumberVariant } from "./useInlineNumberVariant";
 
 function SplitProgressBar(): ReactElement {
   const { t } = useTranslation("live");
@@ -20,8 +21,7 @@ function LabelledPace(props: {
   label: string;
   selectPace: LiveSelector<number | null>;
 }): ReactElement {
-  // With enlarged text, two paces fit one line only in the smaller variant.
-  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  const variant = useInlineNumberVariant();
   return (
     <View accessible style={styles.pace}>
       <LiveNumber

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import type { PlannedSegment } from "@/domain/session/plannedSegment";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
 import { HeroMetric } from "@/screens/liveSession/HeroMetric";
 import { SecondaryMetrics } from "@/screens/liveSession/SecondaryMetrics";
 import { spacing } from "@/theme/metrics";
@@ -28,14 +29,14 @@ const HERO_UNIT_KEYS = { meters: "common:units.m", kcal: "common:units.kcal" } a
 /** The numbers of the current interval or rest, whether the app or the monitor runs it. */
 export function IntervalBody({ work, children }: IntervalBodyProps): ReactElement {
   const { t } = useTranslation(["workouts", "live", "common"]);
-  const [height, setHeight] = useState(Infinity);
+  const [height, measureHeight] = useMeasuredHeight();
   const isRest = useLiveValue(({ segment }) => segment.kind) === "rest";
   const unit = useLiveValue(({ segment }) => segment.goal?.unit ?? null);
-  const workLabel = t(unit ? "live.toGo" : "live:metrics.time");
+  const workLabel = t(unit ? "live:metrics.toGo" : "live:metrics.time");
   const hasTotals = height >= MIN_HEIGHT_WITH_TOTALS;
 
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
+    <View onLayout={measureHeight} style={styles.body}>
       {children}
       <View style={styles.remaining}>
         <HeroMetric

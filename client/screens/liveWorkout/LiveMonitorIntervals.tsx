@@ -20,7 +20,7 @@ export function LiveMonitorIntervals(): ReactElement {
   };
   return (
     <LiveSessionFrame
-      runningLabel={t(isRest ? "live.monitorRestStatus" : "live.monitorInterval", { number })}
+      runningLabel={t(isRest ? "live.monitorRestStatus" : "table.interval", { number })}
       runningFeedback={isRest ? restFeedback : undefined}
     >
       <IntervalBody />

@@ -12,12 +12,12 @@ import { formatDuration, formatPace } from "@/format/durations";
 import { formatInteger } from "@/format/numbers";
 import { getMetersQuantity } from "@/format/quantities";
 import { formatLead } from "@/format/workouts";
-import { useFontScale } from "@/hooks/useFontScale";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { POSITION_COLORS } from "@/screens/liveSession/positionColors";
+import { useInlineNumberVariant } from "@/screens/liveSession/useInlineNumberVariant";
 import { spacing } from "@/theme/metrics";
 import type { NumberVariant } from "@/theme/typography";
 
-import { POSITION_COLORS } from "./WorkoutMetrics";
 import { selectLastRateText } from "./workoutSelectors";
 
 interface FactsProps {
@@ -40,7 +40,7 @@ function SegmentProgressBar({ isRest }: { isRest: boolean }): ReactElement {
 
 /** The quantity that the goal leaves open, then the targets. */
 function WorkFacts({ work, variant }: FactsProps): ReactElement {
-  const { t } = useTranslation(["workouts", "common"]);
+  const { t } = useTranslation(["workouts", "common", "summary"]);
   const { targetPaceSeconds = null, targetSpm = null } = work ?? {};
   const unit = useLiveValue(({ segment }) => segment.goal?.unit ?? null) ?? "seconds";
   return (
@@ -56,7 +56,7 @@ function WorkFacts({ work, variant }: FactsProps): ReactElement {
       ) : (
         <LiveNumber
           selectText={({ segment }) => formatDuration(segment.seconds)}
-          unit={t("live.elapsed")}
+          unit={t("summary:totals.time")}
           variant={variant}
         />
       )}
@@ -110,7 +110,7 @@ function RestFacts({ work, variant }: FactsProps): ReactElement {
 /** The position in the current segment, above a line of facts about its interval. */
 export function SegmentProgress(props: { work?: PlannedSegment; isRest: boolean }): ReactElement {
   const { work, isRest } = props;
-  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  const variant = useInlineNumberVariant();
   const Facts = isRest ? RestFacts : WorkFacts;
   return (
     <View style={styles.container}>

@@ -2,17 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Divider } from "@/components/Divider";
-import {
-  selectDistanceText,
-  selectPaceText,
-  selectStrokeRateText,
-  selectTimeText,
-} from "@/components/session/liveSelectors";
-import type { TargetPosition } from "@/domain/workouts/target";
+import { selectDistanceText, selectTimeText } from "@/components/session/liveSelectors";
 import { useLiveValue } from "@/hooks/useLiveValue";
-import { HeartRateCell } from "@/screens/liveSession/HeartRateCell";
+import { HeartRateCell, PaceCell, StrokeRateCell } from "@/screens/liveSession/metricCells";
 import { MetricCell, MetricRow } from "@/screens/liveSession/MetricGrid";
-import type { ColorToken } from "@/theme/palettes";
+import { POSITION_COLORS } from "@/screens/liveSession/positionColors";
 
 import {
   selectIntervalPaceText,
@@ -22,12 +16,6 @@ import {
   selectLeadText,
   selectTargetPosition,
 } from "./workoutSelectors";
-
-export const POSITION_COLORS: Record<TargetPosition, ColorToken> = {
-  ahead: "success",
-  level: "textPrimary",
-  behind: "danger",
-};
 
 /** The lead over the target pace or, without one, the interval's average pace. */
 function ComparisonCell(): ReactElement {
@@ -49,25 +37,14 @@ function ComparisonCell(): ReactElement {
 }
 
 export function WorkRows(): ReactElement {
-  const { t } = useTranslation(["workouts", "live", "common"]);
   return (
     <>
       <MetricRow
-        left={<MetricCell label={t("live.pace")} selectText={selectPaceText} testID="live-pace" />}
+        left={<PaceCell hasUnit={false} testID="live-pace" />}
         right={<ComparisonCell />}
       />
       <Divider />
-      <MetricRow
-        left={
-          <MetricCell
-            label={t("live:metrics.strokeRate")}
-            labelColor="strokeRate"
-            selectText={selectStrokeRateText}
-            unit={t("common:units.spm")}
-          />
-        }
-        right={<HeartRateCell />}
-      />
+      <MetricRow left={<StrokeRateCell />} right={<HeartRateCell />} />
     </>
   );
 }

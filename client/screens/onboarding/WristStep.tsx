@@ -12,7 +12,7 @@ import { WristIllustration } from "./WristIllustration";
 const WRISTS = settingsSchema.shape.wrist.options;
 
 export function WristStep(props: StepProps): ReactElement {
-  const { t } = useTranslation("onboarding");
+  const { t } = useTranslation(["onboarding", "settings"]);
   const [settings, updateSettings] = useSettings();
   const [wrist, setWrist] = useState(settings.wrist);
 
@@ -31,7 +31,7 @@ export function WristStep(props: StepProps): ReactElement {
     >
       <SegmentedControl
         label={t("wrist.title")}
-        options={WRISTS.map((value) => ({ value, label: t(`wrist.${value}`) }))}
+        options={WRISTS.map((value) => ({ value, label: t(`settings:wrist.${value}`) }))}
         value={wrist}
         onChange={setWrist}
       />

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
+import { getSignalLevel } from "@/domain/pairing/signalLevel";
 import { useAppStore } from "@/hooks/useAppStore";
 import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
 import type { Candidate } from "@/stores/pairing/pairingStore";
 
 import { DEVICE_ICONS } from "./deviceIcons";
-import { getSignalLevel, SignalBars } from "./SignalBars";
+import { SignalBars } from "./SignalBars";
 
 interface NearbyDeviceListProps {
   kind: DeviceKind;

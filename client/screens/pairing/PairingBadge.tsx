@@ -67,7 +67,7 @@ function Pulse({ style }: { style: ViewStyle }): ReactElement {
     opacity: PULSE_OPACITY * (1 - progress.get()),
     transform: [{ scale: CORE_SCALE + (1 - CORE_SCALE) * progress.get() }],
   }));
-  return <Animated.View style={[style, animatedStyle]} />;
+  return <Animated.View style={[style, animatedStyle]} testID="looping-animation" />;
 }
 
 const styles = StyleSheet.create({

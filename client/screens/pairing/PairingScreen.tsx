@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -8,8 +8,10 @@ import { ListRow } from "@/components/ListRow";
 import { useDeviceText } from "@/components/pairing/useDeviceText";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
+import { getSignalLevel } from "@/domain/pairing/signalLevel";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useHaptics } from "@/hooks/useHaptics";
+import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
 import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
 import { spacing } from "@/theme/metrics";
 
@@ -18,7 +20,7 @@ import { NearbyDeviceList } from "./NearbyDeviceList";
 import { PairedDeviceSection } from "./PairedDeviceSection";
 import { PairingBadge } from "./PairingBadge";
 import { ScanHelp } from "./ScanHelp";
-import { getSignalLevel, SignalBars } from "./SignalBars";
+import { SignalBars } from "./SignalBars";
 import { StrapOffer } from "./StrapOffer";
 import { StrapReading } from "./StrapReading";
 import { usePairingStatus } from "./usePairingStatus";
@@ -37,7 +39,7 @@ function PairingScreen({ kind }: { kind: DeviceKind }): ReactElement {
   const connectedDeviceId = useAppStore(kind, (state) =>
     state.linkStatus === "connected" ? state.pairedDevice?.deviceId : undefined,
   );
-  const [isCompact, setIsCompact] = useState(false);
+  const [height, measureHeight] = useMeasuredHeight();
 
   const devices = nearbyDevices.filter(({ deviceId }) => deviceId !== connectedDeviceId);
   const isNothingFound =
@@ -62,10 +64,7 @@ function PairingScreen({ kind }: { kind: DeviceKind }): ReactElement {
   }, [step.type, haptics]);
 
   return (
-    <View
-      style={styles.container}
-      onLayout={(event) => setIsCompact(event.nativeEvent.layout.height < COMPACT_SCREEN_HEIGHT)}
-    >
+    <View style={styles.container} onLayout={measureHeight}>
       <Screen
         title={t("title")}
         onClose={closeScreen}
@@ -80,7 +79,11 @@ function PairingScreen({ kind }: { kind: DeviceKind }): ReactElement {
         }
       >
         <View style={styles.status}>
-          <PairingBadge icon={status.icon} tone={status.tone} isCompact={isCompact} />
+          <PairingBadge
+            icon={status.icon}
+            tone={status.tone}
+            isCompact={height < COMPACT_SCREEN_HEIGHT}
+          />
           <AppText role="heading" variant="heading" align="center" style={styles.title}>
             {status.title}
           </AppText>

@@ -1,17 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SIGNAL_LEVELS, type SignalLevel } from "@/domain/pairing/signalLevel";
 import { radii, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
-
-const SIGNAL_LEVELS = [1, 2, 3, 4] as const;
-type SignalLevel = (typeof SIGNAL_LEVELS)[number];
-
-export function getSignalLevel(rssiDbm: number): SignalLevel {
-  if (rssiDbm >= -60) return 4;
-  if (rssiDbm >= -70) return 3;
-  return rssiDbm >= -80 ? 2 : 1;
-}
 
 /** Decorative: the row's subtitle names the level. */
 export function SignalBars({ level }: { level: SignalLevel }): ReactElement {

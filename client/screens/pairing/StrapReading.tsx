@@ -7,11 +7,11 @@ import { useStrapReadingText } from "@/components/pairing/useStrapReadingText";
 
 /** Lets the athlete check that the paired strap is their own, and that it has contact. */
 export function StrapReading(): ReactElement {
-  const { t } = useTranslation("strap");
+  const { t } = useTranslation(["strap", "live"]);
   return (
     <ListRow
       leading={<IconTile icon="activity" color="heartRate" />}
-      title={t("reading.title")}
+      title={t("live:metrics.heartRate")}
       subtitle={useStrapReadingText()}
     />
   );

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import type { IconName } from "@/components/Icon";
@@ -46,11 +47,12 @@ export function usePairingStatus(
   closeScreen: () => void,
 ): PairingStatus {
   const t = useDeviceText(kind);
+  const { t: getCommonText } = useTranslation();
   const links = useSystemLinks();
   const startScan = useAppStore(`${kind}Pairing`, (state) => state.startScan);
   const selectDevice = useAppStore(`${kind}Pairing`, (state) => state.selectDevice);
   const confirmDevice = useAppStore(`${kind}Pairing`, (state) => state.confirmDevice);
-  const doneAction = { label: t("actions.done"), onPress: closeScreen };
+  const doneAction = { label: getCommonText("actions.done"), onPress: closeScreen };
 
   function getText(
     key: "scanning" | "nothingFound" | "connecting" | "connected" | "rower" | "sessionActive",
@@ -69,7 +71,7 @@ export function usePairingStatus(
       title: t(`failureTitle.${failure}`),
       message: isAndroidPermission ? t("androidPermission") : t(`failure.${failure}`),
     };
-    const retryAction = { label: t("actions.tryAgain"), onPress: () => void retry() };
+    const retryAction = { label: getCommonText("actions.retry"), onPress: () => void retry() };
     const chooseAction = createScanAction(t("actions.chooseAnother"));
 
     function getSettingsStatus(openSettings: () => Promise<void>): PairingStatus {
@@ -117,7 +119,7 @@ export function usePairingStatus(
         ...getText("connecting"),
         icon: "link",
         tone: "searching",
-        secondaryAction: createScanAction(t("actions.cancel")),
+        secondaryAction: createScanAction(getCommonText("actions.cancel")),
       };
     case "confirming":
       return {

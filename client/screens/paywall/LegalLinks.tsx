@@ -11,7 +11,7 @@ import { useAppStore } from "@/hooks/useAppStore";
 const TERMS_PARAGRAPHS = ["payment", "renewal", "ending"] as const;
 
 export function LegalLinks(): ReactElement {
-  const { t } = useTranslation(["pro", "common"]);
+  const { t } = useTranslation(["pro", "common", "settings"]);
   const navigation = useNavigation();
   const openTermsPage = useAppStore("paywall", (state) => state.openTermsPage);
   const [areTermsOpen, setAreTermsOpen] = useState(false);
@@ -26,7 +26,7 @@ export function LegalLinks(): ReactElement {
         onPress={() => setAreTermsOpen(true)}
       />
       <Button
-        label={t("privacy")}
+        label={t("settings:privacy.title")}
         variant="text"
         size="small"
         onPress={() => navigation.navigate("Privacy")}

@@ -12,6 +12,7 @@ import { Screen } from "@/components/Screen";
 import type { Plan } from "@/domain/entitlement/plans";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFontScale } from "@/hooks/useFontScale";
+import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
 import type { PaywallNotice } from "@/stores/paywallStore";
 import { spacing } from "@/theme/metrics";
 
@@ -37,8 +38,8 @@ export function Paywall(): ReactElement {
   const paywall = useAppStore("paywall", (state) => state);
   const { status, products, runningOperation, notice, loadProducts, resetPaywall } = paywall;
   const [selectedPlan, setSelectedPlan] = useState<Plan>("yearly");
-  const [height, setHeight] = useState(Infinity);
-  const hasRoomForChart = height / useFontScale() >= MIN_HEIGHT_WITH_CHART;
+  const [height, measureHeight] = useMeasuredHeight();
+  const canFitChart = height / useFontScale() >= MIN_HEIGHT_WITH_CHART;
   const selectedProduct = products.find(({ plan }) => plan === selectedPlan) ?? products[0];
   const hasProblem = status === "offline" || status === "unavailable";
 
@@ -79,7 +80,7 @@ export function Paywall(): ReactElement {
   );
 
   return (
-    <View onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)} style={styles.fill}>
+    <View onLayout={measureHeight} style={styles.fill}>
       <Screen
         headerCenter={
           <AppText role="heading" variant="title">
@@ -91,7 +92,7 @@ export function Paywall(): ReactElement {
         contentStyle={styles.content}
         testID="paywall"
       >
-        <FeatureOverview hasChart={hasRoomForChart && notice === null} />
+        <FeatureOverview hasChart={canFitChart && notice === null} />
         {!hasProblem && !selectedProduct && <LoadingState label={t("loading")} />}
         {hasProblem && (
           <Banner

@@ -4,7 +4,7 @@ import { useHasSubscription } from "@/hooks/useHasSubscription";
 
 import { Paywall } from "./Paywall";
 
-/** Wraps each Pro route. Without Pro the paywall takes the screen's place, until a purchase. */
+/** Wraps each Pro route. Without Pro the paywall replaces the screen, until a purchase. */
 export function ProGuard({ children }: { children: ReactElement }): ReactElement {
   return useHasSubscription() ? children : <Paywall />;
 }

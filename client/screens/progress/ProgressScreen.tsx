@@ -16,13 +16,11 @@ import { formatMeters } from "@/format/quantities";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useToday } from "@/hooks/useToday";
 import type { RootScreenProps } from "@/navigation/routes";
+import { LIST_WINDOW_SIZE } from "@/screens/listWindowSize";
 import { spacing } from "@/theme/metrics";
 
 import { AttemptRow } from "./AttemptRow";
 import { ProgressionCard } from "./ProgressionCard";
-
-/** In screen heights. */
-const WINDOW_SIZE = 5;
 
 export function ProgressScreen({ navigation, route }: RootScreenProps<"Progress">): ReactElement {
   const { t } = useTranslation(["analysis", "common"]);
@@ -97,7 +95,7 @@ export function ProgressScreen({ navigation, route }: RootScreenProps<"Progress"
             />
           )
         }
-        windowSize={WINDOW_SIZE}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.content}
       />
     </Screen>

@@ -1,21 +1,23 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ValueWithUnit } from "@/components/ValueWithUnit";
 import type { Race } from "@/domain/race/ghost";
-import { FINAL_STRETCH_M, getPosition, type RacePosition } from "@/domain/race/standing";
+import { getRacePhase } from "@/domain/race/phase";
+import { getPosition } from "@/domain/race/standing";
 import { getPaceSeconds } from "@/domain/session/pace";
 import { formatPace, formatPreciseDuration, formatPrecisePace } from "@/format/durations";
 import { MISSING_VALUE } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { formatGap } from "@/format/race";
-import { useFontScale } from "@/hooks/useFontScale";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
 import { HeroMetric } from "@/screens/liveSession/HeroMetric";
 import { LiveSessionFrame } from "@/screens/liveSession/LiveSessionFrame";
+import { POSITION_COLORS } from "@/screens/liveSession/positionColors";
+import { useInlineNumberVariant } from "@/screens/liveSession/useInlineNumberVariant";
 import { spacing } from "@/theme/metrics";
-import type { ColorToken } from "@/theme/palettes";
 
 import { RaceMetricGrid, RaceMetricRow } from "./RaceMetrics";
 import { RaceTrackCard } from "./RaceTrackCard";
@@ -23,12 +25,6 @@ import { useStanding } from "./useStanding";
 
 /** Below it the metrics shrink to one row, which leaves the track its space. */
 const MIN_HEIGHT_WITH_GRID = 500;
-
-const POSITION_COLORS: Record<RacePosition, ColorToken> = {
-  ahead: "success",
-  level: "textPrimary",
-  behind: "danger",
-};
 
 function GapMetric({ race }: { race: Race }): ReactElement {
   const { t } = useTranslation(["race", "common"]);
@@ -49,7 +45,7 @@ function GapMetric({ race }: { race: Race }): ReactElement {
 function FinishTimes({ race }: { race: Race }): ReactElement {
   const { t } = useTranslation("race");
   const projected = useStanding(({ projectedSeconds }) => formatPace(projectedSeconds));
-  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  const variant = useInlineNumberVariant();
   const toBeat = formatPreciseDuration(race.ghost.seconds);
   return (
     <View style={styles.finishTimes}>
@@ -64,9 +60,9 @@ function FinishTimes({ race }: { race: Race }): ReactElement {
 }
 
 function RaceBody({ race }: { race: Race }): ReactElement {
-  const [height, setHeight] = useState(Infinity);
+  const [height, measureHeight] = useMeasuredHeight();
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.body}>
+    <View onLayout={measureHeight} style={styles.body}>
       <View style={styles.gap}>
         <GapMetric race={race} />
       </View>
@@ -80,11 +76,7 @@ function RaceBody({ race }: { race: Race }): ReactElement {
 /** Live Session for a race. */
 export function LiveRace({ race }: { race: Race }): ReactElement {
   const { t } = useTranslation(["race", "common"]);
-  const phase =
-    useStanding(({ remainingM, ghostM }) => {
-      if (remainingM <= FINAL_STRETCH_M) return "finalStretch";
-      return ghostM === race.distanceM ? "ghostFinished" : "racing";
-    }) ?? "racing";
+  const phase = useStanding((standing) => getRacePhase(race, standing)) ?? "racing";
   const pace = formatPrecisePace(getPaceSeconds(race.ghost.seconds, race.distanceM));
   return (
     <LiveSessionFrame

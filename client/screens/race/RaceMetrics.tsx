@@ -12,60 +12,38 @@ import {
   selectTimeText,
 } from "@/components/session/liveSelectors";
 import { getMetersQuantity } from "@/format/quantities";
-import { useFontScale } from "@/hooks/useFontScale";
 import type { LiveSelector } from "@/hooks/useLiveValue";
+import { PaceCell, StrokeRateCell, TimeCell } from "@/screens/liveSession/metricCells";
 import { MetricCell, MetricRow } from "@/screens/liveSession/MetricGrid";
+import { useInlineNumberVariant } from "@/screens/liveSession/useInlineNumberVariant";
 import { spacing } from "@/theme/metrics";
 
-const selectRemainingText: LiveSelector = (live, { source }) =>
+const selectRemainingMetersText: LiveSelector = (live, { source }) =>
   getMetersQuantity(Math.ceil(live.segment.remaining ?? 0), source === "watch").value;
 
 export function RaceMetricGrid(): ReactElement {
-  const { t } = useTranslation(["race", "live", "common"]);
+  const { t } = useTranslation(["race", "common", "live"]);
   return (
     <Card padded={false} style={styles.grid}>
       <MetricRow
         left={
           <MetricCell
-            label={t("live.toGo")}
-            selectText={selectRemainingText}
+            label={t("live:metrics.toGo")}
+            selectText={selectRemainingMetersText}
             unit={t("common:units.m")}
             testID="race-remaining"
           />
         }
-        right={
-          <MetricCell
-            label={t("live:metrics.time")}
-            selectText={selectTimeText}
-            testID="race-time"
-          />
-        }
+        right={<TimeCell testID="race-time" />}
       />
       <Divider />
-      <MetricRow
-        left={
-          <MetricCell
-            label={t("live.pace")}
-            selectText={selectPaceText}
-            unit={t("common:units.pace")}
-          />
-        }
-        right={
-          <MetricCell
-            label={t("live:metrics.strokeRate")}
-            labelColor="strokeRate"
-            selectText={selectStrokeRateText}
-            unit={t("common:units.spm")}
-          />
-        }
-      />
+      <MetricRow left={<PaceCell />} right={<StrokeRateCell />} />
     </Card>
   );
 }
 
 function LiveColumn(props: { label: string; selectText: LiveSelector }): ReactElement {
-  // With enlarged text, four values fit the row only in the smaller variant.
-  const variant = useFontScale() > 1 ? "numberSmall" : "numberMedium";
+  const variant = useInlineNumberVariant();
   return (
     <View accessible style={styles.column}>
       <LiveNumber selectText={props.selectText} variant={variant} />
@@ -78,12 +56,12 @@ function LiveColumn(props: { label: string; selectText: LiveSelector }): ReactEl
 
 /** The values of `RaceMetricGrid` in one row, for a short screen. */
 export function RaceMetricRow(): ReactElement {
-  const { t } = useTranslation(["race", "common"]);
+  const { t } = useTranslation(["race", "common", "summary"]);
   return (
     <Card padded={false} style={styles.row}>
-      <LiveColumn label={t("live.row.toGo")} selectText={selectRemainingText} />
+      <LiveColumn label={t("live.row.toGo")} selectText={selectRemainingMetersText} />
       <Divider variant="vertical" />
-      <LiveColumn label={t("live.row.time")} selectText={selectTimeText} />
+      <LiveColumn label={t("summary:totals.time")} selectText={selectTimeText} />
       <Divider variant="vertical" />
       <LiveColumn label={t("common:units.pace")} selectText={selectPaceText} />
       <Divider variant="vertical" />

@@ -25,6 +25,9 @@ interface GhostCardProps {
   isEstimated: boolean;
 }
 
+const MIN_SCENE_HEIGHT = 120;
+const MAX_SCENE_HEIGHT = 320;
+
 /** The ghost to beat, above both skiers on the start line. */
 export function GhostCard({ race, bestSession, isEstimated }: GhostCardProps): ReactElement {
   const { t } = useTranslation("race");
@@ -69,5 +72,5 @@ export function GhostCard({ race, bestSession, isEstimated }: GhostCardProps): R
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: "space-between" },
   text: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 0 },
-  scene: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
+  scene: { flexGrow: 1, minHeight: MIN_SCENE_HEIGHT, maxHeight: MAX_SCENE_HEIGHT },
 });

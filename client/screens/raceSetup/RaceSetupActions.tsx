@@ -20,7 +20,7 @@ export function RaceSetupActions({
   isConnecting,
   onStart,
 }: RaceSetupActionsProps): ReactElement {
-  const { t } = useTranslation("race");
+  const { t } = useTranslation(["race", "live"]);
   const source = useInputSource().kind;
   const isStarting = useAppStore("race", (state) => state.isStarting) || isConnecting;
   const hasWatch = useAppStore("watch", (state) => state.isAvailable);
@@ -31,7 +31,7 @@ export function RaceSetupActions({
     <StartFooter
       label={t("setup.start")}
       icon="flag"
-      hint={t(hasSource ? "setup.startHint" : `setup.noSource.${requiredSource ?? "any"}`)}
+      hint={t(hasSource ? "live:startHint" : `setup.noSource.${requiredSource ?? "any"}`)}
       hasSource={hasSource}
       canPair={requiredSource !== "watch"}
       isStarting={isStarting}

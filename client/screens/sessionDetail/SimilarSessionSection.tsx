@@ -17,7 +17,7 @@ import { formatSessionTitle, joinDetails } from "@/format/sessions";
 import { useAllSessions } from "@/hooks/useAllSessions";
 import { useToday } from "@/hooks/useToday";
 
-/** The change in each average, and the way into Compare. */
+/** The change in each average, and a link to Compare. */
 export function SimilarSessionSection({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation("analysis");
   const navigation = useNavigation();

@@ -53,14 +53,14 @@ function CalibrationRow(): ReactElement {
 
 /** The watch's status and, when there is a watch, its calibration. */
 export function WatchRows(): ReactElement {
-  const { t } = useTranslation("watch");
+  const { t } = useTranslation(["watch", "common"]);
   const isAvailable = useAppStore("watch", (state) => state.isAvailable);
   const status = useAppStore("watch", (state) => (state.isReachable ? "reachable" : "unreachable"));
   return (
     <>
       <ListRow
         icon="watch"
-        title={t("settings.title")}
+        title={t("common:sources.watch")}
         subtitle={t(`settings.${isAvailable ? status : "missing"}`)}
       />
       {isAvailable && (

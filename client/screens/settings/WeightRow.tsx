@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useHealthStatus } from "@/components/health/useHealthStatus";
-import { roundTo } from "@/domain/session/arithmetic";
+import { clamp, roundTo } from "@/domain/session/arithmetic";
 import { SETTING_RANGES } from "@/domain/settings/settings";
 import { getWeightQuantity, joinQuantity, POUNDS_PER_KILOGRAM } from "@/format/quantities";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -23,7 +23,7 @@ export function WeightRow(): ReactElement {
 
   function saveWeight({ weight }: { weight: number }): void {
     // The limits in pounds are rounded, so they can convert to just outside the range.
-    const clampedKg = Math.min(Math.max(weight / unitsPerKg, MIN_WEIGHT_KG), MAX_WEIGHT_KG);
+    const clampedKg = clamp(weight / unitsPerKg, MIN_WEIGHT_KG, MAX_WEIGHT_KG);
     updateSettings({ weightKg: clampedKg });
   }
 

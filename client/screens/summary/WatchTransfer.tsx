@@ -22,7 +22,7 @@ import { useTheme } from "@/theme/useTheme";
 
 /** Replaces Summary until the watch's recording arrives. `session` is the phone's live copy. */
 export function WatchTransfer({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(["watch", "summary"]);
+  const { t } = useTranslation(["watch", "summary", "common"]);
   const { colors } = useTheme();
   const isReachable = useAppStore("watch", (state) => state.isReachable);
   const closeMirror = useAppStore("recording", (state) => state.closeMirror);
@@ -43,7 +43,7 @@ export function WatchTransfer({ session }: { session: Session }): ReactElement {
             {t("transfer.closeHint")}
           </AppText>
           <Button
-            label={t("transfer.close")}
+            label={t("common:actions.close")}
             variant="outline"
             size="large"
             onPress={() => closeMirror(session.id)}

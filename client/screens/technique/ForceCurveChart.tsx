@@ -92,7 +92,7 @@ export function ForceCurveChart({ lastCurve, averageCurve }: ForceCurveChartProp
 }
 
 const styles = StyleSheet.create({
-  chart: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  chart: { flex: 1, padding: spacing.sm },
   header: { flexDirection: "row", gap: spacing.md, padding: spacing.sm, paddingTop: spacing.xs },
   title: { flex: 1 },
   legendEntry: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

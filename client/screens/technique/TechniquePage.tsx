@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
-import { selectPaceText, selectStrokeRateText } from "@/components/session/liveSelectors";
 import { getPeakForce } from "@/domain/technique/forceCurve";
 import { formatInteger, MISSING_VALUE } from "@/format/numbers";
 import { useAppStore } from "@/hooks/useAppStore";
-import { MetricCell, MetricRow } from "@/screens/liveSession/MetricGrid";
+import { PaceCell, StrokeRateCell } from "@/screens/liveSession/metricCells";
+import { MetricRow } from "@/screens/liveSession/MetricGrid";
 import { LiveStat } from "@/screens/liveSession/SecondaryMetrics";
 import { spacing } from "@/theme/metrics";
 
@@ -36,28 +36,13 @@ function PeakForceStat(): ReactElement {
 
 /** The second page of Live Session in a monitor session. */
 export function TechniquePage(): ReactElement {
-  const { t } = useTranslation(["technique", "live", "common"]);
+  const { t } = useTranslation("technique");
   return (
     <>
       <Card padded={false} style={styles.pace}>
         <MetricRow
-          left={
-            <MetricCell
-              label={t("pace")}
-              selectText={selectPaceText}
-              unit={t("common:units.pace")}
-              testID="technique-pace"
-            />
-          }
-          right={
-            <MetricCell
-              label={t("live:metrics.strokeRate")}
-              labelColor="strokeRate"
-              selectText={selectStrokeRateText}
-              unit={t("common:units.spm")}
-              testID="technique-stroke-rate"
-            />
-          }
+          left={<PaceCell testID="technique-pace" />}
+          right={<StrokeRateCell testID="technique-stroke-rate" />}
         />
       </Card>
       <ForceCurveCard style={styles.curve} />

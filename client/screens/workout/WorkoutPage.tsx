@@ -30,7 +30,7 @@ interface WorkoutPageProps {
 
 /** A workout of one step with a goal time lets the athlete adjust that time before Start. */
 export function WorkoutPage({ workout, workoutId, description }: WorkoutPageProps): ReactElement {
-  const { t } = useTranslation(["workouts", "home"]);
+  const { t } = useTranslation(["workouts", "home", "live"]);
   const navigation = useNavigation();
   const source = useInputSource().kind;
   const start = useAppStore("recording", (state) => state.start);
@@ -60,7 +60,7 @@ export function WorkoutPage({ workout, workoutId, description }: WorkoutPageProp
         <StartFooter
           label={t("page.start")}
           icon="play"
-          hint={t(source === null ? "home:source.hint" : "page.startHint")}
+          hint={t(source === null ? "home:source.hint" : "live:startHint")}
           hasSource={source !== null}
           isStarting={isConnecting}
           onStart={() => void handleSubmit(startWorkout)()}

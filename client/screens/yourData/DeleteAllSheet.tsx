@@ -26,7 +26,7 @@ function Consequence(props: { icon: IconName; title: string; message: string }):
 
 export function DeleteAllSheet(props: { visible: boolean; onClose: () => void }): ReactElement {
   const { visible, onClose } = props;
-  const { t } = useTranslation(["data", "common", "health"]);
+  const { t } = useTranslation(["data", "common", "health", "leaderboards"]);
   const deleteAllData = useAppStore("data", (state) => state.deleteAllData);
   const provider = useAppStore("health", (state) => state.provider);
   const isMember = useAppStore("leaderboard", (state) => state.nickname !== null);
@@ -53,7 +53,7 @@ export function DeleteAllSheet(props: { visible: boolean; onClose: () => void })
       />
       <Consequence
         icon="globe"
-        title={t("delete.leaderboards.title")}
+        title={t("leaderboards:title")}
         message={t(isMember ? "delete.leaderboards.member" : "delete.leaderboards.nonMember")}
       />
       <AppText variant="small" color="textMuted">

@@ -105,8 +105,8 @@ describe("alerts", () => {
     await phone.clock.advanceTime(25_000);
 
     expect(phone.speech.spokenTexts).toEqual([
-      "You are paused. Tap Resume to record.",
-      "You are paused. Tap Resume to record.",
+      "You’re paused. Tap Resume to record.",
+      "You’re paused. Tap Resume to record.",
     ]);
     expect(phone.haptics.playedPatterns).toEqual(["warning", "warning"]);
   });

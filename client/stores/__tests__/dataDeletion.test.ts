@@ -79,5 +79,5 @@ test("a step that fails is reported", async () => {
   const { data, phone, toast } = await launchUsedPhone();
   phone.storage.setFault("full");
   await data.getState().deleteAllData();
-  expect(toast.getState().toast.message).toBe("Some data could not be deleted. Try again.");
+  expect(toast.getState().toast.message).toBe("Some data couldn’t be deleted. Try again.");
 });

@@ -63,7 +63,7 @@ describe("Home", () => {
     const phone = createWatchPhone();
     phone.clock.setEpochMs(Date.parse("2027-01-14T23:59:30Z"));
     await renderWatchSession(40, phone);
-    await pressButton(phone, "Minimise session");
+    await pressButton(phone, "Minimize session");
 
     expect(screen.getByTestId("today-distance")).toHaveTextContent("0 m");
   });

@@ -195,7 +195,7 @@ describe("an unreadable row", () => {
     ]);
   });
 
-  test("is reported when time and distance do not fit together", () => {
+  test("is reported when time and distance don’t fit together", () => {
     const [row] = parseRows({ "Work Distance": "2" }).unreadableRows;
     expect(row.problem).toEqual({ code: "implausiblePace" });
   });

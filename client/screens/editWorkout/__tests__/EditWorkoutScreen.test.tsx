@@ -39,7 +39,7 @@ it("asks before discarding changes", async () => {
 
   await pressButton(phone, "Close");
 
-  expect(screen.getByText("Your changes to this workout have not been saved.")).toBeOnTheScreen();
+  expect(screen.getByText("Your changes to this workout haven’t been saved.")).toBeOnTheScreen();
 });
 
 it("keeps the typed values when storage is full", async () => {

@@ -101,9 +101,9 @@ it("opens at launch after a crash", async () => {
   expect(screen.getByText("Session restored. Tap Resume to carry on.")).toBeOnTheScreen();
 });
 
-it("pauses from the minimised bar", async () => {
+it("pauses from the minimized bar", async () => {
   const phone = await renderLiveSession(10);
-  await pressButton(phone, "Minimise session");
+  await pressButton(phone, "Minimize session");
 
   await pressButton(phone, "Pause");
 

@@ -36,7 +36,7 @@ it("buys the plan that is selected", async () => {
 });
 
 it.each([
-  ["cancel", "Subscribe", "Purchase cancelled"],
+  ["cancel", "Subscribe", "Purchase canceled"],
   ["error", "Subscribe", "The purchase didn’t go through"],
   ["pending", "Subscribe", "Waiting for approval"],
   ["expired", "Subscribe", "No active subscription yet"],

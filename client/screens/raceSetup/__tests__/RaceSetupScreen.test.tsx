@@ -46,7 +46,7 @@ it("leads back to a session in progress", async () => {
   await stopSession(phone);
   await pressButton(phone, "Save");
   await pressButton(phone, "Start");
-  await pressButton(phone, "Minimise session");
+  await pressButton(phone, "Minimize session");
   await pressControl(phone, "tab", /Records/);
 
   await pressButton(phone, "Race 500 m");

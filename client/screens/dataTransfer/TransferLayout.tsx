@@ -7,7 +7,7 @@ import type { IconName } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import type { TransferTask } from "@/stores/data/transfer";
 
-interface StepLayoutProps {
+interface TransferLayoutProps {
   task: TransferTask;
   action?: { label: string; onPress: () => void; icon?: IconName; loading?: boolean };
   /** The label of the button that leaves the screen. */
@@ -15,7 +15,12 @@ interface StepLayoutProps {
   children: ReactNode;
 }
 
-export function StepLayout({ task, action, closeLabel, children }: StepLayoutProps): ReactElement {
+export function TransferLayout({
+  task,
+  action,
+  closeLabel,
+  children,
+}: TransferLayoutProps): ReactElement {
   const { t } = useTranslation(["data", "common"]);
   const navigation = useNavigation();
   return (

@@ -1,0 +1,2 @@
+/** The `windowSize` of a list of sessions, in screen heights. */
+export const LIST_WINDOW_SIZE = 5;
