@@ -54,7 +54,7 @@ async function launchWithData({ records, weightKg = 80, workoutNames = [], basel
   return app;
 }
 
-/** Everything that a backup holds, as a new launch reads it from storage. */
+/** Everything that a backup contains, as a new launch reads it from storage. */
 async function readStoredData({ phone }: LaunchedPhone) {
   const { history, settings, workout, watch } = await launchPhone(phone);
   await history.getState().loadAll();
@@ -127,7 +127,7 @@ test("a restore that crashes at any write is completed by running it again", asy
   }
 });
 
-test("a backup holds no token, opt-in or health store ID", async () => {
+test("a backup contains no token, opt-in or health store ID", async () => {
   const session = buildSession({ healthWorkoutId: "health-workout-1" });
   const app = await launchWithData({ records: [{ session, timeline: null }] });
   await app.leaderboard.getState().saveNickname("Quiet Lynx 5");

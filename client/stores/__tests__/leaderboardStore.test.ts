@@ -134,7 +134,7 @@ describe("after joining", () => {
     await vi.waitFor(async () => expect(await readBoard()).toEqual([["Otter", 470]]), 20_000);
   });
 
-  it("drops a refused score with a note, and sends the next", async () => {
+  it("reports a refused score", async () => {
     phone.network.setAirplaneMode(true);
     await saveSession(buildTimeTrial("2027-06-01", 400));
     await saveSession(MONDAY);
@@ -143,17 +143,35 @@ describe("after joining", () => {
     await flushQueue();
 
     expect(getState().refusal).toBe("futureScore");
+  });
+
+  it("sends the score after a refused one", async () => {
+    phone.network.setAirplaneMode(true);
+    await saveSession(buildTimeTrial("2027-06-01", 400));
+    await saveSession(MONDAY);
+
+    phone.network.setAirplaneMode(false);
+    await flushQueue();
+
     expect(await readBoard()).toEqual([["Otter", 470]]);
   });
 
-  it("withdraws a deleted session, and corrects the total that included it", async () => {
+  it("withdraws the time of a deleted session", async () => {
+    await saveSession(MONDAY);
+    await saveSession(TUESDAY);
+
+    await deleteSession(MONDAY);
+
+    expect(await readBoard("t2000")).toEqual([["Otter", 480]]);
+  });
+
+  it("corrects the total that included a deleted session", async () => {
     await saveSession(MONDAY);
     await saveSession(TUESDAY);
     expect(await readBoard("rolling14d")).toEqual([["Otter", 4000]]);
 
     await deleteSession(MONDAY);
 
-    expect(await readBoard("t2000")).toEqual([["Otter", 480]]);
     expect(await readBoard("rolling14d")).toEqual([["Otter", 2000]]);
   });
 

@@ -67,10 +67,15 @@ test("turning Bluetooth on restores a link that has timed out", async () => {
   expect(store.getState().linkStatus).toBe("connected");
 });
 
-test("forgetting releases the link and survives a restart", async () => {
+test("forgetting releases the link", async () => {
   const { phone, store } = await launchPaired();
   await store.getState().forgetDevice();
   expect(phone.monitor.isConnected()).toBe(false);
+});
+
+test("a forgotten monitor stays forgotten after a restart", async () => {
+  const { phone, store } = await launchPaired();
+  await store.getState().forgetDevice();
   expect((await launchStores(phone)).monitor.getState().pairedDevice).toBeNull();
 });
 

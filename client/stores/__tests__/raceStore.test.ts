@@ -25,13 +25,13 @@ async function launchRace(seconds, records = [recordFadingBest()]) {
   return app;
 }
 
-it("holds the ghost until the first stroke", async () => {
+it("does not advance the ghost before the first stroke", async () => {
   const { race } = await launchRace(0);
 
   expect(race.getState().standing).toMatchObject({ seconds: 0, ghostM: 0 });
 });
 
-it("holds the ghost during a pause", async () => {
+it("does not advance the ghost during a pause", async () => {
   const { race, recording, phone } = await launchRace(30);
   recording.getState().pause();
   const { ghostM } = race.getState().standing;

@@ -95,12 +95,18 @@ describe("a restart during a session", () => {
     expect(recording.getState().finished?.session.source).toBe("watch");
   });
 
-  it("quarantines a corrupt chunk and keeps the session", async () => {
+  it("quarantines a corrupt chunk", async () => {
     const { phone, recording } = await launchSkiingPhone(130);
     phone.storage.entries.set(`recording:chunk:${recording.getState().options.id}:0`, "{corrupt");
     const stores = await launchStores(phone);
     expect(stores.storageProblem.getState().problems).toEqual(["invalid"]);
     expect([...phone.storage.entries.keys()].join()).toMatch("quarantine:recording:chunk");
+  });
+
+  it("keeps the session despite a corrupt chunk", async () => {
+    const { phone, recording } = await launchSkiingPhone(130);
+    phone.storage.entries.set(`recording:chunk:${recording.getState().options.id}:0`, "{corrupt");
+    const stores = await launchStores(phone);
     expect(stores.recording.getState().live?.state).toBe("paused");
   });
 });

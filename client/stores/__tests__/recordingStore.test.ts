@@ -184,7 +184,7 @@ describe("a finished session", () => {
     expect(await recording.getState().save()).toBe(true);
   });
 
-  it("leaves nothing behind when it is discarded", async () => {
+  it("leaves no stored data when it is discarded", async () => {
     const { phone, recording } = await launchFinishedPhone(130);
     await recording.getState().discard();
     await phone.clock.advanceTime(10_000);

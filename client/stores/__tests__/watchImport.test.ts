@@ -22,11 +22,16 @@ async function recordWithoutApp() {
 }
 
 describe("a recording that the phone was showing", () => {
-  test("awaits review and is acknowledged", async () => {
-    const { phone, recording, history } = await launchReview();
+  test("awaits review", async () => {
+    const { recording, history } = await launchReview();
 
     expect(recording.getState().finished.session).toMatchObject({ source: "watch", strokes: 60 });
     expect(history.getState().sessions).toEqual([]);
+  });
+
+  test("is acknowledged before the review ends", async () => {
+    const { phone } = await launchReview();
+
     expect(phone.watch.getScreen().syncState).toBe("synced");
   });
 
@@ -178,14 +183,23 @@ describe("unreadable input", () => {
     expect(recording.getState().live.strokes).toBe(10);
   });
 
-  test("a truncated recording is reported, and its next transfer is saved", async () => {
+  test("a truncated recording is reported", async () => {
     const phone = await recordWithoutApp();
     const { files } = phone.watch.transport;
     files.forEach((text, fileName) => files.set(fileName, text.slice(0, -9)));
-    const { watch, history } = await launchWatchPhone(phone);
+    const { watch } = await launchWatchPhone(phone);
     await phone.clock.advanceTime(31_000);
 
     expect(watch.getState().problem).toBe("malformed");
+  });
+
+  test("the next transfer of a truncated recording is saved", async () => {
+    const phone = await recordWithoutApp();
+    const { files } = phone.watch.transport;
+    files.forEach((text, fileName) => files.set(fileName, text.slice(0, -9)));
+    const { history } = await launchWatchPhone(phone);
+    await phone.clock.advanceTime(31_000);
+
     expect(history.getState().sessions).toHaveLength(1);
   });
 

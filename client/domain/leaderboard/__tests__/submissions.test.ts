@@ -11,7 +11,7 @@ function getTotalM(otherSession) {
 }
 
 describe("buildSubmission", () => {
-  it("holds each fastest window and the 14-day total, dated at the session's end", () => {
+  it("contains each fastest window and the 14-day total, dated at the session's end", () => {
     const session = buildTimeTrial("2027-01-14", 472.44);
 
     expect(buildSubmission(session, [session])).toEqual({

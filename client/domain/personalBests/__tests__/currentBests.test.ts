@@ -66,7 +66,7 @@ describe("findNewestRecord", () => {
 });
 
 describe("getRecordSessionIds", () => {
-  it("holds the sessions with a current time of either source or the longest distance", () => {
+  it("contains the sessions with a current time of either source or the longest distance", () => {
     const sessions = [
       OLD_BEST,
       NEW_BEST,

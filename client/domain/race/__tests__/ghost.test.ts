@@ -35,7 +35,7 @@ describe("findBestEffort", () => {
 describe("getGhostDistanceM", () => {
   const defaultRace = { distanceM: 1000, ghost: createEvenGhost(1000, null) };
 
-  it("holds 2:30 per 500 m without a best", () => {
+  it("has a pace of 2:30 per 500 m without a best", () => {
     expect(getGhostDistanceM(defaultRace, 150)).toBe(500);
   });
 

@@ -42,7 +42,7 @@ it("assumes an even pace without a timeline", () => {
   expect(getRaceResult(recordRace(80).session, null).athleteM).toBe(400);
 });
 
-it("calls times that read the same a dead heat", () => {
+it("treats times that round to the same value as a tie", () => {
   expect(getResult(100.04).outcome).toBe("deadHeat");
 });
 

@@ -9,7 +9,7 @@ describe("the distance counter", () => {
     expect(driver.getLive().distanceM).toBe(40);
   });
 
-  it("ignores a first packet that holds the previous workout", () => {
+  it("ignores a first packet that contains the previous workout", () => {
     const stale = { distanceM: 2000, elapsedSeconds: 480, workoutPhase: "waiting" } as const;
     const driver = createRecorderDriver({}, stale);
     driver.resetCounters({ workoutPhase: "work" });

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createRecorderDriver } from "./recorderDriver";
 
 describe("auto-pause", () => {
-  it("holds the clock until the first stroke", () => {
+  it("counts no moving time before the first stroke", () => {
     const driver = createRecorderDriver();
     driver.idle(3);
     expect(driver.getLive()).toMatchObject({ state: "running", movingSeconds: 0 });
