@@ -31,6 +31,8 @@ test("typed text is kept when the editor closes without Cancel", async ({ app, p
   const weightField = page.getByRole("textbox", { name: "Weight" });
   await app.getButton(/^Body weight/).click();
   await weightField.fill("81");
+  // Waits until the sheet accepts taps.
+  await weightField.click();
   await page.mouse.click(20, 20);
   await expect(weightField).toBeHidden();
 

@@ -1,7 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "@/theme/createStylesHook";
@@ -21,6 +26,17 @@ interface BottomSheetProps {
 }
 
 const SLIDE_DISTANCE = 80;
+const DOUBLE_TAP_TIMING = { duration: 350, reduceMotion: ReduceMotion.Never };
+
+/** Absorbs the second tap of a double tap, which would land on a button of the sheet that the first opened. */
+function DoubleTapOverlay(): ReactElement {
+  const progress = useSharedValue(0);
+  const displayStyle = useAnimatedStyle(() => ({ display: progress.get() < 1 ? "flex" : "none" }));
+
+  useEffect(() => progress.set(withTiming(1, DOUBLE_TAP_TIMING)), [progress]);
+
+  return <Animated.View aria-hidden style={[StyleSheet.absoluteFill, displayStyle]} />;
+}
 
 /** Stays above the keyboard, and scrolls when its content is taller than the screen. */
 export function BottomSheet({
@@ -69,6 +85,7 @@ export function BottomSheet({
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapOverlay />
     </Modal>
   );
 }

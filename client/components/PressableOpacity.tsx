@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,11 +13,27 @@ interface PressableOpacityProps extends Omit<PressableProps, "style"> {
 }
 
 /** The base of every control: it dims while pressed, and its role defaults to "button". */
-export function PressableOpacity({ style, ...props }: PressableOpacityProps): ReactElement {
+export function PressableOpacity({
+  style,
+  onPress,
+  ...props
+}: PressableOpacityProps): ReactElement {
+  const [renderedPressCount, setRenderedPressCount] = useState(0);
+  const pressCount = useRef(0);
+
+  // A busy JavaScript thread delivers both presses of a double tap before the render in which the
+  // first disables or removes the control.
+  function handlePress(event: GestureResponderEvent): void {
+    if (pressCount.current !== renderedPressCount) return;
+    setRenderedPressCount(++pressCount.current);
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={handlePress}
       {...props}
     />
   );

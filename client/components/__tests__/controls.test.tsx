@@ -21,6 +21,17 @@ describe("Button", () => {
     fireEvent.press(screen.getByRole("button", { name: "Save" }));
     expect(onPress).not.toHaveBeenCalled();
   });
+
+  it("counts two presses before the next render as one", () => {
+    const onPress = jest.fn();
+    renderComponent(<Button label="Save" onPress={onPress} />);
+    const button = screen.getByRole("button", { name: "Save" });
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe.each([
