@@ -3,7 +3,7 @@ import { openPairedApp, skiFor, startSession } from "./support/sessionActions";
 import { getForceCurve, openTechniquePage } from "./support/techniqueActions";
 import { openWatchApp } from "./support/watchActions";
 
-async function swipe(page, startX, endX) {
+async function swipePage(page, startX, endX) {
   await page.mouse.move(startX, 300);
   await page.mouse.down();
   await page.mouse.move(endX, 300, { steps: 8 });
@@ -18,11 +18,11 @@ async function skiWithMonitor(app) {
 
 test("a swipe shows the force curve, and a swipe back unmounts it", async ({ app, page }) => {
   await skiWithMonitor(app);
-  await swipe(page, 340, 40);
+  await swipePage(page, 340, 40);
   await expect(getForceCurve(page)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId("live-hero")).toHaveCount(0);
 
-  await swipe(page, 40, 340);
+  await swipePage(page, 40, 340);
   await expect(page.getByTestId("live-hero")).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId("technique-pace")).toHaveCount(0);
 });

@@ -36,14 +36,14 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     port: (server.address() as AddressInfo).port,
     async stop() {
       // `close` leaves a keep-alive connection open if it becomes idle afterwards.
-      const poll = setInterval(
+      const pollTimer = setInterval(
         () => server.closeIdleConnections(),
         IDLE_CONNECTION_POLL_INTERVAL_MS,
       );
-      const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(server.close(), "close");
-      clearInterval(poll);
-      clearTimeout(timeout);
+      clearInterval(pollTimer);
+      clearTimeout(shutdownTimer);
       await database.$client.end();
     },
   };

@@ -11,14 +11,42 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 // Some invisible characters, such as the Hangul filler, are classified as letters or marks.
 const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/u;
 
-const ADJECTIVES = (
-  "Swift Bold Calm Quick Steady Keen Bright Brave Cool Polar Nordic Frosty Nimble Mighty Alpine " +
-  "Silent"
-).split(" ");
-const ANIMALS =
-  "Lynx Fox Elk Owl Hare Bear Wolf Raven Otter Marten Moose Falcon Ibex Husky Eagle Stoat".split(
-    " ",
-  );
+const ADJECTIVES = [
+  "Swift",
+  "Bold",
+  "Calm",
+  "Quick",
+  "Steady",
+  "Keen",
+  "Bright",
+  "Brave",
+  "Cool",
+  "Polar",
+  "Nordic",
+  "Frosty",
+  "Nimble",
+  "Mighty",
+  "Alpine",
+  "Silent",
+];
+const ANIMALS = [
+  "Lynx",
+  "Fox",
+  "Elk",
+  "Owl",
+  "Hare",
+  "Bear",
+  "Wolf",
+  "Raven",
+  "Otter",
+  "Marten",
+  "Moose",
+  "Falcon",
+  "Ibex",
+  "Husky",
+  "Eagle",
+  "Stoat",
+];
 
 /** The form in which a nickname is stored and shown. */
 export function normalizeNickname(input: string): string {

@@ -5,7 +5,7 @@ export type ScoreKind = (typeof SCORE_KINDS)[number];
 
 export const MAX_SESSION_SECONDS = 24 * 60 * 60;
 
-/** Inclusive. The fastest times and the longest total lie a little beyond the world records. */
+/** Inclusive. The fastest times and the longest total slightly exceed the world records. */
 const PLAUSIBLE_RANGES: Record<ScoreKind, { minimum: number; maximum: number }> = {
   t500: { minimum: 65, maximum: MAX_SESSION_SECONDS },
   t1000: { minimum: 150, maximum: MAX_SESSION_SECONDS },

@@ -68,7 +68,7 @@ function listAndroidPermissions(appManifestPath: string): string[] {
   return [...declaredNames].filter((name) => !blockedNames.includes(name)).sort();
 }
 
-/** Checks that the projects in `projectDirectory` declare exactly the permissions that the app uses. */
+/** Checks that the projects in `projectDirectory` declare exactly the expected permissions. */
 export function checkPermissions(projectDirectory: string): void {
   const manifestPath = path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
   assert.deepEqual(listAndroidPermissions(manifestPath), EXPECTED_ANDROID_PERMISSIONS);

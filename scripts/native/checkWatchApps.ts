@@ -54,7 +54,7 @@ const EXPECTED_CONTENTS: Record<string, string[]> = {
   ],
 };
 
-/** Checks that the generated Xcode project embeds the watch app, and that both match the phone app. */
+/** Checks that the watchOS app is embedded, and that both watch apps match the phone app. */
 export function checkWatchApps(projectDirectory: string): void {
   for (const [relativePath, expectedTexts] of Object.entries(EXPECTED_CONTENTS)) {
     assertFileContains(path.join(projectDirectory, relativePath), expectedTexts);

@@ -55,7 +55,7 @@ describe("during a database restart", () => {
     expect(getFailure(await fox.agent.get(path))).toEqual([503, "service_unavailable"]);
   });
 
-  it("the server recovers by itself", async () => {
+  it("the server reconnects without a restart", async () => {
     proxy.stop();
     await submitScore().expect(503);
 

@@ -93,7 +93,7 @@ export function createFakeBluetooth(clock: Clock): FakeBluetooth {
       },
     });
 
-    function close(): void {
+    function closeConnection(): void {
       if (!isOpen) return;
       isOpen = false;
       stopPeripheral();
@@ -101,9 +101,9 @@ export function createFakeBluetooth(clock: Clock): FakeBluetooth {
     }
 
     connections.set(deviceId, {
-      close,
+      close: closeConnection,
       drop() {
-        close();
+        closeConnection();
         disconnections.emit();
       },
     });
@@ -114,7 +114,7 @@ export function createFakeBluetooth(clock: Clock): FakeBluetooth {
         return () => void listeners.delete(characteristicUuid);
       },
       onDisconnect: disconnections.subscribe,
-      disconnect: close,
+      disconnect: closeConnection,
     };
   }
 

@@ -2,7 +2,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { Unsubscribe } from "@/utils/emitter";
 
 export interface FakeClock extends Clock {
-  /** Runs each timer that falls due, and lets the promises that it starts settle before the next. */
+  /** Runs each due timer, and lets the promises that it starts settle before the next. */
   advanceTime(durationMs: number): Promise<void>;
   /** Moves time without running timers, as in a suspended process. They run on the next advance. */
   skipTime(durationMs: number): void;

@@ -22,7 +22,7 @@ import type { Challenge } from "@shared/challenges";
 const MIN_ILLUSTRATION_HEIGHT = 72;
 
 export function ScoreCard({ challenge }: { challenge: Challenge }): ReactElement {
-  const { t } = useTranslation(["challenges", "leaderboards", "common"]);
+  const { t } = useTranslation(["challenges", "common"]);
   const expiredReason = t(`expiredReasons.${challenge.opponent ? "noTimes" : "noOpponent"}`);
   const detail = challenge.status === "expired" ? expiredReason : formatMargin(challenge);
   return (

@@ -8,7 +8,7 @@ import { getLiveStatus } from "@/domain/coaching/liveStatus";
 import { getGhostDistanceM, type Race } from "@/domain/race/ghost";
 import { useAppContext } from "@/hooks/useAppContext";
 
-/** Positions animate to where they will be after this time, which covers the interval between readings. */
+/** Positions animate to where they will be after this time, when the next reading is due. */
 const LOOKAHEAD_SECONDS = 1;
 /** Used until the source has measured a rate. */
 const INITIAL_SPM = 40;

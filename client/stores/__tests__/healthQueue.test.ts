@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
-import { launchStores } from "@test/launchStores";
+import { launchStores } from "@test/stores/launchStores";
 
 const FIRST = recordSession({ id: "first", distanceM: 500 });
 const SECOND = recordSession({ id: "second", distanceM: 600 });

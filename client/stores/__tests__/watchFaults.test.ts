@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { launchWatchPhone, recordOnWatch } from "@test/watchActions";
+import { launchWatchPhone, recordOnWatch } from "@test/stores/watchActions";
 
 function setClockBack({ clock }, offsetMs) {
   clock.setEpochMs(clock.getEpochMs() - offsetMs);

@@ -54,7 +54,7 @@ export function describeScoreApi(getRepository) {
       expect(await getRows()).toEqual([[1, "Fox", 460]]);
     });
 
-    it("keeps monitor and watch scores apart", async () => {
+    it("separates monitor and watch scores", async () => {
       await fox.submitScores({ t2000: 460 });
       await elk.submitScores({ t2000: 400 }, { source: "watch" });
 
@@ -169,7 +169,7 @@ export function describeScoreApi(getRepository) {
       expect(await getRows()).toEqual([[1, "Fox", 480]]);
     });
 
-    it("moves the devices behind up one rank", async () => {
+    it("improves the rank of each lower-ranked device by one", async () => {
       await fox.submitScores({ t2000: 480 });
       await elk.submitScores({ t2000: 460 });
 
@@ -178,7 +178,7 @@ export function describeScoreApi(getRepository) {
       expect(await fox.getBoard()).toMatchObject({ ownEntry: { rank: 1 }, entryCount: 1 });
     });
 
-    it("leaves another device's session with the same ID", async () => {
+    it("keeps another device's session with the same ID", async () => {
       await fox.submitScores({ t2000: 480 });
 
       await elk.agent.delete("/scores/session-1").expect(204);

@@ -20,7 +20,7 @@ it("shows the progression of the best", async () => {
   ).toBeOnTheScreen();
 });
 
-it("keeps watch times apart from monitor times", async () => {
+it("separates watch times from monitor times", async () => {
   const phone = await openProgress();
   await pressControl(phone, "radio", "Watch");
 

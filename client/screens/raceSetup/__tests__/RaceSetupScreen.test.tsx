@@ -41,7 +41,7 @@ it("disables Race without a source", async () => {
   expect(screen.getByRole("button", { name: "Race" })).toBeDisabled();
 });
 
-it("leads back to a session in progress", async () => {
+it("asks to finish a session in progress first", async () => {
   const phone = await renderLiveSession(70);
   await stopSession(phone);
   await pressButton(phone, "Save");

@@ -1,3 +1,0 @@
-// Moved; import from the files below.
-export * from "./stores/launchStores";
-export * from "./stores/dataActions";
