@@ -1,5 +1,6 @@
 import type { FollowUp } from "@/services/storage/sessions/sessionPages";
 import type { SessionRepository } from "@/services/storage/sessions/sessionRepository";
+import { didResolve } from "@/utils/didResolve";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 
 /**
@@ -28,6 +29,6 @@ export function createFollowUpDispatcher(repository: SessionRepository): FollowU
   return {
     addListener: (listener) => void listeners.push(listener),
     // A follow-up that fails stays stored until the next change, foreground event or launch.
-    dispatchFollowUps: () => void runSerially(deliverFollowUps).catch(() => undefined),
+    dispatchFollowUps: () => void didResolve(runSerially(deliverFollowUps)),
   };
 }

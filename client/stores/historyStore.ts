@@ -1,4 +1,3 @@
-import { millisecondsInWeek } from "date-fns/constants";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Session } from "@/domain/session/session";
@@ -8,7 +7,6 @@ import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { RandomSource } from "@/services/random/randomSource";
 import type { AppStorage } from "@/services/storage/appStorage";
-import { getPageNumber } from "@/services/storage/sessions/sessionPages";
 import {
   createSessionRepository,
   type SessionEdits,
@@ -18,6 +16,7 @@ import {
 import { didResolve } from "@/utils/didResolve";
 
 import { createFollowUpDispatcher, type FollowUpListener } from "./historyFollowUps";
+import { loadAllPages, loadRecentPages, type PageLoader } from "./historyPages";
 import type { ToastStore } from "./toastStore";
 
 /** An action that resolves to a boolean gives false, and shows a toast, when storage fails. */
@@ -56,11 +55,8 @@ export interface HistoryState {
 
 export type HistoryStore = StoreApi<HistoryState>;
 
-const RECENT_PERIOD_MS = 2 * millisecondsInWeek;
 /** Leaves the first frames after launch to Home. */
 const LOAD_ALL_DELAY_MS = 1_000;
-/** Pages parsed between two frames. */
-const PAGES_PER_BATCH = 12;
 
 export function createHistoryStore(dependencies: {
   storage: AppStorage;
@@ -73,28 +69,6 @@ export function createHistoryStore(dependencies: {
   const repository = createSessionRepository(storage, random);
   const dispatcher = createFollowUpDispatcher(repository);
   let fullLoad: Promise<boolean> | null = null;
-
-  /** Returns whether no older page remains. */
-  async function loadRecentPages(): Promise<boolean> {
-    const pageNumbers = await repository.readPageNumbers();
-    const firstRecentNumber = getPageNumber(clock.getEpochMs() - RECENT_PERIOD_MS);
-    const olderNumbers = pageNumbers.filter((pageNumber) => pageNumber < firstRecentNumber);
-    await repository.loadPages(pageNumbers.filter((pageNumber) => pageNumber >= firstRecentNumber));
-    while (olderNumbers.length > 0 && repository.getSessions().length === 0) {
-      await repository.loadPages(olderNumbers.splice(0, 1));
-    }
-    return olderNumbers.length === 0;
-  }
-
-  async function loadAllPages(): Promise<boolean> {
-    const pageNumbers = await repository.readPageNumbers();
-    for (let index = 0; index < pageNumbers.length; index += PAGES_PER_BATCH) {
-      if (index > 0) await new Promise<void>((resolve) => clock.scheduleTimeout(resolve, 0));
-      await repository.loadPages(pageNumbers.slice(index, index + PAGES_PER_BATCH));
-    }
-    return true;
-  }
-
   let isBatching = false;
 
   // The athlete leaves the app to free storage, which a failed follow-up waits for.
@@ -103,10 +77,10 @@ export function createHistoryStore(dependencies: {
   });
 
   return createStore<HistoryState>((set, get) => {
-    async function runLoad(loadPages: () => Promise<boolean>): Promise<boolean> {
+    async function runLoad(loadPages: PageLoader): Promise<boolean> {
       set({ hasLoadFailed: false });
       try {
-        const isComplete = await loadPages();
+        const isComplete = await loadPages(repository, clock);
         set({ sessions: repository.getSessions(), isComplete });
         dispatcher.dispatchFollowUps();
       } catch {

@@ -2,8 +2,9 @@ import { readFileSync, statSync } from "node:fs";
 
 import { assertSizeLimit, FileError, MAX_LOGBOOK_BYTES } from "@/domain/files/fileError";
 import { sumSessions } from "@/domain/history/totals";
-import { countSkippedRows, planImport } from "@/domain/logbook/importPlan";
+import { planImport } from "@/domain/logbook/importPlan";
 import { parseLogbookFile } from "@/domain/logbook/logbookFile";
+import { sumBy } from "@/domain/session/arithmetic";
 import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { formatFileProblem, formatRowProblem } from "@/format/files";
 
@@ -32,7 +33,7 @@ runCommand(async () => {
     JSON.stringify({
       sessionCount,
       distanceM,
-      skippedRowCount: countSkippedRows(plan),
+      skippedRowCount: sumBy(Object.values(plan.skippedCounts), (count) => count),
       skippedCounts: plan.skippedCounts,
       unreadableRows: plan.unreadableRows.map(({ line, problem }) => ({
         line,

@@ -3,7 +3,6 @@ import type { LogbookFile, RowProblem } from "./logbookFile";
 import { matchRecordedSessions } from "./recordedMatches";
 import { sortOldestFirst } from "../history/sessionOrder";
 import { MAX_NOTE_LENGTH } from "../history/sessionText";
-import { sumBy } from "../session/arithmetic";
 import type { Session } from "../session/session";
 
 export const SKIP_REASONS = [
@@ -74,8 +73,4 @@ export function planImport(
       (title + note).includes(REPLACEMENT_CHARACTER),
     ).length,
   };
-}
-
-export function countSkippedRows({ skippedCounts }: ImportPlan): number {
-  return sumBy(SKIP_REASONS, (reason) => skippedCounts[reason]);
 }

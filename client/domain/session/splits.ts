@@ -15,7 +15,7 @@ export interface Split {
 }
 
 /** A shorter remainder joins the previous split, because it would display as 0 m. */
-const MINIMUM_SPLIT_M = 0.5;
+const MIN_SPLIT_M = 0.5;
 
 /** The start and end, in moving time, of each part of a split. A rest divides a split in two. */
 type SplitParts = [startSeconds: number, endSeconds: number][];
@@ -48,7 +48,7 @@ export const getSplits = memoizeByReference((timeline: Timeline): Split[] => {
     0,
   );
   if (workM === 0) return [];
-  const splitCount = Math.max(1, Math.ceil((workM - MINIMUM_SPLIT_M) / PACE_DISTANCE_M));
+  const splitCount = Math.max(1, Math.ceil((workM - MIN_SPLIT_M) / PACE_DISTANCE_M));
   return divideWork(timeline, splitCount).map((parts, index) => {
     const rates = parts.flatMap(([start, end]) => sliceColumn(timeline.samples.spm, start, end));
     return {

@@ -13,6 +13,7 @@ import {
 } from "@/services/storage/durableQueue";
 import type { FollowUp } from "@/services/storage/sessions/sessionPages";
 
+import { loadAllSessions } from "../data/allSessions";
 import type { HistoryStore } from "../historyStore";
 import type { ToastStore } from "../toastStore";
 
@@ -42,12 +43,10 @@ export function createWorkoutQueue(dependencies: {
   });
 
   async function findSession(sessionId: string): Promise<Session | undefined> {
-    const findLoadedSession = (): Session | undefined =>
-      history.getState().sessions.find(({ id }) => id === sessionId);
-    if (!findLoadedSession() && !(await history.getState().loadAll())) {
-      throw new Error(`The history could not be loaded for session ${sessionId}`);
-    }
-    return findLoadedSession();
+    const isMatch = ({ id }: Session): boolean => id === sessionId;
+    return (
+      history.getState().sessions.find(isMatch) ?? (await loadAllSessions(history)).find(isMatch)
+    );
   }
 
   async function writeWorkout(sessionId: string): Promise<void> {
