@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useFontScale } from "@/hooks/useFontScale";
+import { createStylesHook } from "@/theme/createStylesHook";
 import type { ColorToken } from "@/theme/palettes";
 import { getTypeStyle, type TextVariant } from "@/theme/typography";
-import { useTheme } from "@/theme/useTheme";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,13 +20,23 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const typeStyle = getTypeStyle(variant, useFontScale());
   return (
     <Text
       allowFontScaling={false}
-      style={[typeStyle, { color: colors[color], textAlign: align }, style]}
+      style={[typeStyle, colorStyles[color], align && alignStyles[align], style]}
       {...textProps}
     />
   );
 }
+
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});

@@ -1,8 +1,7 @@
-import { useSyncExternalStore } from "react";
+import { createContext, useContext } from "react";
 
-import { useAppContext } from "./useAppContext";
+export const FontScaleContext = createContext(1);
 
 export function useFontScale(): number {
-  const { device } = useAppContext().services;
-  return useSyncExternalStore(device.onFontScaleChange, device.getFontScale);
+  return useContext(FontScaleContext);
 }

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 export const fontFamilies = {
   display: "Oswald-SemiBold",
   regular: "Archivo-Regular",
@@ -64,13 +66,22 @@ const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 export type NumberVariant = Extract<TextVariant, `number${string}`>;
 
-/** Returns the style of `variant` at the system text size `fontScale`, up to its `maxScale`. */
-export function getTypeStyle(variant: TextVariant, fontScale: number): TypeStyle {
-  const { maxScale, ...style }: TypeVariant = TEXT_VARIANTS[variant];
+const typeStyleCache = new Map<string, TypeStyle>();
+
+function createTypeStyle({ maxScale, ...style }: TypeVariant, fontScale: number): TypeStyle {
   const scale = Math.min(fontScale, maxScale);
-  return {
-    ...style,
-    fontSize: style.fontSize * scale,
-    lineHeight: Math.round(style.lineHeight * scale),
-  };
+  const fontSize = style.fontSize * scale;
+  const lineHeight = Math.round(style.lineHeight * scale);
+  return StyleSheet.create({ text: { ...style, fontSize, lineHeight } }).text;
+}
+
+/**
+ * Returns the style of `variant` at the system text size `fontScale`, up to its `maxScale`. Every
+ * text asks on each render, so each style is created once.
+ */
+export function getTypeStyle(variant: TextVariant, fontScale: number): TypeStyle {
+  const key = `${variant}:${fontScale}`;
+  const style = typeStyleCache.get(key) ?? createTypeStyle(TEXT_VARIANTS[variant], fontScale);
+  typeStyleCache.set(key, style);
+  return style;
 }

@@ -5,6 +5,7 @@ import { I18nextProvider } from "react-i18next";
 import { AppContext } from "@/hooks/useAppContext";
 import { i18n } from "@/locales/i18n";
 import { createStores, type Stores } from "@/stores/stores";
+import { FontScaleProvider } from "@/theme/FontScaleProvider";
 
 import { createFakePhone } from "../fakePhone";
 
@@ -14,7 +15,9 @@ export function renderComponent(element: ReactElement, phone = createFakePhone()
   const stores = createStores(services);
   render(
     <AppContext value={{ services, stores }}>
-      <I18nextProvider i18n={i18n}>{element}</I18nextProvider>
+      <I18nextProvider i18n={i18n}>
+        <FontScaleProvider>{element}</FontScaleProvider>
+      </I18nextProvider>
     </AppContext>,
   );
   return stores;

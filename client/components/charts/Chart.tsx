@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useFontScale } from "@/hooks/useFontScale";
@@ -24,6 +24,11 @@ const MIN_Y_LABEL_LENGTH = 4;
 export function Chart({ model, plotHeight, cursor }: ChartProps): ReactElement {
   const { xAxis, yAxis } = model;
   const [width, setWidth] = useState(0);
+  const viewRef = useRef<View>(null);
+  // `onLayout` arrives after the first frame, which would then show an empty chart.
+  useLayoutEffect(() => {
+    setWidth(viewRef.current?.getBoundingClientRect().width ?? 0);
+  }, []);
   const { fontSize, lineHeight } = getTypeStyle("caption", useFontScale());
   const glyphWidth = fontSize * NUMBER_GLYPH_WIDTH_EM;
   const yLabelLength = Math.max(
@@ -41,6 +46,7 @@ export function Chart({ model, plotHeight, cursor }: ChartProps): ReactElement {
 
   return (
     <View
+      ref={viewRef}
       accessible
       role="img"
       aria-label={model.summary}

@@ -27,7 +27,7 @@ const RATE_COLUMN_EM = 3.7;
 
 export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): ReactElement {
   const { t } = useTranslation(["summary", "common"]);
-  const captionStyle = getTypeStyle("unit", useFontScale());
+  const { fontSize } = getTypeStyle("unit", useFontScale());
   const isFull = isFullSplit(split);
   const distance = isFull
     ? formatMeters((split.index + 1) * PACE_DISTANCE_M)
@@ -43,10 +43,7 @@ export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): Reac
       aria-label={t(isFastest ? "splits.fastestRow" : "splits.row", { distance, time, spm })}
       style={styles.row}
     >
-      <AppText
-        color="textMuted"
-        style={[captionStyle, { minWidth: DISTANCE_COLUMN_EM * captionStyle.fontSize }]}
-      >
+      <AppText variant="unit" color="textMuted" style={{ minWidth: DISTANCE_COLUMN_EM * fontSize }}>
         {distance}
       </AppText>
       <ProgressBar progress={barFraction} color={isFastest ? "accent" : color} style={styles.bar} />
@@ -54,9 +51,10 @@ export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): Reac
         {time}
       </AppText>
       <AppText
+        variant="unit"
         color="textMuted"
         align="right"
-        style={[captionStyle, { minWidth: RATE_COLUMN_EM * captionStyle.fontSize }]}
+        style={{ minWidth: RATE_COLUMN_EM * fontSize }}
       >
         {`${spm} ${t("common:units.spm")}`}
       </AppText>

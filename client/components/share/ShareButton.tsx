@@ -13,7 +13,8 @@ interface ShareButtonProps extends Omit<ComponentProps<typeof IconButton>, "icon
 /** An icon button that opens the preview of a share card. */
 export function ShareButton({ buildCards, ...buttonProps }: ShareButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  // Kept after closing, for the sheet's exit animation.
+  // Empty until the first press, so that a list of buttons mounts no sheets. Kept after closing,
+  // for the sheet's exit animation.
   const [cards, setCards] = useState<ShareCardContent[]>([]);
 
   function openPreview(): void {
@@ -24,9 +25,11 @@ export function ShareButton({ buildCards, ...buttonProps }: ShareButtonProps): R
   return (
     <>
       <IconButton icon="share" onPress={openPreview} {...buttonProps} />
-      <BottomSheet visible={isOpen} label={buttonProps.label} onClose={() => setIsOpen(false)}>
-        <SharePreview cards={cards} onClose={() => setIsOpen(false)} />
-      </BottomSheet>
+      {cards.length > 0 && (
+        <BottomSheet visible={isOpen} label={buttonProps.label} onClose={() => setIsOpen(false)}>
+          <SharePreview cards={cards} onClose={() => setIsOpen(false)} />
+        </BottomSheet>
+      )}
     </>
   );
 }

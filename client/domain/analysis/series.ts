@@ -11,12 +11,15 @@ export interface Range {
   max: number;
 }
 
-/** Skips NaN, and returns null when nothing else is left. */
-export function getRange(values: ArrayLike<number>): Range | null {
+const UNBOUNDED: Range = { min: -Infinity, max: Infinity };
+
+/** Skips NaN and the values outside `bounds`, and returns null when nothing else is left. */
+export function getRange(values: ArrayLike<number>, bounds = UNBOUNDED): Range | null {
   let min = Infinity;
   let max = -Infinity;
   for (let index = 0; index < values.length; index++) {
     const value = values[index] ?? NaN;
+    if (value < bounds.min || value > bounds.max) continue;
     if (value < min) min = value;
     if (value > max) max = value;
   }

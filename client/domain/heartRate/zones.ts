@@ -34,9 +34,12 @@ export function getZoneSeconds(
   heartRates: readonly (number | null)[],
   maxHeartRate: number,
 ): Record<HeartRateZone, number> {
-  const seconds = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  // Hours of samples hold few distinct rates, so each rate's zone is looked up once.
+  const secondsByBpm = new Map<number, number>();
   for (const bpm of heartRates.slice(1)) {
-    if (bpm !== null) seconds[getZone(bpm, maxHeartRate)]++;
+    if (bpm !== null) secondsByBpm.set(bpm, (secondsByBpm.get(bpm) ?? 0) + 1);
   }
+  const seconds = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  for (const [bpm, bpmSeconds] of secondsByBpm) seconds[getZone(bpm, maxHeartRate)] += bpmSeconds;
   return seconds;
 }

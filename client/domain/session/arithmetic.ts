@@ -21,9 +21,14 @@ export function getMaximum(values: readonly (number | null)[]): number | null {
 
 /** The mean of the values that are not null, or null when there is none. */
 export function getMean(values: readonly (number | null)[]): number | null {
-  const numbers = values.filter((value) => value !== null);
-  if (numbers.length === 0) return null;
-  return numbers.reduce((sum, value) => sum + value, 0) / numbers.length;
+  let sum = 0;
+  let count = 0;
+  for (const value of values) {
+    if (value === null) continue;
+    sum += value;
+    count++;
+  }
+  return count === 0 ? null : sum / count;
 }
 
 /** The first index in `0..length` at which the monotonic `predicate` holds, by binary search. */

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
@@ -34,7 +35,11 @@ export function RecordsScreen(): ReactElement {
       {sessions?.length === 0 && <CompetitionSection source="monitor" />}
       {hasSessions && <PersonalBestsSection sessions={sessions} />}
       {hasSessions && <LifetimeSection sessions={sessions} />}
-      {hasSessions && <MilestonesSection sessions={sessions} />}
+      {hasSessions && (
+        <Deferred>
+          <MilestonesSection sessions={sessions} />
+        </Deferred>
+      )}
     </Screen>
   );
 }

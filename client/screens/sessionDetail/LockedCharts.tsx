@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Chart } from "@/components/charts/Chart";
 import type { ChartModel } from "@/components/charts/chartModel";
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { createExampleChart } from "@/components/pro/exampleChart";
 import { spacing } from "@/theme/metrics";
@@ -35,7 +36,9 @@ export function LockedCharts(): ReactElement {
     <Card testID="locked-charts">
       <BlurTargetView ref={blurTarget} aria-hidden style={StyleSheet.absoluteFill}>
         <View style={styles.backdrop}>
-          <Chart model={model} plotHeight={PLOT_HEIGHT} />
+          <Deferred>
+            <Chart model={model} plotHeight={PLOT_HEIGHT} />
+          </Deferred>
         </View>
       </BlurTargetView>
       <BlurView

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { HistoryLoadingState } from "@/components/history/HistoryLoadingState";
 import { Screen } from "@/components/Screen";
@@ -55,8 +56,10 @@ export function SessionDetailScreen({
       <DistanceCorrectionCard session={session} />
       {hasNote && <NoteSection session={session} />}
       <TimelineSections session={session} />
-      {!hasNote && <NoteSection session={session} />}
-      <DeleteSection session={session} />
+      <Deferred>
+        {!hasNote && <NoteSection session={session} />}
+        <DeleteSection session={session} />
+      </Deferred>
     </Screen>
   );
 }

@@ -35,7 +35,11 @@ export function TimelineSections({ session }: { session: Session }): ReactElemen
       {timeline && <TimeInZones timeline={timeline} />}
       {timeline && !hasSubscription && <LockedCharts />}
       {timeline && <InsightsSection timeline={timeline} isEstimated={session.distanceEstimated} />}
-      {timeline && <ExportSection session={session} />}
+      {timeline && (
+        <Deferred>
+          <ExportSection session={session} />
+        </Deferred>
+      )}
     </>
   );
 
