@@ -11,8 +11,8 @@ import { i18n } from "@/locales/i18n";
 import type { HapticPattern, Haptics } from "@/services/haptics/haptics";
 import type { Voice } from "@/services/voice/voice";
 
-import type { HistoryStore } from "./historyStore";
-import type { RecordingStore } from "./recordingStore";
+import type { HistoryStore } from "./history/historyStore";
+import type { RecordingStore } from "./recording/recordingStore";
 import type { SettingsStore } from "./settingsStore";
 import type { ToastStore } from "./toastStore";
 
@@ -109,8 +109,9 @@ export function createRaceStore(dependencies: {
     if (previous && isBetweenReadings(standing, previous)) return;
     store.setState({ standing });
     announcer = previous ? applyStanding(announcer, standing, previous) : INITIAL_ANNOUNCER;
-    if (announcer.cue)
+    if (announcer.cue) {
       playAnnouncement(i18n.t(`race:cues.${announcer.cue}`), CUE_HAPTICS[announcer.cue]);
+    }
   }
 
   recording.subscribe(({ options, live, finished }, previous) => {

@@ -1,26 +1,26 @@
 import type { Services } from "@/services/services";
 import { createAppStorage } from "@/services/storage/appStorage";
 
-import { subscribeBackgroundSession } from "./backgroundSession";
-import { createCoachingStore, type CoachingStore } from "./coachingStore";
-import { createDataStore, type DataStore } from "./dataStore";
-import { createEntitlementStore, type EntitlementStore } from "./entitlementStore";
-import { createHealthStore, type HealthStore } from "./healthStore";
-import { createHistoryStore, type HistoryStore } from "./historyStore";
-import { createLeaderboardStore, type LeaderboardStore } from "./leaderboardStore";
-import { createMonitorPairingStore, type MonitorPairingStore } from "./monitorPairingStore";
-import { createMonitorStore, type MonitorStore } from "./monitorStore";
-import { createPaywallStore, type PaywallStore } from "./paywallStore";
+import { createCoachingStore, type CoachingStore } from "./coaching/coachingStore";
+import { createDataStore, type DataStore } from "./data/dataStore";
+import { createMonitorPairingStore, type MonitorPairingStore } from "./devices/monitorPairingStore";
+import { createMonitorStore, type MonitorStore } from "./devices/monitorStore";
+import { createStrapStores, type StrapStores } from "./devices/strapStores";
+import { createHealthStore, type HealthStore } from "./health/healthStore";
+import { createHistoryStore, type HistoryStore } from "./history/historyStore";
+import { createLeaderboardStore, type LeaderboardStore } from "./leaderboard/leaderboardStore";
+import { createEntitlementStore, type EntitlementStore } from "./pro/entitlementStore";
+import { createPaywallStore, type PaywallStore } from "./pro/paywallStore";
 import { createRaceStore, type RaceStore } from "./raceStore";
+import { subscribeBackgroundSession } from "./recording/backgroundSession";
 import { createMonitorSource } from "./recording/monitorSource";
-import { createRecordingStore, type RecordingStore } from "./recordingStore";
+import { createRecordingStore, type RecordingStore } from "./recording/recordingStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createStorageProblemStore, type StorageProblemStore } from "./storageProblemStore";
-import { createStrapStores, type StrapStores } from "./strapStores";
 import { createTechniqueStore, type TechniqueStore } from "./techniqueStore";
 import { createToastStore, type ToastStore } from "./toastStore";
 import { createWatchSource } from "./watch/watchSource";
-import { createWatchStore, type WatchStore } from "./watchStore";
+import { createWatchStore, type WatchStore } from "./watch/watchStore";
 import { createWorkoutStore, type WorkoutStore } from "./workoutStore";
 
 export interface Stores extends StrapStores {

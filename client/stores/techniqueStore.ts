@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { addToAverage, type AverageCurve, type ForceCurve } from "@/domain/technique/forceCurve";
 import type { MonitorService } from "@/services/monitor/monitorService";
 
-import type { RecordingStore } from "./recordingStore";
+import type { RecordingStore } from "./recording/recordingStore";
 
 /** The force curves of the current session. They are not stored. */
 export interface TechniqueState {

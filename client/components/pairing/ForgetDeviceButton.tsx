@@ -3,7 +3,7 @@ import { useState, type ComponentProps, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { useAppStore } from "@/hooks/useAppStore";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 
 import { useDeviceText } from "./useDeviceText";
 

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 
 /** The pairing text is in monitor.json. strap.json replaces the keys that differ for a strap. */
 export function useDeviceText(kind: DeviceKind): TFunction<"monitor"> {

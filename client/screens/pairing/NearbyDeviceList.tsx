@@ -6,8 +6,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
 import { getSignalLevel } from "@/domain/pairing/signalLevel";
 import { useAppStore } from "@/hooks/useAppStore";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
-import type { Candidate } from "@/stores/pairing/pairingStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
+import type { Candidate } from "@/stores/devices/pairingStore";
 
 import { DEVICE_ICONS } from "./deviceIcons";
 import { SignalBars } from "./SignalBars";

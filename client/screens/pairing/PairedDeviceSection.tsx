@@ -7,7 +7,7 @@ import { useDeviceText } from "@/components/pairing/useDeviceText";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionLabel } from "@/components/SectionLabel";
 import { useAppStore } from "@/hooks/useAppStore";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 
 import { DEVICE_ICONS } from "./deviceIcons";
 

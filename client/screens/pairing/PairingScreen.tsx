@@ -12,7 +12,7 @@ import { getSignalLevel } from "@/domain/pairing/signalLevel";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 import { spacing } from "@/theme/metrics";
 
 import { DEVICE_ICONS } from "./deviceIcons";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { useDeviceText } from "@/components/pairing/useDeviceText";
 import { RowGroup } from "@/components/RowGroup";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 
 const TIP_KEYS = ["wake", "connect", "otherApps"] as const;
 const TIP_ICONS = {

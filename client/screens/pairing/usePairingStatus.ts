@@ -7,8 +7,8 @@ import { useAppStore } from "@/hooks/useAppStore";
 import { useSystemLinks } from "@/hooks/useSystemLinks";
 import type { ScanFailure } from "@/services/bluetooth/bluetoothTransport";
 import type { ConnectFailure } from "@/services/bluetooth/deviceService";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
-import type { PairingStep } from "@/stores/pairing/pairingStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
+import type { PairingStep } from "@/stores/devices/pairingStore";
 
 import type { PairingBadgeProps } from "./PairingBadge";
 

@@ -13,7 +13,7 @@ import type { Plan } from "@/domain/entitlement/plans";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useMeasuredHeight } from "@/hooks/useMeasuredHeight";
-import type { PaywallNotice } from "@/stores/paywallStore";
+import type { PaywallNotice } from "@/stores/pro/paywallStore";
 import { spacing } from "@/theme/metrics";
 
 import { FeatureOverview } from "./FeatureOverview";

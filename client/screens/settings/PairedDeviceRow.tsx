@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import { ForgetDeviceButton } from "@/components/pairing/ForgetDeviceButton";
-import type { DeviceKind } from "@/stores/pairing/pairedDeviceStore";
+import type { DeviceKind } from "@/stores/devices/pairedDeviceStore";
 import { spacing } from "@/theme/metrics";
 
 interface PairedDeviceRowProps extends Pick<ListRowProps, "icon" | "subtitle"> {

@@ -2,7 +2,8 @@ import { getLiveStatus, type LiveStatus } from "@/domain/coaching/liveStatus";
 import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { HapticPattern, Haptics } from "@/services/haptics/haptics";
-import type { RecordingStore } from "@/stores/recordingStore";
+
+import type { RecordingStore } from "../recording/recordingStore";
 
 const ALERT_HAPTICS = {
   skiingWhilePaused: "warning",

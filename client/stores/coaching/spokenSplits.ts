@@ -3,8 +3,9 @@ import { isGuidedWorkout, isNearWorkoutCue } from "@/domain/workouts/cues";
 import { formatSpokenDuration } from "@/format/durations";
 import { i18n } from "@/locales/i18n";
 import type { Voice } from "@/services/voice/voice";
-import type { RecordingStore } from "@/stores/recordingStore";
-import type { SettingsStore } from "@/stores/settingsStore";
+
+import type { RecordingStore } from "../recording/recordingStore";
+import type { SettingsStore } from "../settingsStore";
 
 export function subscribeSpokenSplits(dependencies: {
   recording: RecordingStore;

@@ -11,8 +11,9 @@ import { formatSpokenDuration } from "@/format/durations";
 import { i18n } from "@/locales/i18n";
 import type { HapticPattern, Haptics } from "@/services/haptics/haptics";
 import type { Voice } from "@/services/voice/voice";
-import type { RecordingStore } from "@/stores/recordingStore";
-import type { SettingsStore } from "@/stores/settingsStore";
+
+import type { RecordingStore } from "../recording/recordingStore";
+import type { SettingsStore } from "../settingsStore";
 
 const CUE_HAPTICS: Record<WorkoutCue["type"], HapticPattern> = {
   work: "warning",

@@ -14,11 +14,11 @@ import type { Clock } from "@/services/clock/clock";
 import type { Files, LocalFile } from "@/services/files/files";
 import { decodeTimeline } from "@/services/storage/sessions/timelineEncoding";
 
-import type { HistoryStore } from "../historyStore";
+import { loadAllSessions } from "../history/allSessions";
+import type { HistoryStore } from "../history/historyStore";
 import type { SettingsStore } from "../settingsStore";
-import type { WatchStore } from "../watchStore";
+import type { WatchStore } from "../watch/watchStore";
 import type { WorkoutStore } from "../workoutStore";
-import { loadAllSessions } from "./allSessions";
 import type { ReportProgress, RestoreReview, Transfer } from "./transfer";
 
 export interface BackupDependencies {

@@ -5,9 +5,9 @@ import type { Clock } from "@/services/clock/clock";
 import type { Files } from "@/services/files/files";
 import type { SharedFile, Sharing } from "@/services/sharing/sharing";
 
-import type { HistoryStore } from "../historyStore";
-import { loadAllSessions } from "./allSessions";
 import { getDatedFileName, getSessionFileName } from "./fileNames";
+import { loadAllSessions } from "../history/allSessions";
+import type { HistoryStore } from "../history/historyStore";
 
 export type SessionFileType = "fit" | "csv";
 

@@ -5,9 +5,9 @@ import { parseLogbookFile } from "@/domain/logbook/logbookFile";
 import type { Clock } from "@/services/clock/clock";
 import type { Files, LocalFile } from "@/services/files/files";
 
-import type { HistoryStore } from "../historyStore";
+import { loadAllSessions } from "../history/allSessions";
+import type { HistoryStore } from "../history/historyStore";
 import type { SettingsStore } from "../settingsStore";
-import { loadAllSessions } from "./allSessions";
 import type { RefusedFile, ReportProgress, Transfer } from "./transfer";
 
 const SESSIONS_PER_WRITE = 100;

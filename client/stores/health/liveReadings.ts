@@ -5,8 +5,8 @@ import type { HealthService } from "@/services/health/healthService";
 import { didResolve } from "@/utils/didResolve";
 import { unsubscribeAll, type Unsubscribe } from "@/utils/emitter";
 
+import type { RecordingStore } from "../recording/recordingStore";
 import { subscribeSessionActivity } from "../recording/sessionActivity";
-import type { RecordingStore } from "../recordingStore";
 
 const ENERGY_POLL_INTERVAL_MS = 20_000;
 

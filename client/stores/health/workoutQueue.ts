@@ -13,8 +13,8 @@ import {
 } from "@/services/storage/durableQueue";
 import type { FollowUp } from "@/services/storage/sessions/sessionPages";
 
-import { loadAllSessions } from "../data/allSessions";
-import type { HistoryStore } from "../historyStore";
+import { loadAllSessions } from "../history/allSessions";
+import type { HistoryStore } from "../history/historyStore";
 import type { ToastStore } from "../toastStore";
 
 const workoutChangeSchema = z.object({

@@ -15,8 +15,8 @@ import { createStoredValue } from "@/services/storage/storedValue";
 import { submitScoresRequestSchema } from "@shared/scores";
 
 import type { Refusal } from "./membership";
-import { loadAllSessions } from "../data/allSessions";
-import type { HistoryStore } from "../historyStore";
+import { loadAllSessions } from "../history/allSessions";
+import type { HistoryStore } from "../history/historyStore";
 
 const scoreChangeSchema = z.object({
   sessionId: z.string(),

@@ -3,8 +3,8 @@ import type { Clock } from "@/services/clock/clock";
 import type { CheckpointRepository } from "@/services/storage/checkpointRepository";
 
 import type { CurrentSession } from "./currentSession";
-import type { HistoryStore } from "../historyStore";
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "./recordingStore";
+import type { HistoryStore } from "../history/historyStore";
 
 /**
  * Returns a function that reopens the stored session once. It resolves to false while the

@@ -3,7 +3,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { CheckpointRepository } from "@/services/storage/checkpointRepository";
 import { didResolve } from "@/utils/didResolve";
 
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "./recordingStore";
 
 const RETRY_DELAY_MS = 2_000;
 

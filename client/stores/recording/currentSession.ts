@@ -5,11 +5,11 @@ import type { Clock } from "@/services/clock/clock";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { CheckpointRepository } from "@/services/storage/checkpointRepository";
 
-import type { RecordingStore } from "../recordingStore";
 import { createCheckpointWriter } from "./checkpointWriter";
 import { startRecordingRunner, type RecordingRunner } from "./recordingRunner";
 import type { RecordingSources } from "./recordingSource";
 import { IDLE_STATE, type RecordingState } from "./recordingState";
+import type { RecordingStore } from "./recordingStore";
 
 /** Publishes the open session to the store: the phone's own recording, a mirror or a review. */
 export interface CurrentSession

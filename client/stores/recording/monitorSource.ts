@@ -2,8 +2,8 @@ import { i18n } from "@/locales/i18n";
 import type { MonitorService } from "@/services/monitor/monitorService";
 import { unsubscribeAll } from "@/utils/emitter";
 
-import type { MonitorStore } from "../monitorStore";
 import type { RecordingSource } from "./recordingSource";
+import type { MonitorStore } from "../devices/monitorStore";
 
 export function createMonitorSource(dependencies: {
   monitorService: MonitorService;

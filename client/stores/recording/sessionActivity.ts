@@ -1,6 +1,6 @@
 import { isInProgress } from "@/domain/session/sessionState";
 
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "./recordingStore";
 
 /** Calls `listener` when a session starts or ceases to be in progress. A pause is no change. */
 export function subscribeSessionActivity(

@@ -2,11 +2,11 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { WatchLink } from "@/services/watch/watchLink";
 
-import type { HealthStore } from "../healthStore";
-import type { HistoryStore } from "../historyStore";
-import type { RecordingStore } from "../recordingStore";
+import type { HealthStore } from "../health/healthStore";
+import type { HistoryStore } from "../history/historyStore";
+import type { RecordingStore } from "../recording/recordingStore";
 import type { SettingsStore } from "../settingsStore";
-import type { WatchStore } from "../watchStore";
+import type { WatchStore } from "./watchStore";
 
 /** Sends the context again whenever an input of `buildPhoneContext` changes. */
 export function subscribeContextChanges(dependencies: {

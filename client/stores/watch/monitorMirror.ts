@@ -3,7 +3,7 @@ import { getMonitorStats } from "@/domain/watch/monitorStats";
 import type { Clock } from "@/services/clock/clock";
 import type { WatchLink } from "@/services/watch/watchLink";
 
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "../recording/recordingStore";
 
 /** Shows a monitor session on the watch, and takes the watch's heart rate and commands. */
 export function subscribeMonitorMirror(dependencies: {

@@ -9,8 +9,8 @@ import {
 import type { Clock } from "@/services/clock/clock";
 import type { RecordingDocument } from "@watch/recordingDocument";
 
-import type { HistoryStore } from "../historyStore";
-import type { RecordingStore } from "../recordingStore";
+import type { HistoryStore } from "../history/historyStore";
+import type { RecordingStore } from "../recording/recordingStore";
 
 /**
  * Adds the document's heart rate to the monitor sessions that it overlaps, and resolves to the

@@ -24,9 +24,9 @@ import { createSerialExecutor } from "@/utils/serialExecutor";
 import type { RecordingDocument } from "@watch/recordingDocument";
 import { replayRecording } from "@watch/replayRecording";
 
-import type { HistoryStore } from "../historyStore";
+import type { HistoryStore } from "../history/historyStore";
 import { getReview } from "../recording/recordingState";
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "../recording/recordingStore";
 import type { ToastStore } from "../toastStore";
 import { createOverlapResolver } from "./overlapResolver";
 import { createStrapLog } from "./strapLog";

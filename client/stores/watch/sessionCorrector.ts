@@ -4,9 +4,9 @@ import { correctDistance, getCorrectionRange } from "@/domain/watch/distanceCorr
 import { addCorrection, type WatchSync } from "@/domain/watch/watchSync";
 import type { StoredValue } from "@/services/storage/storedValue";
 
-import type { HistoryStore } from "../historyStore";
-import type { RecordingStore } from "../recordingStore";
-import type { WatchState } from "../watchStore";
+import type { WatchState } from "./watchStore";
+import type { HistoryStore } from "../history/historyStore";
+import type { RecordingStore } from "../recording/recordingStore";
 
 export function createSessionCorrector(dependencies: {
   storedSync: Pick<StoredValue<WatchSync>, "update">;

@@ -9,7 +9,7 @@ import { RECORDING_KEY_PREFIX } from "@/services/storage/checkpointRepository";
 import { didResolve } from "@/utils/didResolve";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "../recording/recordingStore";
 
 /** The strap's heart rate during a watch session, which the watch's own recording lacks. */
 interface StrapLog {

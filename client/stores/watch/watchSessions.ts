@@ -6,10 +6,10 @@ import { i18n } from "@/locales/i18n";
 import type { Clock } from "@/services/clock/clock";
 import type { WatchLink } from "@/services/watch/watchLink";
 
-import type { HealthStore } from "../healthStore";
-import type { MonitorStore } from "../monitorStore";
+import type { MonitorStore } from "../devices/monitorStore";
+import type { HealthStore } from "../health/healthStore";
 import { getReview } from "../recording/recordingState";
-import type { RecordingStore } from "../recordingStore";
+import type { RecordingStore } from "../recording/recordingStore";
 import type { SettingsStore } from "../settingsStore";
 import type { ToastStore } from "../toastStore";
 

@@ -9,7 +9,7 @@ import type { Network } from "@/services/network/network";
 import { didResolve } from "@/utils/didResolve";
 
 import type { EntitlementStore } from "./entitlementStore";
-import type { ToastStore } from "./toastStore";
+import type { ToastStore } from "../toastStore";
 
 /** Why the last purchase or restore left Pro locked. */
 export type PaywallNotice =

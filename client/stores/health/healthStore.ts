@@ -15,11 +15,11 @@ import type { AppStorage } from "@/services/storage/appStorage";
 import { createStoredValue } from "@/services/storage/storedValue";
 import { didResolve } from "@/utils/didResolve";
 
-import { subscribeLiveReadings } from "./health/liveReadings";
-import { createWorkoutQueue } from "./health/workoutQueue";
-import type { HistoryStore } from "./historyStore";
-import type { RecordingStore } from "./recordingStore";
-import type { ToastStore } from "./toastStore";
+import { subscribeLiveReadings } from "./liveReadings";
+import { createWorkoutQueue } from "./workoutQueue";
+import type { HistoryStore } from "../history/historyStore";
+import type { RecordingStore } from "../recording/recordingStore";
+import type { ToastStore } from "../toastStore";
 
 export interface HealthState {
   provider: HealthProvider;

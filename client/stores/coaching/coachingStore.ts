@@ -15,11 +15,11 @@ import type { Clock } from "@/services/clock/clock";
 import type { Haptics } from "@/services/haptics/haptics";
 import type { Voice } from "@/services/voice/voice";
 
-import { subscribeSessionAlerts } from "./coaching/sessionAlerts";
-import { subscribeSpokenSplits } from "./coaching/spokenSplits";
-import { subscribeWorkoutCues } from "./coaching/workoutCues";
-import type { RecordingStore } from "./recordingStore";
-import type { SettingsStore } from "./settingsStore";
+import { subscribeSessionAlerts } from "./sessionAlerts";
+import { subscribeSpokenSplits } from "./spokenSplits";
+import { subscribeWorkoutCues } from "./workoutCues";
+import type { RecordingStore } from "../recording/recordingStore";
+import type { SettingsStore } from "../settingsStore";
 
 interface CoachingState {
   feedback: TechniqueFeedback;

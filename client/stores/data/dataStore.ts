@@ -5,19 +5,19 @@ import { i18n } from "@/locales/i18n";
 import type { LocalFile } from "@/services/files/files";
 import { didResolve } from "@/utils/didResolve";
 
-import { restoreBackup, reviewBackup, writeBackup, type BackupDependencies } from "./data/backup";
-import { deleteAllData, isSessionRunning, type DeletionDependencies } from "./data/deleteAllData";
+import { restoreBackup, reviewBackup, writeBackup, type BackupDependencies } from "./backup";
+import { deleteAllData, isSessionRunning, type DeletionDependencies } from "./deleteAllData";
 import {
   shareHistory,
   shareSession,
   type ExportDependencies,
   type SessionFileType,
-} from "./data/fileExport";
-import { getDatedFileName } from "./data/fileNames";
-import { importSessions, reviewLogbook } from "./data/logbookImport";
-import type { Transfer } from "./data/transfer";
-import { createTransferRunner } from "./data/transferRunner";
-import type { ToastStore } from "./toastStore";
+} from "./fileExport";
+import { getDatedFileName } from "./fileNames";
+import { importSessions, reviewLogbook } from "./logbookImport";
+import type { Transfer } from "./transfer";
+import { createTransferRunner } from "./transferRunner";
+import type { ToastStore } from "../toastStore";
 
 /** No action rejects. A failure becomes `transfer` or a toast. */
 interface DataState {

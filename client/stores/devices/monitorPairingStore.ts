@@ -4,8 +4,8 @@ import type { MonitorService } from "@/services/monitor/monitorService";
 import type { AppStorage } from "@/services/storage/appStorage";
 
 import type { MonitorStore } from "./monitorStore";
-import { createPairingStore, type PairingStore } from "./pairing/pairingStore";
-import { createSkiErgVerifier } from "./pairing/skiErgVerifier";
+import { createPairingStore, type PairingStore } from "./pairingStore";
+import { createSkiErgVerifier } from "./skiErgVerifier";
 
 export type MonitorPairingStore = PairingStore;
 

@@ -3,8 +3,8 @@ import { i18n } from "@/locales/i18n";
 import type { BackgroundService } from "@/services/background/backgroundService";
 import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 
-import { subscribeSessionActivity } from "./recording/sessionActivity";
 import type { RecordingStore } from "./recordingStore";
+import { subscribeSessionActivity } from "./sessionActivity";
 
 /** Runs the background service and keeps the screen awake while a session is in progress. */
 export function subscribeBackgroundSession(dependencies: {

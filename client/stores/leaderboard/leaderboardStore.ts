@@ -12,19 +12,14 @@ import { didResolve } from "@/utils/didResolve";
 import { createSerialExecutor } from "@/utils/serialExecutor";
 import { generateNickname, normalizeNickname } from "@shared/nickname";
 
-import type { HistoryStore } from "./historyStore";
-import type { LeaderboardState } from "./leaderboard/leaderboardState";
-import {
-  createStoredMembership,
-  NO_MEMBERSHIP,
-  type Membership,
-  type Refusal,
-} from "./leaderboard/membership";
-import { createScoreQueue } from "./leaderboard/scoreQueue";
-import { createServerAccess } from "./leaderboard/serverAccess";
-import { createServerQueries } from "./leaderboard/serverQueries";
-import { createSynchronizer } from "./leaderboard/synchronizer";
-import type { ToastStore } from "./toastStore";
+import type { LeaderboardState } from "./leaderboardState";
+import { createStoredMembership, NO_MEMBERSHIP, type Membership, type Refusal } from "./membership";
+import { createScoreQueue } from "./scoreQueue";
+import { createServerAccess } from "./serverAccess";
+import { createServerQueries } from "./serverQueries";
+import { createSynchronizer } from "./synchronizer";
+import type { HistoryStore } from "../history/historyStore";
+import type { ToastStore } from "../toastStore";
 
 export type LeaderboardStore = StoreApi<LeaderboardState>;
 

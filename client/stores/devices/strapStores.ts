@@ -7,11 +7,11 @@ import type { StrapReading } from "@/services/strap/decodeHeartRate";
 import type { StrapService } from "@/services/strap/strapService";
 import type { Unsubscribe } from "@/utils/emitter";
 
-import { createPairedDeviceStore, type PairedDeviceStore } from "./pairing/pairedDeviceStore";
-import { createPairingStore, type PairingStore } from "./pairing/pairingStore";
-import { subscribeSessionActivity } from "./recording/sessionActivity";
-import type { RecordingStore } from "./recordingStore";
-import type { ToastStore } from "./toastStore";
+import { createPairedDeviceStore, type PairedDeviceStore } from "./pairedDeviceStore";
+import { createPairingStore, type PairingStore } from "./pairingStore";
+import type { RecordingStore } from "../recording/recordingStore";
+import { subscribeSessionActivity } from "../recording/sessionActivity";
+import type { ToastStore } from "../toastStore";
 
 export interface StrapStores {
   strap: PairedDeviceStore;

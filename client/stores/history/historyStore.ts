@@ -15,9 +15,9 @@ import {
 } from "@/services/storage/sessions/sessionRepository";
 import { didResolve } from "@/utils/didResolve";
 
-import { createFollowUpDispatcher, type FollowUpListener } from "./historyFollowUps";
-import { loadAllPages, loadRecentPages, type PageLoader } from "./historyPages";
-import type { ToastStore } from "./toastStore";
+import { createFollowUpDispatcher, type FollowUpListener } from "./followUpDispatcher";
+import { loadAllPages, loadRecentPages, type PageLoader } from "./pageLoaders";
+import type { ToastStore } from "../toastStore";
 
 /** An action that resolves to a boolean gives false, and shows a toast, when storage fails. */
 export interface HistoryState {

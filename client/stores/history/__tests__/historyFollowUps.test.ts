@@ -6,8 +6,8 @@ import { createDurableQueue } from "@/services/storage/durableQueue";
 import { recordSession } from "@test/builders/recordSession";
 import { createFakePhone } from "@test/fakePhone";
 
+import { createToastStore } from "../../toastStore";
 import { createHistoryStore } from "../historyStore";
-import { createToastStore } from "../toastStore";
 
 const original = recordSession({ id: "session", seconds: 100 });
 const corrected = recordSession({ id: "session", seconds: 120 });

@@ -10,19 +10,14 @@ import type { AppStorage } from "@/services/storage/appStorage";
 import { createCheckpointRepository } from "@/services/storage/checkpointRepository";
 import { didResolve } from "@/utils/didResolve";
 
-import type { HistoryStore } from "./historyStore";
-import { createCheckpointLoader } from "./recording/checkpointLoader";
-import { createCurrentSession } from "./recording/currentSession";
-import { buildRecordingOptions } from "./recording/recordingOptions";
-import type { RecordingSources } from "./recording/recordingSource";
-import {
-  getReview,
-  IDLE_STATE,
-  type RecordingState,
-  type StartOptions,
-} from "./recording/recordingState";
-import type { SettingsStore } from "./settingsStore";
-import type { ToastStore } from "./toastStore";
+import { createCheckpointLoader } from "./checkpointLoader";
+import { createCurrentSession } from "./currentSession";
+import { buildRecordingOptions } from "./recordingOptions";
+import type { RecordingSources } from "./recordingSource";
+import { getReview, IDLE_STATE, type RecordingState, type StartOptions } from "./recordingState";
+import type { HistoryStore } from "../history/historyStore";
+import type { SettingsStore } from "../settingsStore";
+import type { ToastStore } from "../toastStore";
 
 export type RecordingStore = StoreApi<RecordingState>;
 

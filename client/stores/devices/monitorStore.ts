@@ -3,8 +3,8 @@ import type { AppLifecycle } from "@/services/lifecycle/appLifecycle";
 import type { MonitorService } from "@/services/monitor/monitorService";
 import type { AppStorage } from "@/services/storage/appStorage";
 
-import { createPairedDeviceStore, type PairedDeviceStore } from "./pairing/pairedDeviceStore";
-import type { ToastStore } from "./toastStore";
+import { createPairedDeviceStore, type PairedDeviceStore } from "./pairedDeviceStore";
+import type { ToastStore } from "../toastStore";
 
 export type MonitorStore = PairedDeviceStore;
 

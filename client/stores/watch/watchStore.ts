@@ -22,19 +22,19 @@ import { didResolve } from "@/utils/didResolve";
 import type { PhoneContext } from "@watch/messages";
 import type { DecodeError } from "@watch/wireFormat";
 
-import type { HealthStore } from "./healthStore";
-import type { HistoryStore } from "./historyStore";
-import type { MonitorStore } from "./monitorStore";
-import { getReview } from "./recording/recordingState";
-import type { RecordingStore } from "./recordingStore";
-import type { SettingsStore } from "./settingsStore";
-import type { ToastStore } from "./toastStore";
-import { subscribeContextChanges } from "./watch/contextSubscriptions";
-import { subscribeMonitorMirror } from "./watch/monitorMirror";
-import { buildPhoneContext } from "./watch/phoneContext";
-import { createRecordingImporter } from "./watch/recordingImporter";
-import { createSessionCorrector } from "./watch/sessionCorrector";
-import { subscribeWatchSessions } from "./watch/watchSessions";
+import type { MonitorStore } from "../devices/monitorStore";
+import type { HealthStore } from "../health/healthStore";
+import type { HistoryStore } from "../history/historyStore";
+import { getReview } from "../recording/recordingState";
+import type { RecordingStore } from "../recording/recordingStore";
+import type { SettingsStore } from "../settingsStore";
+import type { ToastStore } from "../toastStore";
+import { subscribeContextChanges } from "./contextSubscriptions";
+import { subscribeMonitorMirror } from "./monitorMirror";
+import { buildPhoneContext } from "./phoneContext";
+import { createRecordingImporter } from "./recordingImporter";
+import { createSessionCorrector } from "./sessionCorrector";
+import { subscribeWatchSessions } from "./watchSessions";
 
 export interface WatchState extends WatchConnection {
   /** Null until it has been read from storage. */
