@@ -1,11 +1,16 @@
-import { millisecondsInDay, millisecondsInMinute, secondsInHour } from "date-fns/constants";
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  secondsInDay,
+  secondsInHour,
+} from "date-fns/constants";
 
 import { DAYS_PER_WEEK, getCalendarDay } from "@/domain/history/calendarDay";
 import type { Session } from "@/domain/session/session";
 import type { Clock } from "@/services/clock/clock";
 import type { SessionRecord } from "@/services/storage/sessions/sessionRepository";
 import { recordSession } from "@test/builders/recordSession";
-import { storeSessions } from "@test/storeSessions";
+import { storeSessions } from "@test/stores/seedStorage";
 
 import {
   listScheduledWorkouts,
@@ -24,6 +29,12 @@ const FOUR_HOUR_WORKOUT: ScheduledWorkout = {
   hr: 136,
   daysAgo: 2,
   startMinutes: 8 * 60,
+};
+
+const FULL_DAY_WORKOUT: ScheduledWorkout = {
+  ...FOUR_HOUR_WORKOUT,
+  title: "Full day",
+  seconds: secondsInDay,
 };
 
 /** The plan ends today, or yesterday while today's sessions would still lie in the future. */
@@ -55,9 +66,9 @@ function recordTwelveWeeks(clock: Clock): SessionRecord[] {
 }
 
 /** An earlier copy of `template` as a Logbook import: a summary without a timeline. */
-function createImportedRecord(template: Session, daysEarlier: number): SessionRecord {
-  const startMs = Date.parse(template.startedAt) - daysEarlier * millisecondsInDay;
-  const endMs = Date.parse(template.endedAt) - daysEarlier * millisecondsInDay;
+function createImportedRecord(template: Session, earlierMs: number): SessionRecord {
+  const startMs = Date.parse(template.startedAt) - earlierMs;
+  const endMs = Date.parse(template.endedAt) - earlierMs;
   const session: Session = {
     ...template,
     id: createSessionId(startMs),
@@ -69,17 +80,26 @@ function createImportedRecord(template: Session, daysEarlier: number): SessionRe
   return { session, timeline: null };
 }
 
-function recordLargeHistory(clock: Clock): SessionRecord[] {
+/** `copyCount` multiplies the imported sessions of each day, and with them the whole history. */
+function recordLargeHistory(
+  clock: Clock,
+  copyCount: number,
+  longestWorkout: ScheduledWorkout,
+): SessionRecord[] {
+  const sessionCount = copyCount * LARGE_HISTORY_SESSION_COUNT;
   const twelveWeeks = recordTwelveWeeks(clock);
   const templates = twelveWeeks
     .map(({ session }) => session)
     .filter((session) => session.source === "monitor");
-  const records = [...twelveWeeks, recordWorkout(clock, FOUR_HOUR_WORKOUT)];
-  for (let cycle = 1; records.length < LARGE_HISTORY_SESSION_COUNT; cycle++) {
-    const daysEarlier = cycle * PLAN_WEEK_COUNT * DAYS_PER_WEEK;
-    records.push(...templates.map((template) => createImportedRecord(template, daysEarlier)));
+  const records = [...twelveWeeks, recordWorkout(clock, longestWorkout)];
+  for (let cycle = 1; records.length < sessionCount; cycle++) {
+    const cycleMs = cycle * PLAN_WEEK_COUNT * DAYS_PER_WEEK * millisecondsInDay;
+    for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
+      const earlierMs = cycleMs + copyIndex * millisecondsInMinute;
+      records.push(...templates.map((template) => createImportedRecord(template, earlierMs)));
+    }
   }
-  return records.slice(0, LARGE_HISTORY_SESSION_COUNT);
+  return records.slice(0, sessionCount);
 }
 
 export const HISTORY_SCENARIOS: ScenarioMap = {
@@ -89,6 +109,12 @@ export const HISTORY_SCENARIOS: ScenarioMap = {
   },
   largeHistory: {
     description: "3,650 sessions, most of them imported, and one of four hours",
-    setUpPhone: (phone) => storeSessions(phone, recordLargeHistory(phone.clock)),
+    setUpPhone: (phone) =>
+      storeSessions(phone, recordLargeHistory(phone.clock, 1, FOUR_HOUR_WORKOUT)),
+  },
+  hugeHistory: {
+    description: "36,500 sessions, most of them imported, and one of 24 hours",
+    setUpPhone: (phone) =>
+      storeSessions(phone, recordLargeHistory(phone.clock, 10, FULL_DAY_WORKOUT)),
   },
 };
