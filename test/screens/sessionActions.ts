@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { FakePhone } from "../fakePhone";
+import { createFakePhone, type FakePhone } from "../fakePhone";
 import { advanceTime, renderApp } from "./renderApp";
 import { pressButton } from "./userActions";
-import { createPairedPhone } from "../stores/recordingActions";
+import { prepareMonitorSession } from "../stores/recordingActions";
 
 /** Presses the button that starts a session, and skis for `seconds`. The athlete keeps skiing. */
 export async function startAndSki(
@@ -18,8 +18,11 @@ export async function startAndSki(
 }
 
 /** The whole app on Live Session, after `seconds` at `STEADY_EFFORT` without a heart rate. */
-export async function renderLiveSession(seconds: number): Promise<FakePhone> {
-  const phone = await createPairedPhone();
+export async function renderLiveSession(
+  seconds: number,
+  phone: FakePhone = createFakePhone(),
+): Promise<FakePhone> {
+  await prepareMonitorSession(phone);
   phone.monitor.setHasHeartRate(false);
   await renderApp(phone);
   await advanceTime(phone, 1_000);

@@ -6,10 +6,14 @@ import { pairMonitor } from "./seedStorage";
 import { STEADY_EFFORT } from "../fakes/simulatedAthlete";
 
 /** A phone with a paired monitor, and an athlete at `STEADY_EFFORT` once started. */
-export async function createPairedPhone(): Promise<FakePhone> {
-  const phone = createFakePhone();
+export async function prepareMonitorSession(phone: FakePhone): Promise<void> {
   phone.athlete.setEffort(STEADY_EFFORT);
   await pairMonitor(phone);
+}
+
+export async function createPairedPhone(): Promise<FakePhone> {
+  const phone = createFakePhone();
+  await prepareMonitorSession(phone);
   return phone;
 }
 
