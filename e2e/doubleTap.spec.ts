@@ -4,10 +4,11 @@ import { buildLogbookCsv } from "@test/builders/logbook";
 
 import { openYourData } from "./support/dataActions";
 import { expect, test } from "./support/fixtures";
+import { getField } from "./support/formActions";
 import { openSession } from "./support/historyActions";
 import { listRequests, openChallengeSheet } from "./support/leaderboardActions";
 import { openPairedApp, skiFor, startSession, stopSession } from "./support/sessionActions";
-import { getField, openEditor } from "./support/workoutActions";
+import { openEditor } from "./support/workoutActions";
 
 /** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */
 async function doubleTap(button: Locator): Promise<void> {

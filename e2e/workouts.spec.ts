@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { fillDuration, getField, selectOption } from "./support/formActions";
 import {
   openPairedApp,
   restFor,
@@ -6,15 +7,7 @@ import {
   startSession,
   stopSession,
 } from "./support/sessionActions";
-import {
-  fillDuration,
-  getField,
-  getIntervalRows,
-  openEditor,
-  openWorkout,
-  selectOption,
-  startWorkout,
-} from "./support/workoutActions";
+import { getIntervalRows, openEditor, openWorkout, startWorkout } from "./support/workoutActions";
 
 test("an interval preset runs to its end and shows each interval", async ({ app, page }) => {
   await openPairedApp(app);

@@ -44,7 +44,6 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
           <MonitorControls phone={phone} />
           <StrapControls phone={phone} />
           <HealthControls phone={phone} />
-          <VoiceControls phone={phone} />
         </View>
         <View style={styles.column}>
           <WatchControls phone={phone} />
@@ -53,6 +52,7 @@ export function ControlPanel({ simulation }: { simulation: Simulation }): ReactE
           <StorageControls phone={phone} />
           <FileControls phone={phone} />
           <SharingControls phone={phone} />
+          <VoiceControls phone={phone} />
         </View>
       </View>
     </ScrollView>

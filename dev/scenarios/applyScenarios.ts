@@ -2,7 +2,7 @@ import type { FakePhone } from "@test/fakePhone";
 import { skipOnboarding } from "@test/stores/seedStorage";
 
 import { healthScenarios } from "./health";
-import { HISTORY_SCENARIOS } from "./history";
+import { historyScenarios } from "./history";
 import { homeScenarios } from "./home";
 import { leaderboardScenarios } from "./leaderboards";
 import { monitorScenarios } from "./monitor";
@@ -15,7 +15,7 @@ export const SCENARIOS: ScenarioMap = {
   firstLaunch: { description: "Starts at onboarding, which other scenarios skip", setUpPhone() {} },
   ...monitorScenarios,
   ...healthScenarios,
-  ...HISTORY_SCENARIOS,
+  ...historyScenarios,
   ...homeScenarios,
   ...watchScenarios,
   ...proScenarios,

@@ -102,7 +102,7 @@ function recordLargeHistory(
   return records.slice(0, sessionCount);
 }
 
-export const HISTORY_SCENARIOS: ScenarioMap = {
+export const historyScenarios: ScenarioMap = {
   twelveWeeks: {
     description: "Twelve weeks of training with a monitor and a watch",
     setUpPhone: (phone) => storeSessions(phone, recordTwelveWeeks(phone.clock)),

@@ -20,5 +20,3 @@ export async function startWorkout(app: AppDriver): Promise<void> {
 export function getIntervalRows(page: Page): Locator {
   return page.getByRole("group", { name: /^Interval \d/ });
 }
-
-export { fillDuration, getField, selectOption } from "./formActions";

@@ -5,7 +5,7 @@ import type { Session } from "@/domain/session/session";
 import type { SessionRecord } from "@/services/storage/sessions/sessionRepository";
 
 import { createFakePhone, type FakePhone } from "../fakePhone";
-import { createPairedPhone } from "../stores/recordingActions";
+import { preparePairedPhone } from "../stores/recordingActions";
 import { skipOnboarding, storeSessions } from "../stores/seedStorage";
 
 /** Advances the phone's clock and renders the resulting state. */
@@ -35,9 +35,9 @@ export async function renderAppWithSessions(
   return phone;
 }
 
-/** Launches the whole app on `createPairedPhone`, and lets the monitor connect. */
+/** Launches the whole app on `preparePairedPhone`, and lets the monitor connect. */
 export async function renderPairedApp(): Promise<FakePhone> {
-  const phone = await createPairedPhone();
+  const phone = await preparePairedPhone();
   await renderApp(phone);
   await advanceTime(phone, 1_000);
   return phone;

@@ -5,21 +5,21 @@ import { launchStores, type LaunchedPhone } from "./launchStores";
 import { pairMonitor } from "./seedStorage";
 import { STEADY_EFFORT } from "../fakes/simulatedAthlete";
 
-/** A phone with a paired monitor, and an athlete at `STEADY_EFFORT` once started. */
-export async function prepareMonitorSession(phone: FakePhone): Promise<void> {
+/** Pairs the monitor of `phone`, and sets the athlete to `STEADY_EFFORT`. */
+export async function preparePairedPhone(phone = createFakePhone()): Promise<FakePhone> {
   phone.athlete.setEffort(STEADY_EFFORT);
   await pairMonitor(phone);
 }
 
-export async function createPairedPhone(): Promise<FakePhone> {
+export async function preparePairedPhone(): Promise<FakePhone> {
   const phone = createFakePhone();
   await prepareMonitorSession(phone);
   return phone;
 }
 
-/** Launches the stores on `createPairedPhone`, and lets the monitor connect. */
+/** Launches the stores on `preparePairedPhone`, and lets the monitor connect. */
 export async function launchPairedPhone(): Promise<LaunchedPhone> {
-  const phone = await createPairedPhone();
+  const phone = await preparePairedPhone();
   const stores = await launchStores(phone);
   await phone.clock.advanceTime(1_000);
   return { ...stores, phone };

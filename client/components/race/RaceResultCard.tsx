@@ -50,7 +50,7 @@ interface RaceResultCardProps {
 export function RaceResultCard(props: RaceResultCardProps): ReactElement {
   const { result, isEstimated, hasHeading } = props;
   const { outcome, distanceM, ghost } = result;
-  const { t } = useTranslation("race");
+  const { t } = useTranslation(["race", "common"]);
   const isStopped = outcome === "stopped";
   const athleteTime = markEstimate(formatPreciseDuration(result.seconds), isEstimated);
 
@@ -67,7 +67,7 @@ export function RaceResultCard(props: RaceResultCardProps): ReactElement {
         </View>
       )}
       <Lane
-        name={t("you")}
+        name={t("common:you")}
         time={isStopped ? t("result.notFinished") : athleteTime}
         progress={result.athleteM / distanceM}
         color="accent"

@@ -34,7 +34,7 @@ function HintedAction({ hint, children }: { hint: string; children: ReactNode })
 /** The button that starts a race or a workout, or the step that has to come before it. */
 export function StartFooter(props: StartFooterProps): ReactElement {
   const { label, icon, hint, hasSource, canPair = true, isStarting, onStart } = props;
-  const { t } = useTranslation("home");
+  const { t } = useTranslation(["home", "monitor"]);
   const navigation = useNavigation();
   const sessionState = useAppStore("recording", (state) => state.sessionState);
 
@@ -54,14 +54,14 @@ export function StartFooter(props: StartFooterProps): ReactElement {
     <HintedAction hint={hint}>
       {!hasSource && canPair && (
         <Button
-          label={t("pairMonitor")}
+          label={t("monitor:title")}
           icon="bluetooth"
           size="large"
           onPress={() => navigation.navigate("PairMonitor")}
         />
       )}
       <Button
-        label={isStarting ? t("connecting") : label}
+        label={isStarting ? t("monitor:linkStatus.connecting") : label}
         variant="accent"
         icon={icon}
         size="large"

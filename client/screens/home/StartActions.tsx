@@ -19,7 +19,7 @@ interface StartActionsProps {
 }
 
 export function StartActions({ source, isRecording }: StartActionsProps): ReactElement {
-  const { t } = useTranslation(["home", "workouts", "race"]);
+  const { t } = useTranslation(["home", "workouts", "race", "monitor"]);
   const navigation = useNavigation();
   const start = useAppStore("recording", (state) => state.start);
   // `useSessionRouting` opens Live Session, and the store reports a failure.
@@ -42,7 +42,7 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
         />
       ) : (
         <Button
-          label={t(isConnecting ? "connecting" : "start")}
+          label={t(isConnecting ? "monitor:linkStatus.connecting" : "start")}
           variant="accent"
           icon="play"
           disabled={!hasSource}
@@ -67,7 +67,7 @@ export function StartActions({ source, isRecording }: StartActionsProps): ReactE
             onPress={() => navigation.navigate("Workouts")}
           />
           <ActionTile
-            label={t("pairMonitor")}
+            label={t("monitor:title")}
             icon="bluetooth"
             isPrimary={!hasSource}
             onPress={() => navigation.navigate("PairMonitor")}

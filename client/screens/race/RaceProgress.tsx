@@ -16,7 +16,7 @@ import { useStanding } from "./useStanding";
 
 /** The whole race as one bar, with a tick for the ghost, above both distances. */
 export function RaceProgress({ race, motion }: { race: Race; motion: RaceMotion }): ReactElement {
-  const { t } = useTranslation("race");
+  const { t } = useTranslation(["race", "common"]);
   const styles = useStyles();
   const { distanceM } = race;
   const { athleteM, ghostM } = motion;
@@ -61,7 +61,7 @@ export function RaceProgress({ race, motion }: { race: Race; motion: RaceMotion 
           {formatMeters(ghostWholeM ?? 0)}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {t("you")}
+          {t("common:you")}
         </AppText>
         <AppText variant="numberTiny" color="accentText">
           {formatMeters(athleteWholeM, isEstimated)}

@@ -14,20 +14,20 @@ import { MilestonesSection } from "./MilestonesSection";
 import { PersonalBestsSection } from "./PersonalBestsSection";
 
 export function RecordsScreen(): ReactElement {
-  const { t } = useTranslation("records");
+  const { t } = useTranslation(["records", "common"]);
   const navigation = useNavigation();
   const sessions = useAllSessions();
   const hasSessions = sessions !== null && sessions.length > 0;
 
   return (
-    <Screen title={t("title")}>
+    <Screen title={t("common:tabs.Records")}>
       {sessions === null && <HistoryLoadingState />}
       {sessions?.length === 0 && (
         <EmptyState
           title={t("empty.title")}
           message={t("empty.message")}
           action={{
-            label: t("empty.action"),
+            label: t("common:actions.goHome"),
             onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
           }}
         />

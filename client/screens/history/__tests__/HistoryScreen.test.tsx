@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import { buildSessionOn } from "@test/builders/history";
-import { pressControl, renderAppWithSessions } from "@test/historyActions";
-import { advanceTime } from "@test/renderApp";
-
-const HOUR_MS = 3_600_000;
+import { advanceTime, renderAppWithSessions } from "@test/screens/renderApp";
+import { pressButton, pressControl } from "@test/screens/userActions";
 
 const SESSIONS = [
   buildSessionOn("2027-01-14", { id: "test", title: "2k test", distanceM: 2000 }),
@@ -42,7 +41,7 @@ describe("History", () => {
   it("moves today's sessions to yesterday at midnight", async () => {
     const phone = await openHistory();
 
-    await advanceTime(phone, 17 * HOUR_MS);
+    await advanceTime(phone, 17 * millisecondsInHour);
 
     expect(screen.getByRole("heading", { name: "Wed 13 Jan" })).toBeOnTheScreen();
     expect(screen.queryByRole("heading", { name: "Today" })).toBeNull();
@@ -52,7 +51,7 @@ describe("History", () => {
     const phone = await openHistory();
 
     await act(async () => phone.lifecycle.setForeground(false));
-    phone.clock.skipTime(7 * 24 * HOUR_MS);
+    phone.clock.skipTime(7 * millisecondsInDay);
     await act(async () => phone.lifecycle.setForeground(true));
 
     expect(screen.getByRole("heading", { name: "Last week" })).toBeOnTheScreen();
@@ -64,7 +63,7 @@ describe("History", () => {
     await pressControl(phone, "tab", "History");
 
     phone.storage.setFault("none");
-    await pressControl(phone, "button", "Try again");
+    await pressButton(phone, "Try again");
 
     expect(screen.getByText("Autumn ski")).toBeOnTheScreen();
   });
@@ -83,7 +82,7 @@ describe("the screen reader's Delete action", () => {
     const phone = await openHistory();
 
     requestDeletion("2k test");
-    await pressControl(phone, "button", "Delete session");
+    await pressButton(phone, "Delete session");
 
     expect(screen.getAllByTestId("day-total")[0]).toHaveTextContent("1,250 m");
   });
@@ -92,7 +91,7 @@ describe("the screen reader's Delete action", () => {
     const phone = await openHistory();
 
     requestDeletion("2k test");
-    await pressControl(phone, "button", "Keep it");
+    await pressButton(phone, "Keep it");
 
     expect(screen.getByText("2k test")).toBeOnTheScreen();
   });
@@ -102,7 +101,7 @@ describe("the screen reader's Delete action", () => {
     phone.storage.setFault("full");
 
     requestDeletion("2k test");
-    await pressControl(phone, "button", "Delete session");
+    await pressButton(phone, "Delete session");
 
     expect(screen.getByText("2k test")).toBeOnTheScreen();
     expect(screen.queryByText("Session deleted")).toBeNull();

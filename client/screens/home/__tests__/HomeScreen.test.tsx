@@ -5,7 +5,7 @@ import { createFakePhone } from "@test/fakePhone";
 import { advanceTime, launchApp, renderApp } from "@test/screens/renderApp";
 import { pressButton, pressControl } from "@test/screens/userActions";
 import { launchStores } from "@test/stores/launchStores";
-import { createPairedPhone } from "@test/stores/recordingActions";
+import { preparePairedPhone } from "@test/stores/recordingActions";
 import { storeSessions } from "@test/stores/seedStorage";
 
 function getButton(name) {
@@ -45,21 +45,21 @@ describe("Home without a source", () => {
 
 describe("Home with a paired monitor", () => {
   it("names the monitor and its link status", async () => {
-    const phone = await createPairedPhone();
+    const phone = await preparePairedPhone();
     await renderApp(phone);
     await advanceTime(phone, 2000);
     expect(screen.getByText("PM5 430000001 Ski · Connected")).toBeOnTheScreen();
   });
 
   it("opens Pair Monitor on a press of the source", async () => {
-    const phone = await createPairedPhone();
+    const phone = await preparePairedPhone();
     await renderApp(phone);
     await pressButton(phone, "Monitor. Choose a monitor");
     expect(screen.getByRole("heading", { name: "Pair Monitor" })).toBeOnTheScreen();
   });
 
   it("stays on Home and says so when the monitor is out of reach at Start", async () => {
-    const phone = await createPairedPhone();
+    const phone = await preparePairedPhone();
     phone.monitor.setFault("outOfRange");
     await renderApp(phone);
     await pressButton(phone, "Start");
@@ -69,7 +69,7 @@ describe("Home with a paired monitor", () => {
   });
 
   it("offers a finished session for review after a restart", async () => {
-    const phone = await createPairedPhone();
+    const phone = await preparePairedPhone();
     const { recording } = await launchStores(phone);
     void recording.getState().start();
     phone.athlete.startSkiing();

@@ -115,7 +115,7 @@ it("keeps the splits when the subscription expires", async () => {
 });
 
 it("shows the plan in Settings", async () => {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
 
   await pressControl(phone, "tab", "Settings");
 
@@ -123,7 +123,7 @@ it("shows the plan in Settings", async () => {
 });
 
 it("links from Settings to the subscription in the store", async () => {
-  const phone = await renderHistory({ isPro: true });
+  const phone = await renderHistory({ hasSubscription: true });
   await pressControl(phone, "tab", "Settings");
 
   fireEvent.press(screen.getByRole("link", { name: /Manage subscription/ }));

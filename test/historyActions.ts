@@ -1,3 +1,0 @@
-// Moved; import from the files below.
-export * from "./screens/renderApp";
-export * from "./screens/userActions";

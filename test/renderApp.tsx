@@ -1,2 +1,0 @@
-// Moved; import from the files below.
-export * from "./screens/renderApp";
