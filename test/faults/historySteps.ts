@@ -55,8 +55,9 @@ async function correctSession(simulation: Simulation, input: StepInput): Promise
   // A failure can come after the session's write, at the baseline's. Trying again completes it.
   recordChange(simulation, outcome, session.id, { distanceM });
   const storedSession = listSessions(simulation).find(({ id }) => id === session.id);
-  if (outcome === "failed" && storedSession)
+  if (outcome === "failed" && storedSession) {
     simulation.model.savedSessions.set(session.id, storedSession);
+  }
 }
 
 async function deleteSession(simulation: Simulation, input: StepInput): Promise<void> {

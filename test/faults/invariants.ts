@@ -104,8 +104,9 @@ function checkHealthStore(simulation: Simulation): void {
 
 function checkServer(simulation: Simulation): void {
   const { model, server, stores } = simulation;
-  if (model.membership === "left")
+  if (model.membership === "left") {
     expect([...server.submissions.keys()], "After leaving").toEqual([]);
+  }
   const { pendingSubmissionCount, pendingWithdrawalCount, isDeletionPending, nickname } =
     stores.leaderboard.getState();
   const pendingCount = nickname === null ? 0 : pendingSubmissionCount + pendingWithdrawalCount;

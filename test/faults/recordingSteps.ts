@@ -53,8 +53,9 @@ async function startSession(simulation: Simulation, input: StepInput): Promise<v
     input,
     async () => (await start()) || !isIdle(simulation),
   );
-  if (outcome === "confirmed")
+  if (outcome === "confirmed") {
     await skiSeconds(simulation, selectItem([70, 70, 70, 70, 10], input.variant));
+  }
 }
 
 export async function saveSession(simulation: Simulation, input: StepInput): Promise<void> {
