@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakePhone, type FakePhone } from "../fakePhone";
 import { advanceTime, renderApp } from "./renderApp";
 import { pressButton } from "./userActions";
-import { prepareMonitorSession } from "../stores/recordingActions";
+import { preparePairedPhone } from "../stores/recordingActions";
 
 /** Presses the button that starts a session, and skis for `seconds`. The athlete keeps skiing. */
 export async function startAndSki(
@@ -22,7 +22,7 @@ export async function renderLiveSession(
   seconds: number,
   phone: FakePhone = createFakePhone(),
 ): Promise<FakePhone> {
-  await prepareMonitorSession(phone);
+  await preparePairedPhone(phone);
   phone.monitor.setHasHeartRate(false);
   await renderApp(phone);
   await advanceTime(phone, 1_000);

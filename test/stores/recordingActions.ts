@@ -9,11 +9,6 @@ import { STEADY_EFFORT } from "../fakes/simulatedAthlete";
 export async function preparePairedPhone(phone = createFakePhone()): Promise<FakePhone> {
   phone.athlete.setEffort(STEADY_EFFORT);
   await pairMonitor(phone);
-}
-
-export async function preparePairedPhone(): Promise<FakePhone> {
-  const phone = createFakePhone();
-  await prepareMonitorSession(phone);
   return phone;
 }
 
