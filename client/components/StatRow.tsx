@@ -16,7 +16,7 @@ export interface StatProps {
 }
 
 /** One column of a `StatRow`: a number above its label. */
-export function Stat({ value, label, color, testID }: StatProps): ReactElement {
+function Stat({ value, label, color, testID }: StatProps): ReactElement {
   return (
     <View accessible style={styles.stat}>
       <FittedNumber

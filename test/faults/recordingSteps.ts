@@ -32,7 +32,7 @@ export function canSaveReview(simulation: Simulation): boolean {
   return session !== undefined && canSaveSession(session);
 }
 
-export async function skiSeconds(simulation: Simulation, seconds: number): Promise<void> {
+async function skiSeconds(simulation: Simulation, seconds: number): Promise<void> {
   simulation.phone.athlete.startSkiing();
   await waitSeconds(simulation, seconds);
   simulation.phone.athlete.stopSkiing();

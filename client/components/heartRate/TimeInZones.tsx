@@ -27,7 +27,7 @@ interface ZoneRowProps {
 const PERCENT_COLUMN_WIDTH = 40;
 
 function ZoneRow({ zone, range, seconds, fraction }: ZoneRowProps): ReactElement {
-  const { t } = useTranslation("heartRate");
+  const { t } = useTranslation(["heartRate", "common"]);
   const name = formatZoneName(zone);
   const time = formatDuration(seconds);
   const percent = Math.round(fraction * 100);
@@ -52,7 +52,7 @@ function ZoneRow({ zone, range, seconds, fraction }: ZoneRowProps): ReactElement
         <View style={styles.barLine}>
           <ProgressBar progress={fraction} color={`zone${zone}`} style={styles.fill} />
           <AppText variant="caption" color="textMuted" align="right" style={styles.percent}>
-            {t("timeInZones.percent", { percent })}
+            {t("common:percent", { percent })}
           </AppText>
         </View>
       </View>

@@ -31,10 +31,10 @@ export function SessionTotals({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation(["summary", "common", "technique"]);
   const distance = getMetersQuantity(session.distanceM, session.distanceEstimated);
   const totals = [
-    { value: formatTotalTime(session), label: t("totals.time") },
+    { value: formatTotalTime(session), label: t("common:captions.time") },
     {
       value: formatPrecisePace(getAveragePaceSeconds(session)),
-      label: t(session.intervalCount > 1 ? "totals.workPace" : "totals.pace"),
+      label: t(session.intervalCount > 1 ? "totals.workPace" : "common:captions.pace"),
     },
   ];
   const averages: StatProps[] = [
@@ -44,8 +44,12 @@ export function SessionTotals({ session }: { session: Session }): ReactElement {
       color: "strokeRate",
     },
     session.avgPowerW === null
-      ? { value: formatInteger(session.strokes), label: t("totals.strokes") }
-      : { value: formatInteger(session.avgPowerW), label: t("totals.watts"), color: "power" },
+      ? { value: formatInteger(session.strokes), label: t("common:captions.strokes") }
+      : {
+          value: formatInteger(session.avgPowerW),
+          label: t("common:captions.watts"),
+          color: "power",
+        },
     { value: formatInteger(session.avgHr), label: t("common:units.bpm"), color: "heartRate" },
     { value: formatInteger(session.kcal), label: t("common:units.kcal") },
   ];

@@ -44,14 +44,14 @@ function formatCardDate(day: CalendarDay): string {
 
 function getPaceStat(paceSeconds: number | null, isEstimated: boolean): CardStat {
   const value = markEstimate(formatPrecisePace(paceSeconds), isEstimated);
-  return { value, label: i18n.t("share:card.pace") };
+  return { value, label: i18n.t("common:captions.pace") };
 }
 
 /** Stroke rate and power, as far as they were measured. */
 function listEffortStats({ avgSpm, avgPowerW }: Session): CardStat[] {
   return [
     { amount: avgSpm, label: i18n.t("units.spm") },
-    { amount: avgPowerW, label: i18n.t("share:card.watts") },
+    { amount: avgPowerW, label: i18n.t("common:captions.watts") },
   ].flatMap(({ amount, label }) => (amount ? { value: formatInteger(amount), label } : []));
 }
 
@@ -77,7 +77,10 @@ export function buildSessionCard(session: Session): ShareCardContent {
     const value = markEstimate(formatPreciseDuration(result.seconds), isEstimated);
     return { ...card, label, headline: { value }, stats };
   }
-  const time = { value: formatDuration(session.movingSeconds), label: i18n.t("share:card.time") };
+  const time = {
+    value: formatDuration(session.movingSeconds),
+    label: i18n.t("common:captions.time"),
+  };
   const headline = getMetersQuantity(session.distanceM, isEstimated);
   return { ...card, headline, stats: [time, ...stats] };
 }
@@ -100,7 +103,7 @@ export function buildRecordCard(
 ): ShareCardContent {
   const { kind, distanceEstimated } = best;
   return {
-    label: i18n.t("share:card.record"),
+    label: i18n.t("common:session.record"),
     title: isTimeKind(kind)
       ? i18n.t("share:card.timeTitle", { distance: formatMeters(TIME_KIND_DISTANCES_M[kind]) })
       : i18n.t(`records:kinds.${kind}`),
@@ -131,7 +134,7 @@ export function buildMilestoneCard(
     headline: getMetersQuantity(totals.distanceM, totals.distanceEstimated),
     stats: [
       { value: formatInteger(count), label: i18n.t("share:card.sessions", { count }) },
-      { value: formatDurationInWords(totals.movingSeconds), label: i18n.t("share:card.time") },
+      { value: formatDurationInWords(totals.movingSeconds), label: i18n.t("common:captions.time") },
     ],
     date: formatCardDate(milestone.day),
     isEstimated: totals.distanceEstimated,

@@ -18,7 +18,7 @@ const PROFILE_HEIGHT = 56;
 
 /** The profile of a workout above its estimated totals. */
 export function WorkoutOverviewCard({ steps }: { steps: readonly WorkoutStep[] }): ReactElement {
-  const { t } = useTranslation("workouts");
+  const { t } = useTranslation(["workouts", "common"]);
   const plan = buildPlan(steps);
   const { seconds, isTimeExact, workDistanceM, isDistanceExact } = estimatePlan(plan);
   const count = countIntervals(steps);
@@ -26,11 +26,11 @@ export function WorkoutOverviewCard({ steps }: { steps: readonly WorkoutStep[] }
     { value: formatInteger(count), label: t("totals.intervals", { count }) },
     {
       value: markEstimate(formatInteger(workDistanceM), !isDistanceExact),
-      label: t("totals.work"),
+      label: t("common:captions.meters"),
     },
     {
       value: markEstimate(formatDuration(Math.round(seconds)), !isTimeExact),
-      label: t("totals.time"),
+      label: t("common:captions.time"),
     },
   ];
   return (

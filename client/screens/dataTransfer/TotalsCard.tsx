@@ -20,14 +20,14 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({ label, caption, totals }: TotalsCardProps): ReactElement {
-  const { t } = useTranslation(["data", "summary"]);
+  const { t } = useTranslation(["data", "common"]);
   const { sessionCount, distanceM, distanceEstimated, movingSeconds } = totals;
   const stats = [
     {
       value: getMetersQuantity(distanceM, distanceEstimated).value,
-      label: t("summary:totals.meters"),
+      label: t("common:captions.meters"),
     },
-    { value: formatDuration(movingSeconds), label: t("summary:totals.time") },
+    { value: formatDuration(movingSeconds), label: t("common:captions.time") },
   ];
   return (
     <Card highlighted padded={false}>

@@ -12,14 +12,14 @@ import { TransferLayout } from "./TransferLayout";
 
 export function WorkingStep(props: { task: TransferTask; progress: number }): ReactElement {
   const { task, progress } = props;
-  const { t } = useTranslation("data");
+  const { t } = useTranslation(["data", "common"]);
   const title = t(`transfer.working.${task}`);
   return (
     <TransferLayout task={task} closeLabel="cancel">
       <EmptyState title={title} message={t("transfer.keepOpen")}>
         <ProgressBar progress={progress} label={title} style={styles.bar} />
         <AppText variant="numberMedium">
-          {t("transfer.percent", { percent: Math.floor(progress * 100) })}
+          {t("common:percent", { percent: Math.floor(progress * 100) })}
         </AppText>
       </EmptyState>
     </TransferLayout>

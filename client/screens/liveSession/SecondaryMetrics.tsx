@@ -48,9 +48,15 @@ export function SecondaryMetrics(): ReactElement {
   return (
     <View style={styles.row}>
       {isMonitorSession ? (
-        <LiveStat label={t("metrics.watts")} selectText={(live) => formatInteger(live.powerW)} />
+        <LiveStat
+          label={t("common:captions.watts")}
+          selectText={(live) => formatInteger(live.powerW)}
+        />
       ) : (
-        <LiveStat label={t("metrics.strokes")} selectText={(live) => formatInteger(live.strokes)} />
+        <LiveStat
+          label={t("common:captions.strokes")}
+          selectText={(live) => formatInteger(live.strokes)}
+        />
       )}
       <Divider variant="vertical" />
       <LiveStat

@@ -40,7 +40,7 @@ function SegmentProgressBar({ isRest }: { isRest: boolean }): ReactElement {
 
 /** The quantity that the goal leaves open, then the targets. */
 function WorkFacts({ work, variant }: FactsProps): ReactElement {
-  const { t } = useTranslation(["workouts", "common", "summary"]);
+  const { t } = useTranslation(["workouts", "common"]);
   const { targetPaceSeconds = null, targetSpm = null } = work ?? {};
   const unit = useLiveValue(({ segment }) => segment.goal?.unit ?? null) ?? "seconds";
   return (
@@ -56,7 +56,7 @@ function WorkFacts({ work, variant }: FactsProps): ReactElement {
       ) : (
         <LiveNumber
           selectText={({ segment }) => formatDuration(segment.seconds)}
-          unit={t("summary:totals.time")}
+          unit={t("common:captions.time")}
           variant={variant}
         />
       )}

@@ -56,12 +56,12 @@ function LiveColumn(props: { label: string; selectText: LiveSelector }): ReactEl
 
 /** The values of `RaceMetricGrid` in one row, for a short screen. */
 export function RaceMetricRow(): ReactElement {
-  const { t } = useTranslation(["race", "common", "summary"]);
+  const { t } = useTranslation(["race", "common"]);
   return (
     <Card padded={false} style={styles.row}>
       <LiveColumn label={t("live.row.toGo")} selectText={selectRemainingMetersText} />
       <Divider variant="vertical" />
-      <LiveColumn label={t("summary:totals.time")} selectText={selectTimeText} />
+      <LiveColumn label={t("common:captions.time")} selectText={selectTimeText} />
       <Divider variant="vertical" />
       <LiveColumn label={t("common:units.pace")} selectText={selectPaceText} />
       <Divider variant="vertical" />

@@ -58,7 +58,7 @@ interface StrokeRateRowProps {
 }
 
 export function StrokeRateRow({ time, range }: StrokeRateRowProps): ReactElement {
-  const { t } = useTranslation("history");
+  const { t } = useTranslation(["history", "common"]);
   const { minSpm, maxSpm } = range;
   return (
     <ListRow
@@ -67,7 +67,7 @@ export function StrokeRateRow({ time, range }: StrokeRateRowProps): ReactElement
       subtitle={t(`insights.strokeRate.${time.advicePosition}`, {
         duration: formatDurationInWords(time.seconds[time.advicePosition]),
       })}
-      value={t("insights.strokeRate.percent", { percent: Math.round(time.insideFraction * 100) })}
+      value={t("common:percent", { percent: Math.round(time.insideFraction * 100) })}
     />
   );
 }

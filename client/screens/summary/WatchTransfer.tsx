@@ -22,15 +22,15 @@ import { useTheme } from "@/theme/useTheme";
 
 /** Replaces Summary until the watch's recording arrives. `session` is the phone's live copy. */
 export function WatchTransfer({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(["watch", "summary", "common"]);
+  const { t } = useTranslation(["watch", "common"]);
   const { colors } = useTheme();
   const isReachable = useAppStore("watch", (state) => state.isReachable);
   const closeMirror = useAppStore("recording", (state) => state.closeMirror);
   const status = isReachable ? "receiving" : "disconnected";
   const stats = [
-    { value: getMetersQuantity(session.distanceM, true).value, label: t("summary:totals.meters") },
-    { value: formatDuration(session.movingSeconds), label: t("summary:totals.time") },
-    { value: formatInteger(session.strokes), label: t("summary:totals.strokes") },
+    { value: getMetersQuantity(session.distanceM, true).value, label: t("common:captions.meters") },
+    { value: formatDuration(session.movingSeconds), label: t("common:captions.time") },
+    { value: formatInteger(session.strokes), label: t("common:captions.strokes") },
   ];
 
   return (
