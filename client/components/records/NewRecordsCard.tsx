@@ -25,8 +25,9 @@ function groupRecords(records: NewRecord[]): { rows: NewRecord[]; firstTimes: St
       ? { value: formatBestValue(best), label: formatMeters(TIME_KIND_DISTANCES_M[best.kind]) }
       : [],
   );
-  if (firstTimes.length > 1)
+  if (firstTimes.length > 1) {
     return { rows: records.filter(({ previous }) => previous), firstTimes };
+  }
   const rows = records.filter(({ best, previous }) => previous || isTimeKind(best.kind));
   return { rows, firstTimes: [] };
 }

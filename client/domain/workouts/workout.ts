@@ -18,7 +18,7 @@ export const WORKOUT_RANGES = {
 } as const satisfies Record<string, NumberRange>;
 
 export const MAX_STEP_COUNT = 30;
-/** Keeps the plan, which is part of each checkpoint and of the watch's start message, small. */
+/** Keeps the plan, which is part of the watch's start message, small. */
 export const MAX_INTERVAL_COUNT = 100;
 
 function createIntegerSchema({ min, max }: NumberRange): z.ZodNumber {

@@ -23,8 +23,9 @@ export function SubscriptionSection(): ReactElement {
   const plan = findPlan(productId);
 
   function formatStatus(): string {
-    if (!hasSubscription || !plan)
+    if (!hasSubscription || !plan) {
       return t(entitlement?.active ? "settings.unconfirmed" : "settings.free");
+    }
     // The date is in the past during a grace period, and after a renewal while offline.
     const expiresAtMs = entitlement?.expiresAt ? Date.parse(entitlement.expiresAt) : 0;
     const date = formatDay(
