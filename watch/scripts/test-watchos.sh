@@ -9,5 +9,5 @@ if ! command -v swift >/dev/null; then
   exit 1
 fi
 
-swift test --package-path watch/watchos
+swift test --disable-swift-testing --package-path watch/watchos
 git ls-files -z --cached --others --exclude-standard '*.swift' | xargs -0 swift format lint --strict
