@@ -56,9 +56,11 @@ export function downsampleSeries({ x, y }: Series, bucketWidth: number): number[
       const bucketEndX = (x[index] ?? 0) + bucketWidth;
       let minIndex = index;
       let maxIndex = index;
-      for (index++; (x[index] ?? Infinity) < bucketEndX && !Number.isNaN(getY(index)); index++) {
-        if (getY(index) < getY(minIndex)) minIndex = index;
-        if (getY(index) > getY(maxIndex)) maxIndex = index;
+      for (index++; (x[index] ?? Infinity) < bucketEndX; index++) {
+        const value = y[index] ?? NaN;
+        if (Number.isNaN(value)) break;
+        if (value < (y[minIndex] ?? NaN)) minIndex = index;
+        if (value > (y[maxIndex] ?? NaN)) maxIndex = index;
       }
       indexes.push(Math.min(minIndex, maxIndex), Math.max(minIndex, maxIndex));
     }

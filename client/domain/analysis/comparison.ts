@@ -45,6 +45,20 @@ export function getDefaultSelection(sessions: readonly Session[]): Session[] {
   return similar ? [newest, similar] : sessions.slice(0, MIN_COMPARED_SESSIONS);
 }
 
+/** In the order of `sessions`. The search ends at the last match, since a history can be long. */
+export function findSessionsById(
+  sessions: readonly Session[],
+  sessionIds: readonly string[],
+): Session[] {
+  const remainingIds = new Set(sessionIds);
+  const matches: Session[] = [];
+  for (const session of sessions) {
+    if (remainingIds.size === 0) break;
+    if (remainingIds.delete(session.id)) matches.push(session);
+  }
+  return matches;
+}
+
 /** Up to `MAX_COMPARED_SESSIONS` sessions at even steps, including the first and the last. */
 export function selectEvenlySpaced(sessions: readonly Session[]): Session[] {
   if (sessions.length <= MAX_COMPARED_SESSIONS) return [...sessions];

@@ -1,6 +1,6 @@
 import type { Metric } from "./metrics";
-import { getRange, smoothValues, type Range, type Series } from "./series";
-import { clamp, findFirstIndex } from "../session/arithmetic";
+import { getRange, selectSortedValue, smoothValues, type Range, type Series } from "./series";
+import { clamp } from "../session/arithmetic";
 import { PACE_DISTANCE_M } from "../session/pace";
 import type { Gap, SampleColumns, Timeline } from "../session/timeline";
 import { getWorkSegments } from "../session/timelineLookup";
@@ -48,13 +48,19 @@ export function buildMetricSeries(
   const x = axis === "distance" ? listDistances(timeline) : distanceM.map((_, second) => second);
   if (metric !== "pace") return { x, y: values, range };
   // Speed is averaged first: the mean of paces would overweight the slow seconds.
-  const toPace = (speedMps: number): number => PACE_DISTANCE_M / speedMps;
-  return { x, y: values.map(toPace), range: { min: toPace(range.max), max: toPace(range.min) } };
+  for (let second = 0; second < values.length; second++) {
+    values[second] = convertToPace(values[second] ?? NaN);
+  }
+  return { x, y: values, range: { min: convertToPace(range.max), max: convertToPace(range.min) } };
+}
+
+function convertToPace(speedMps: number): number {
+  return PACE_DISTANCE_M / speedMps;
 }
 
 /** The last sample stands for the finish, which lies up to a second beyond it. */
 function listDistances({ samples, segments }: Timeline): number[] {
-  return [...samples.distanceM.slice(0, -1), segments.at(-1)?.end.distanceM ?? 0];
+  return samples.distanceM.slice().fill(segments.at(-1)?.end.distanceM ?? 0, -1);
 }
 
 /** A window of 5 s, about three strokes, grows to 21 s where a pixel spans as much anyway. */
@@ -79,15 +85,15 @@ function readValues({ samples, segments, gaps }: Timeline, metric: Metric): Floa
 /** `values` rise with effort. Their peaks count, unless they are next to a start or a stop. */
 function getEffortRange(timeline: Timeline, values: Float64Array, radius: number): Range | null {
   const settledValues = listSettledValues(timeline, values, TRANSIENT_SECONDS + radius);
-  const min = settledValues[Math.floor(settledValues.length * OUTLIER_FRACTION)];
-  const max = settledValues.at(-1);
-  if (min === undefined || max === undefined) return getRange(values);
+  const max = getRange(settledValues)?.max;
+  if (max === undefined) return getRange(values);
 
+  const min = selectSortedValue(settledValues, Math.floor(settledValues.length * OUTLIER_FRACTION));
   const extension = (max - min) * RANGE_EXTENSION_FRACTION;
   return getRange(values, { min: min - extension, max: max + extension });
 }
 
-/** The values that are more than `seconds` from a start, a stop or a pause, in ascending order. */
+/** The values that are more than `seconds` from a start, a stop or a pause, without NaN. */
 function listSettledValues(
   timeline: Timeline,
   values: Float64Array,
@@ -102,9 +108,11 @@ function listSettledValues(
     const second = Math.round(transition.seconds);
     remainingValues.fill(NaN, Math.max(0, second - seconds), second + seconds + 1);
   }
-  // A typed array sorts NaN last.
-  remainingValues.sort();
-  const count = findFirstIndex(values.length, (index) => Number.isNaN(remainingValues[index]));
+  let count = 0;
+  for (let second = 0; second < remainingValues.length; second++) {
+    const value = remainingValues[second] ?? NaN;
+    if (!Number.isNaN(value)) remainingValues[count++] = value;
+  }
   return remainingValues.subarray(0, count);
 }
 

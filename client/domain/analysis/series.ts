@@ -30,6 +30,27 @@ export function mergeRanges(ranges: readonly (Range | null)[]): Range | null {
   return getRange(ranges.flatMap((range) => (range ? [range.min, range.max] : [])));
 }
 
+/** One value in this many is sorted to find an upper bound in `selectSortedValue`. */
+const SUBSET_STRIDE = 7;
+
+/**
+ * The value that sorting would put at `sortedIndex`. `values` must hold no NaN. A subset's value at
+ * that index is an upper bound, so a low index needs only a small part of `values` sorted.
+ */
+export function selectSortedValue(values: Float64Array, sortedIndex: number): number {
+  const subset = new Float64Array(Math.floor(values.length / SUBSET_STRIDE));
+  for (let index = 0; index < subset.length; index++) {
+    subset[index] = values[index * SUBSET_STRIDE] ?? NaN;
+  }
+  const upperBound = subset.sort()[sortedIndex] ?? Infinity;
+  const lowerValues: number[] = [];
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? NaN;
+    if (value < upperBound) lowerValues.push(value);
+  }
+  return new Float64Array(lowerValues).sort()[sortedIndex] ?? upperBound;
+}
+
 /** `xValues` never decreases. */
 export function findNearestIndex(xValues: ArrayLike<number>, x: number): number {
   const getX = (index: number): number => xValues[index] ?? Infinity;

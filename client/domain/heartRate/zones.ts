@@ -34,12 +34,14 @@ export function getZoneSeconds(
   heartRates: readonly (number | null)[],
   maxHeartRate: number,
 ): Record<HeartRateZone, number> {
-  // Hours of samples hold few distinct rates, so each rate's zone is looked up once.
-  const secondsByBpm = new Map<number, number>();
-  for (const bpm of heartRates.slice(1)) {
-    if (bpm !== null) secondsByBpm.set(bpm, (secondsByBpm.get(bpm) ?? 0) + 1);
-  }
+  const [, ...upperZoneMinBpms] = HEART_RATE_ZONES.map((zone) => getMinBpm(zone, maxHeartRate));
   const seconds = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
-  for (const [bpm, bpmSeconds] of secondsByBpm) seconds[getZone(bpm, maxHeartRate)] += bpmSeconds;
+  for (let second = 1; second < heartRates.length; second++) {
+    const bpm = heartRates[second] ?? null;
+    if (bpm === null) continue;
+    let zoneIndex = 0;
+    while (bpm >= (upperZoneMinBpms[zoneIndex] ?? Infinity)) zoneIndex++;
+    seconds[HEART_RATE_ZONES[zoneIndex] ?? 1]++;
+  }
   return seconds;
 }

@@ -23,7 +23,8 @@ export function getMaximum(values: readonly (number | null)[]): number | null {
 export function getMean(values: readonly (number | null)[]): number | null {
   let sum = 0;
   let count = 0;
-  for (const value of values) {
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? null;
     if (value === null) continue;
     sum += value;
     count++;

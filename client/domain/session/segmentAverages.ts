@@ -1,7 +1,7 @@
 import { getMean, sumBy } from "./arithmetic";
 import { getPaceSeconds, getStrokeRate } from "./pace";
 import type { Segment, Timeline, TimelinePoint } from "./timeline";
-import { getLength, sliceColumn } from "./timelineLookup";
+import { getLength, sliceColumnRanges, type SecondsRange } from "./timelineLookup";
 
 export interface SegmentAverages extends TimelinePoint {
   paceSeconds: number | null;
@@ -19,14 +19,13 @@ export function getSegmentAverages(
   const seconds = sumBy(lengths, (length) => length.seconds);
   const distanceM = sumBy(lengths, (length) => length.distanceM);
   const strokes = sumBy(segments, (segment) => segment.strokes);
-  const getColumnMean = (column: (number | null)[]): number | null =>
-    getMean(segments.flatMap(({ start, end }) => sliceColumn(column, start.seconds, end.seconds)));
+  const ranges = segments.map(({ start, end }): SecondsRange => [start.seconds, end.seconds]);
   return {
     seconds,
     distanceM,
     paceSeconds: getPaceSeconds(seconds, distanceM),
     spm: getStrokeRate(seconds, strokes),
-    powerW: getColumnMean(samples.powerW),
-    hr: getColumnMean(samples.hr),
+    powerW: getMean(sliceColumnRanges(samples.powerW, ranges)),
+    hr: getMean(sliceColumnRanges(samples.hr, ranges)),
   };
 }

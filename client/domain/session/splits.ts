@@ -3,7 +3,7 @@ import { EPSILON, getMean } from "./arithmetic";
 import { buildDistanceCurve, getSecondsAt } from "./distanceCurve";
 import { PACE_DISTANCE_M } from "./pace";
 import type { Timeline } from "./timeline";
-import { getLength, getWorkSegments, sliceColumn } from "./timelineLookup";
+import { getLength, getWorkSegments, sliceColumnRanges, type SecondsRange } from "./timelineLookup";
 
 export interface Split {
   /** From 0. */
@@ -18,7 +18,7 @@ export interface Split {
 const MIN_SPLIT_M = 0.5;
 
 /** The start and end, in moving time, of each part of a split. A rest divides a split in two. */
-type SplitParts = [startSeconds: number, endSeconds: number][];
+type SplitParts = SecondsRange[];
 
 function divideWork(timeline: Timeline, splitCount: number): SplitParts[] {
   const splits = Array.from({ length: splitCount }, (): SplitParts => []);
@@ -50,7 +50,7 @@ export const getSplits = memoizeByReference((timeline: Timeline): Split[] => {
   if (workM === 0) return [];
   const splitCount = Math.max(1, Math.ceil((workM - MIN_SPLIT_M) / PACE_DISTANCE_M));
   return divideWork(timeline, splitCount).map((parts, index) => {
-    const rates = parts.flatMap(([start, end]) => sliceColumn(timeline.samples.spm, start, end));
+    const rates = sliceColumnRanges(timeline.samples.spm, parts);
     return {
       index,
       distanceM: index < splitCount - 1 ? PACE_DISTANCE_M : workM - index * PACE_DISTANCE_M,

@@ -25,6 +25,19 @@ export function sliceColumn<Value>(
   return column.slice(Math.floor(startSeconds) + 1, Math.floor(endSeconds) + 1);
 }
 
+/** The start and the end of a period of moving time. */
+export type SecondsRange = [startSeconds: number, endSeconds: number];
+
+/** The samples of `column` in each of `ranges`, as one array. */
+export function sliceColumnRanges<Value>(
+  column: readonly Value[],
+  ranges: readonly SecondsRange[],
+): Value[] {
+  // `concat` copies whole arrays, where `flatMap` visits each sample.
+  const emptyColumn: Value[] = [];
+  return emptyColumn.concat(...ranges.map(([start, end]) => sliceColumn(column, start, end)));
+}
+
 /** The distance at a moving time, interpolated. A time outside the session gives its nearer end. */
 export function getDistanceAt({ samples, segments }: Timeline, seconds: number): number {
   const end = segments.at(-1)?.end ?? { seconds: 0, distanceM: 0 };

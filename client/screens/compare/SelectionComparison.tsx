@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { Deferred } from "@/components/Deferred";
 import { RowGroup } from "@/components/RowGroup";
 import {
+  findSessionsById,
   getDefaultSelection,
   MAX_COMPARED_SESSIONS,
   MIN_COMPARED_SESSIONS,
@@ -43,10 +44,7 @@ export function SelectionComparison({
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const selection = useMemo(
-    () =>
-      sessionIds
-        ? sessions.filter(({ id }) => sessionIds.includes(id))
-        : getDefaultSelection(sessions),
+    () => (sessionIds ? findSessionsById(sessions, sessionIds) : getDefaultSelection(sessions)),
     [sessionIds, sessions],
   );
   const selectedIds = selection.map(({ id }) => id);

@@ -2,7 +2,12 @@ import { describe, expect, it } from "vitest";
 
 import { buildSessionOn, buildTimeTrial } from "@test/builders/history";
 
-import { findLastSimilarSession, pairSplits, selectEvenlySpaced } from "../comparison";
+import {
+  findLastSimilarSession,
+  findSessionsById,
+  pairSplits,
+  selectEvenlySpaced,
+} from "../comparison";
 import { getAverageDifference } from "../metrics";
 
 describe("last similar session", () => {
@@ -24,6 +29,20 @@ describe("last similar session", () => {
     expect(
       findLastSimilarSession([easySession], buildTimeTrial("2027-01-10", 480)),
     ).toBeUndefined();
+  });
+});
+
+describe("findSessionsById", () => {
+  const sessions = ["2027-01-03", "2027-01-02", "2027-01-01"].map((day) => buildSessionOn(day));
+
+  it("keeps the order of the history", () => {
+    const matches = findSessionsById(sessions, ["2027-01-01", "2027-01-03"]);
+    expect(matches.map(({ id }) => id)).toEqual(["2027-01-03", "2027-01-01"]);
+  });
+
+  it("skips an unknown ID", () => {
+    const matches = findSessionsById(sessions, ["deleted", "2027-01-02"]);
+    expect(matches.map(({ id }) => id)).toEqual(["2027-01-02"]);
   });
 });
 

@@ -63,15 +63,16 @@ export function encodeTimeline({ samples, ...lists }: Timeline): EncodedTimeline
 
 export function decodeTimeline(encoded: EncodedTimeline): Timeline {
   const { distanceDeltaCm, spmTenths, speedCmps, powerW, hr, ...lists } = encoded;
+  const sampleCount = distanceDeltaCm.length;
+  const distanceM = new Array<number>(sampleCount);
+  const spm = new Array<number>(sampleCount);
+  const speedMps = new Array<number>(sampleCount);
   let distanceCm = 0;
-  return {
-    samples: {
-      distanceM: distanceDeltaCm.map((deltaCm) => (distanceCm += deltaCm) / CM_PER_M),
-      spm: spmTenths.map((value) => value / TENTHS_PER_UNIT),
-      speedMps: speedCmps.map((value) => value / CM_PER_M),
-      powerW,
-      hr,
-    },
-    ...lists,
-  };
+  for (let second = 0; second < sampleCount; second++) {
+    distanceCm += distanceDeltaCm[second] ?? 0;
+    distanceM[second] = distanceCm / CM_PER_M;
+    spm[second] = (spmTenths[second] ?? 0) / TENTHS_PER_UNIT;
+    speedMps[second] = (speedCmps[second] ?? 0) / CM_PER_M;
+  }
+  return { samples: { distanceM, spm, speedMps, powerW, hr }, ...lists };
 }
