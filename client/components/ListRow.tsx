@@ -48,6 +48,16 @@ export function ListRow({
   const isStacked = fontScale >= STACKED_FONT_SCALE;
   // Large text needs the width of the icon tile.
   const isIconHidden = fontScale >= LARGE_FONT_SCALE;
+  const titleText = (
+    <AppText
+      variant="bodyStrong"
+      color={titleColor}
+      numberOfLines={isStacked ? 4 : 2}
+      style={styles.title}
+    >
+      {title}
+    </AppText>
+  );
   const valueView = value !== undefined && (
     <View style={isStacked ? styles.stackedValue : styles.value}>
       <ValueWithUnit {...splitQuantity(value)} />
@@ -63,17 +73,14 @@ export function ListRow({
       {icon && !isIconHidden && <IconTile icon={icon} color={titleColor} />}
       {leading}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText
-            variant="bodyStrong"
-            color={titleColor}
-            numberOfLines={isStacked ? 4 : 2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {titleBadge}
-        </View>
+        {titleBadge ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {titleBadge}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle !== undefined && (
           <AppText variant="small" color="textMuted">
             {subtitle}

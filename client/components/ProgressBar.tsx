@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
 
 import { createStylesHook } from "@/theme/createStylesHook";
 import { radii, spacing } from "@/theme/metrics";
@@ -24,17 +24,19 @@ export function ProgressBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const percent = Math.min(Math.max(progress, 0), 1) * 100;
+  const accessibilityProps: ViewProps =
+    label === undefined
+      ? { "aria-hidden": true }
+      : {
+          accessible: true,
+          role: "progressbar",
+          "aria-label": label,
+          "aria-valuemin": 0,
+          "aria-valuemax": 100,
+          "aria-valuenow": Math.round(percent),
+        };
   return (
-    <View
-      accessible={label !== undefined}
-      aria-hidden={label === undefined}
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={[styles.track, style]}
-    >
+    <View {...accessibilityProps} style={[styles.track, style]}>
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );

@@ -11,6 +11,7 @@ import type { Timeline } from "@/domain/session/timeline";
 import { formatDuration } from "@/format/durations";
 import { formatZoneName, formatZoneRange } from "@/format/heartRateZones";
 import { useSettings } from "@/hooks/useSettings";
+import { i18n } from "@/locales/i18n";
 import { spacing } from "@/theme/metrics";
 
 import { ZoneBadge } from "./ZoneBadge";
@@ -27,7 +28,6 @@ interface ZoneRowProps {
 const PERCENT_COLUMN_WIDTH = 40;
 
 function ZoneRow({ zone, range, seconds, fraction }: ZoneRowProps): ReactElement {
-  const { t } = useTranslation(["heartRate", "common"]);
   const name = formatZoneName(zone);
   const time = formatDuration(seconds);
   const percent = Math.round(fraction * 100);
@@ -35,7 +35,7 @@ function ZoneRow({ zone, range, seconds, fraction }: ZoneRowProps): ReactElement
     <View
       accessible
       role="group"
-      aria-label={t("timeInZones.row", { zone, name, range, time, percent })}
+      aria-label={i18n.t("heartRate:timeInZones.row", { zone, name, range, time, percent })}
       style={styles.row}
     >
       <ZoneBadge zone={zone} />
@@ -52,7 +52,7 @@ function ZoneRow({ zone, range, seconds, fraction }: ZoneRowProps): ReactElement
         <View style={styles.barLine}>
           <ProgressBar progress={fraction} color={`zone${zone}`} style={styles.fill} />
           <AppText variant="caption" color="textMuted" align="right" style={styles.percent}>
-            {t("common:percent", { percent })}
+            {i18n.t("common:percent", { percent })}
           </AppText>
         </View>
       </View>

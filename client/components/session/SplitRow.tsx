@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -11,6 +10,7 @@ import { formatPreciseDuration } from "@/format/durations";
 import { formatInteger } from "@/format/numbers";
 import { formatMeters } from "@/format/quantities";
 import { useFontScale } from "@/hooks/useFontScale";
+import { i18n } from "@/locales/i18n";
 import { spacing } from "@/theme/metrics";
 import { getTypeStyle } from "@/theme/typography";
 
@@ -25,22 +25,23 @@ interface SplitRowProps {
 const DISTANCE_COLUMN_EM = 4.3;
 const RATE_COLUMN_EM = 3.7;
 
+/** Uses `i18n.t`, because `useTranslation` copies the i18next instance for each row that mounts. */
 export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): ReactElement {
-  const { t } = useTranslation(["summary", "common"]);
   const { fontSize } = getTypeStyle("unit", useFontScale());
   const isFull = isFullSplit(split);
   const distance = isFull
     ? formatMeters((split.index + 1) * PACE_DISTANCE_M)
-    : t("splits.remainder", { distance: formatMeters(split.distanceM) });
+    : i18n.t("summary:splits.remainder", { distance: formatMeters(split.distanceM) });
   const time = formatPreciseDuration(split.seconds);
   const spm = formatInteger(split.spm || null);
+  const labelKey = isFastest ? "summary:splits.fastestRow" : "summary:splits.row";
   const color = isFull ? "textPrimary" : "textSubtle";
 
   return (
     <View
       accessible
       role="group"
-      aria-label={t(isFastest ? "splits.fastestRow" : "splits.row", { distance, time, spm })}
+      aria-label={i18n.t(labelKey, { distance, time, spm })}
       style={styles.row}
     >
       <AppText variant="unit" color="textMuted" style={{ minWidth: DISTANCE_COLUMN_EM * fontSize }}>
@@ -56,7 +57,7 @@ export function SplitRow({ split, barFraction, isFastest }: SplitRowProps): Reac
         align="right"
         style={{ minWidth: RATE_COLUMN_EM * fontSize }}
       >
-        {`${spm} ${t("common:units.spm")}`}
+        {`${spm} ${i18n.t("common:units.spm")}`}
       </AppText>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,6 +20,34 @@ const AXES: readonly PositionAxis[] = ["distance", "time"];
 /** About the height of the chart with its legend, so that loading moves nothing. */
 const MIN_CONTENT_HEIGHT = 240;
 
+interface ControlProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+// The controls are memoized, since each new selection renders the card as loading and as loaded.
+const MetricControl = memo(function MetricControl(props: ControlProps<Metric>): ReactElement {
+  const { t } = useTranslation("analysis");
+  return (
+    <SegmentedControl
+      label={t("compare.overlay.metricLabel")}
+      options={METRICS.map((value) => ({ value, label: t(`shortMetrics.${value}`) }))}
+      {...props}
+    />
+  );
+});
+
+const AxisControl = memo(function AxisControl(props: ControlProps<PositionAxis>): ReactElement {
+  const { t } = useTranslation("analysis");
+  return (
+    <ChipGroup
+      label={t("compare.overlay.axisLabel")}
+      options={AXES.map((value) => ({ value, label: t(`compare.overlay.axes.${value}`) }))}
+      {...props}
+    />
+  );
+});
+
 export function OverlayCard({
   items,
   result,
@@ -37,12 +65,7 @@ export function OverlayCard({
   }
   return (
     <Card style={styles.card} testID="overlay">
-      <SegmentedControl
-        label={t("compare.overlay.metricLabel")}
-        options={METRICS.map((value) => ({ value, label: t(`shortMetrics.${value}`) }))}
-        value={metric}
-        onChange={setMetric}
-      />
+      <MetricControl value={metric} onChange={setMetric} />
       <View style={styles.content}>
         {result.status === "loading" ? (
           <LoadingState />
@@ -57,12 +80,7 @@ export function OverlayCard({
           />
         )}
       </View>
-      <ChipGroup
-        label={t("compare.overlay.axisLabel")}
-        options={AXES.map((value) => ({ value, label: t(`compare.overlay.axes.${value}`) }))}
-        value={axis}
-        onChange={setAxis}
-      />
+      <AxisControl value={axis} onChange={setAxis} />
     </Card>
   );
 }

@@ -26,19 +26,16 @@ function createBackdropChart(): ChartModel {
   };
 }
 
-export function LockedCharts(): ReactElement {
-  const { t } = useTranslation("pro");
-  const navigation = useNavigation();
+/** Fills its parent. */
+function BlurredChart(): ReactElement {
   const { scheme } = useTheme();
   const blurTarget = useRef<View>(null);
   const model = useMemo(() => createBackdropChart(), []);
   return (
-    <Card testID="locked-charts">
+    <>
       <BlurTargetView ref={blurTarget} aria-hidden style={StyleSheet.absoluteFill}>
         <View style={styles.backdrop}>
-          <Deferred>
-            <Chart model={model} plotHeight={PLOT_HEIGHT} />
-          </Deferred>
+          <Chart model={model} plotHeight={PLOT_HEIGHT} />
         </View>
       </BlurTargetView>
       <BlurView
@@ -48,6 +45,18 @@ export function LockedCharts(): ReactElement {
         tint={scheme}
         style={StyleSheet.absoluteFill}
       />
+    </>
+  );
+}
+
+export function LockedCharts(): ReactElement {
+  const { t } = useTranslation("pro");
+  const navigation = useNavigation();
+  return (
+    <Card testID="locked-charts">
+      <Deferred>
+        <BlurredChart />
+      </Deferred>
       <EmptyState
         icon="lock"
         title={t("locked.title")}
