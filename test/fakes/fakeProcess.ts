@@ -11,6 +11,9 @@ export interface FakeProcess {
 
 type Method = (...parameters: unknown[]) => unknown;
 
+/** Methods that return an `Unsubscribe`, which React calls when it unmounts a terminated app. */
+const SUBSCRIPTION_NAME_PATTERN = /^(on|subscribe)[A-Z]/;
+
 function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }
@@ -27,9 +30,10 @@ export function createFakeProcess(phoneClock: Clock): FakeProcess {
     };
   }
 
-  function bindMethod(method: Method): Method {
+  function bindMethod(name: string, method: Method): Method {
     return (...parameters) => {
-      if (isTerminated) return createPendingPromise();
+      if (isTerminated)
+        return SUBSCRIPTION_NAME_PATTERN.test(name) ? () => {} : createPendingPromise();
       const result = method(...parameters);
       if (typeof result === "function") return trackSubscription(result as Method);
       if (!(result instanceof Promise)) return result;
@@ -40,7 +44,7 @@ export function createFakeProcess(phoneClock: Clock): FakeProcess {
   function bindService<Service extends object>(service: Service): Service {
     const members = Object.entries(service).map(([name, member]) => [
       name,
-      typeof member === "function" ? bindMethod(member as Method) : member,
+      typeof member === "function" ? bindMethod(name, member as Method) : member,
     ]);
     return Object.fromEntries(members) as Service;
   }
