@@ -32,8 +32,9 @@ export function createFakeProcess(phoneClock: Clock): FakeProcess {
 
   function bindMethod(name: string, method: Method): Method {
     return (...parameters) => {
-      if (isTerminated)
+      if (isTerminated) {
         return SUBSCRIPTION_NAME_PATTERN.test(name) ? () => {} : createPendingPromise();
+      }
       const result = method(...parameters);
       if (typeof result === "function") return trackSubscription(result as Method);
       if (!(result instanceof Promise)) return result;
